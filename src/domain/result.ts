@@ -1,0 +1,49 @@
+import type { MethodId, RangeKind } from './methods/types';
+import type { StudyId } from './studies';
+import type { UnitContext } from './units';
+
+export type FlagKind = RangeKind | 'limit';
+
+export interface ResultFlag {
+  key: string;
+  kind: FlagKind;
+  heading: string;
+  /** The quantity, its value and the limit, in the user's units. */
+  finding: string;
+  /** The finding, then what it means for the answer. */
+  message: string;
+  /** The value that crossed the limit; an output with this key is marked. */
+  quantityKey: string;
+  /** The input behind the flag, where there is one. */
+  inputKey?: string;
+}
+
+export interface ToolResult {
+  /** The first output, or null when there is no answer. */
+  value: number | null;
+  unit: string;
+  /** Unrounded, in engine units. */
+  outputs: Record<string, number | null>;
+  /** Titles that replace an output's usual label for this result. */
+  outputLabels: Record<string, string>;
+  /** The main method; null for the glossary, which has none. */
+  methodId: MethodId | null;
+  /** Every method that contributed, the main one first. */
+  methodIds: MethodId[];
+  flags: ResultFlag[];
+  /** The keys of the published and checked flags. */
+  outOfRange: string[];
+  constraints: string[];
+  /** Why there is no value, when no field is at fault. */
+  error: string | null;
+  fieldErrors: Record<string, string>;
+  /** For a field such as "1,200": the two texts it could mean. */
+  alternatives: Record<string, readonly string[]>;
+  /** The inputs that were read, in engine units. */
+  inputs: Record<string, number>;
+  /** The sum of a mixture's mole percents. */
+  total: number | null;
+  /** The study that measured this result's error, where it is not the main method's first. */
+  studyId: StudyId | null;
+  context: UnitContext;
+}

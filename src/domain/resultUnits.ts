@@ -1,0 +1,28 @@
+import { systemUnit } from './form';
+import type { Measure } from './measures';
+import type { CalcSettings, UnitSystem } from './settings';
+import type { ToolValues } from './tools/types';
+
+/** Results with the same default unit share one choice, so that a tool's temperatures or times switch together. */
+export function resultUnitKey(measure: Measure): string {
+  return `result:${measure.defaultUnit}`;
+}
+
+/** Standard volumes and flows follow the standard conditions; every other result follows the unit system. */
+function governingSystem({ dimension }: Measure, settings: CalcSettings): UnitSystem {
+  if (dimension !== 'standardVolume' && dimension !== 'standardFlow') return settings.unitSystem;
+  return settings.stdCondition === 'si' ? 'si' : 'field';
+}
+
+/** The entry records the system in force, and counts only under it: a change in Settings always reaches results. */
+export function chooseResultUnit(measure: Measure, unit: string, settings: CalcSettings): ToolValues {
+  return { [resultUnitKey(measure)]: { value: governingSystem(measure, settings), unit } };
+}
+
+export function resultUnit(measure: Measure, values: ToolValues, settings: CalcSettings): string {
+  const system = governingSystem(measure, settings);
+  const entry = values[resultUnitKey(measure)];
+  return entry?.value === system && measure.units.includes(entry.unit)
+    ? entry.unit
+    : systemUnit(measure, system);
+}

@@ -1,0 +1,87 @@
+import figures from './studyFigures.json';
+
+/** A comparison of the engine with reference answers. `npm run accuracy` writes its figures. */
+export interface Study {
+  /** What was measured. */
+  subject: string;
+  against: string;
+  /** Errors are temperature differences in °F, or percentages of the reference. */
+  measure: 'difference' | 'percent';
+  ruleOfThumb?: string;
+  /** Names the value on a result, where it is not the result itself. */
+  lead?: string;
+}
+
+/** Errors are estimate minus reference, over the points that raise no range flag. */
+export interface StudyFigures {
+  points: number;
+  flaggedPercent: number;
+  /** The mean size of the error. */
+  mean: number;
+  /** The mean error with its sign. */
+  bias: number;
+  lowest: number;
+  highest: number;
+  ruleOfThumbMean?: number;
+}
+
+const zStudy = (subject: string): Study => ({
+  subject,
+  against: 'CoolProp 7.1.0, a reference equation of state',
+  measure: 'percent',
+  ruleOfThumb: 'Z = 0.9',
+});
+
+const inhibitorStudy = (subject: string): Study => ({
+  subject,
+  against: 'the depression that the strength delivers in NeqSim 3.24 (SRK-CPA)',
+  measure: 'difference',
+  lead: 'Depression',
+});
+
+const blowdownStudy = (subject: string): Study => ({
+  subject,
+  against: 'a CoolProp real-gas model of a vessel with a steel wall',
+  measure: 'percent',
+});
+
+const STUDIES = {
+  hydrate: {
+    subject: 'Hydrate temperature',
+    against: 'NeqSim 3.24 (SRK-CPA), a full hydrate model',
+    measure: 'difference',
+    ruleOfThumb: '°F = 8.9 × psia^0.285',
+  },
+  methanol: inhibitorStudy('Depression by methanol'),
+  glycol: inhibitorStudy('Depression by glycol'),
+  letdown: {
+    subject: 'Letdown outlet temperature',
+    against: 'CoolProp 7.1.0 at constant enthalpy, with condensation',
+    measure: 'difference',
+    ruleOfThumb: '7 °F per 100 psi',
+  },
+  expander: {
+    subject: 'Expander outlet temperature',
+    against: 'CoolProp 7.1.0, real gas with condensation',
+    measure: 'difference',
+  },
+  blowdownIsothermal: blowdownStudy('Isothermal blowdown time'),
+  blowdownAdiabatic: blowdownStudy('Adiabatic blowdown time'),
+  propane: { subject: 'Propane circulation', against: 'CoolProp 7.1.0', measure: 'percent' },
+  chiller: {
+    subject: 'Chiller duty from gas flow',
+    against: 'CoolProp 7.1.0, with condensation',
+    measure: 'percent',
+    lead: 'Duty',
+  },
+  z: zStudy('Z from an analysis, by either method'),
+  zKareem: zStudy('Z from an analysis, by Kareem'),
+  zVirial: zStudy('Z from an analysis, by the virial equation'),
+  zGravity: { ...zStudy('Z of sweet gas from its gravity'), lead: 'Estimated Z' },
+} satisfies Record<string, Study>;
+
+export type StudyId = keyof typeof STUDIES;
+
+export function findStudy(id: StudyId): Study & StudyFigures {
+  return { ...STUDIES[id], ...(figures as Record<StudyId, StudyFigures>)[id] };
+}

@@ -1,0 +1,114 @@
+import { RANKINE_OFFSET } from '../constants';
+import { MEASURES, offering, type Measure } from '../measures';
+import { unitDef, unitIds } from '../units';
+import { LARGEST_INPUT } from './inputs';
+import type { InputDef, OutputDef, ToolDef } from './types';
+
+interface Category {
+  id: string;
+  label: string;
+  measure: Measure;
+  /** The lowest possible value, in engine units. Without one, any negative value converts. */
+  min?: number;
+  example: string;
+  constraint?: string;
+}
+
+const everyUnitOf = (measure: Measure): Measure => ({
+  ...measure,
+  units: unitIds(measure.dimension).filter((id) => unitDef(measure.dimension, id).relativeTo !== 'span'),
+});
+
+const CATEGORIES: readonly Category[] = [
+  { id: 'pressure', label: 'Pressure', measure: everyUnitOf(MEASURES.pressure), min: 0, example: '100' },
+  {
+    id: 'temperature',
+    label: 'Temperature',
+    measure: everyUnitOf(MEASURES.temperature),
+    min: -RANKINE_OFFSET,
+    example: '60',
+    constraint: 'For readings, not differences: a change of 10 °C is a change of 18 °F.',
+  },
+  {
+    id: 'flow',
+    label: 'Flow',
+    measure: everyUnitOf(MEASURES.standardFlow),
+    example: '1',
+    constraint: 'Contracts on a 14.65 or 14.73 psia base differ by up to 0.3 %.',
+  },
+  {
+    id: 'volume',
+    label: 'Volume',
+    measure: everyUnitOf(MEASURES.volume),
+    example: '1',
+    constraint: 'A gal is a US gallon, and a bbl is 42 of them.',
+  },
+  { id: 'length', label: 'Length', measure: everyUnitOf(MEASURES.lineLength), example: '1' },
+  {
+    id: 'density',
+    label: 'Density',
+    measure: offering('density', unitIds('density'), 'kg/m3'),
+    min: 0,
+    example: '1',
+  },
+];
+
+function inputOf({ id, label, measure, min = -LARGEST_INPUT, example }: Category): InputDef {
+  return {
+    ...measure,
+    key: id,
+    label,
+    min,
+    max: LARGEST_INPUT,
+    required: true,
+    signed: id !== 'density',
+    defaults: { field: example, si: example },
+    shownFor: { category: id },
+  };
+}
+
+function outputsOf({ id, measure: { dimension, units } }: Category): OutputDef[] {
+  return units.map((unit) => ({
+    ...offering(dimension, [unit]),
+    key: unit,
+    label: unitDef(dimension, unit).label,
+    digits: 'six',
+    shownFor: { category: id },
+  }));
+}
+
+export const converter: ToolDef = {
+  id: 'converter',
+  group: 'reference',
+  name: 'Unit converter',
+  icon: 'swap-horizontal',
+  keywords: [
+    'convert',
+    'conversion',
+    'units',
+    'metric',
+    'gauge',
+    'absolute',
+    'psi',
+    'kPa',
+    'bar',
+    'inH2O',
+    'Celsius',
+    'Fahrenheit',
+    'MMSCFD',
+    'e3m3',
+    'barrels',
+    'density',
+  ],
+  methodId: 'nistFactors',
+  choices: [
+    {
+      key: 'category',
+      label: 'Category',
+      defaultOption: 'pressure',
+      options: CATEGORIES.map(({ id, label, constraint }) => ({ id, label, constraint })),
+    },
+  ],
+  inputs: CATEGORIES.map(inputOf),
+  outputs: CATEGORIES.flatMap(outputsOf),
+};
