@@ -1,0 +1,5 @@
+export { evaluateForm, evaluateTool } from './evaluate';
+export { flipSign } from './parseNumber';
+export { readEntry } from './readEntry';
+export { totalsOneHundred } from './readForm';
+export { stepUnit } from './unitChip';

@@ -1,0 +1,70 @@
+export type Parsed = { value: number } | { error: string; alternatives?: readonly string[] };
+
+const LONGEST_TEXT = 32;
+
+const SIGN = /^([+\-−–‑－])\s*/;
+const EXPONENT = /e[+-]?\d+$/i;
+const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+/** "1,200": a thousands comma to some people and a decimal comma to others. */
+const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
+
+/** Grouped thousands, as the whole part and any decimals. Tried after PLAIN, so a lone dot or comma never groups. */
+const GROUPED = [
+  /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d*))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
+];
+
+/** Phone keypads in some languages type their own digits. In each of these blocks, zero ends in hex 0. */
+function toWesternDigits(text: string): string {
+  return text
+    .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫．]/g, '.')
+    .replace(/[\u200b\u200e\u200f]/g, '');
+}
+
+function decimalText(digits: string): string | undefined {
+  if (PLAIN.test(digits)) return digits.replace(',', '.');
+  for (const pattern of GROUPED) {
+    const [, whole, fraction = ''] = pattern.exec(digits) ?? [];
+    if (whole) return `${whole.replace(/\D/g, '')}.${fraction}`;
+  }
+  return undefined;
+}
+
+function causeOfRefusal(digits: string): string {
+  if (/[/⁄½¼¾⅛⅜⅝⅞]/.test(digits)) return 'Type a fraction as a decimal: 0.75 for 3/4.';
+  if (!/\d/.test(digits)) return 'Enter a number: this has no digits.';
+  if (/[^\d.,\s'’+\-−–]/.test(digits)) return 'Type only the number, with no letters, units or symbols.';
+  if (/[+\-−–]/.test(digits)) return 'A number has one sign, at the front.';
+  if (/[\s'’]/.test(digits)) return 'Remove the gap inside the number.';
+  return 'Too many dots or commas: use one decimal mark.';
+}
+
+/** Reads the whole of a typed number, or says why it cannot. It never guesses, and never uses part of the text. */
+export function parseNumber(typed: string, commaIsDecimal: boolean): Parsed {
+  const text = toWesternDigits(typed).trim();
+  if (text === '') return { error: 'Enter a number.' };
+  if (text.length > LONGEST_TEXT) return { error: `Too long: use at most ${LONGEST_TEXT} characters.` };
+
+  const sign = SIGN.test(text) && !text.startsWith('+') ? '-' : '';
+  const exponent = EXPONENT.exec(text)?.[0] ?? '';
+  const digits = text.replace(SIGN, '').replace(EXPONENT, '');
+
+  if (!commaIsDecimal && AMBIGUOUS.test(digits)) {
+    const readings = [digits.replace(',', ''), String(Number(digits.replace(',', '.')))];
+    const alternatives = readings.map((reading) => sign + reading + exponent);
+    return { error: `${alternatives.join(' or ')}?`, alternatives };
+  }
+  const decimal = decimalText(digits);
+  if (decimal === undefined) return { error: causeOfRefusal(digits) };
+  const value = Number(sign + decimal + exponent);
+  return Number.isFinite(value) ? { value: value || 0 } : { error: 'This number is too large.' };
+}
+
+/** What the ± key does to a field's text. */
+export function flipSign(typed: string): string {
+  const text = typed.trim();
+  const unsigned = text.replace(SIGN, '');
+  return unsigned === text || text.startsWith('+') ? `-${unsigned}` : unsigned;
+}

@@ -1,0 +1,51 @@
+import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
+import { chosenOption, entryOf, type ToolForm } from '@/domain/form';
+import { METHODS } from '@/domain/methods';
+import type { ToolResult } from '@/domain/result';
+import { printShown, showIn, withUnit } from './display';
+import { withPlainMinus } from './number';
+import { describeOutputs } from './outputText';
+import { basisLines, faultText, statusLines } from './statusText';
+
+const TYPED_FIGURES = 10;
+
+function inputLines(form: ToolForm, result: ToolResult): string[] {
+  const choices = (form.tool.choices ?? []).map(
+    (choice) => `${choice.label}: ${chosenOption(choice, form.chosen)?.label}`,
+  );
+  const numbers = form.inputs.flatMap((input) => {
+    const value = result.inputs[input.key];
+    if (value === undefined) return [];
+    const shown = showIn(value, input.dimension, entryOf(form, input).unit, result.context);
+    return `${input.label}: ${printShown(shown, TYPED_FIGURES)}`;
+  });
+  return [...choices, ...numbers];
+}
+
+/** Indented, not bulleted: a dash before a line of numbers could be read as a minus. */
+function section(title: string, lines: readonly string[]): string[] {
+  return lines.length > 0 ? [`${title}:`, ...lines.map((line) => `  ${line}`)] : [];
+}
+
+/** The whole result as plain text, for a shift log. */
+export function logText(form: ToolForm, result: ToolResult): string {
+  const outputs = describeOutputs(form, result);
+  const outputLines = outputs.map(({ label, text, hasValue, unitLabel, base = '' }) =>
+    hasValue ? withUnit(`${label}: ${withUnit(text, unitLabel)}`, base) : `${label}: ${text}`,
+  );
+  const fault = faultText(result);
+  const lines = [
+    form.tool.name,
+    ...section('Inputs', [...inputLines(form, result), ...basisLines(form, outputs)]),
+    ...section('Results', fault ? [...outputLines, fault] : outputLines),
+    `Method: ${result.methodIds.map((id) => METHODS[id].name).join('; ')}`,
+    ...section(
+      'Flags',
+      result.flags.map(({ heading, message }) => `${heading}. ${message}`),
+    ),
+    ...statusLines(form, result),
+    ...section('Constraints', result.constraints),
+    `${ESTIMATE_ONLY}. ${ESTIMATE_ADVICE}`,
+  ];
+  return withPlainMinus(lines.join('\n'));
+}

@@ -1,0 +1,44 @@
+import type { Method, RangeKind, ValidityRange } from '@/domain/methods/types';
+import { inUserUnits, type Display } from './display';
+import { conditionText, printLimit } from './flagText';
+import { studyDetail } from './studyText';
+
+export const RANGE_MEANINGS: Record<RangeKind, string> = {
+  published: 'Published: stated for the method by its source or its usual references.',
+  checked: 'Checked: this app’s own limit, from comparison with a reference or from engineering judgement.',
+};
+
+export const NO_PUBLISHED_RANGE = 'This method has no published range.';
+
+export function hasPublishedRange(method: Method): boolean {
+  return method.validity.some(({ kind }) => kind === 'published');
+}
+
+export interface RangeText {
+  label: string;
+  /** "Published from 0.55 to 1" */
+  limits: string;
+  details: string[];
+}
+
+export function describeRange(range: ValidityRange, display: Display): RangeText {
+  const [min, max] = [range.min, range.max].map((limit) =>
+    limit === undefined ? undefined : printLimit(limit, range, display),
+  );
+  const span = min && max ? `from ${min} to ${max}` : min ? `from ${min}` : `up to ${max}`;
+  const details = [
+    range.scope,
+    range.below && `Under ${min}: ${range.below}`,
+    range.above && `Over ${max}: ${range.above}`,
+  ];
+  return {
+    label: range.label,
+    limits: `${range.kind === 'published' ? 'Published' : 'Checked'} ${span}${conditionText(range, display)}`,
+    details: details.flatMap((text) => (text ? inUserUnits(text, display) : [])),
+  };
+}
+
+export function describeAccuracy({ accuracy }: Method, display: Display): string[] {
+  if (accuracy.kind !== 'measured') return [accuracy.statement];
+  return accuracy.studies.flatMap(studyDetail).map((line) => inUserUnits(line, display));
+}

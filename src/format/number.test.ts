@@ -1,0 +1,26 @@
+import { toDecimals, toFigures, upToFigures } from './number';
+
+test.each([
+  [3365.4, '3,370'],
+  [1234567, '1,230,000'],
+  [19.004, '19.0'],
+  [999.6, '1,000'],
+  [0.80338, '0.803'],
+  [-37.99, '−38.0'],
+  [0.00012345, '0.000123'],
+  [1.5e21, '1,500,000,000,000,000,000,000'],
+  [0, '0'],
+  [-0, '0'],
+])('%d is %s to three figures', (value, text) => {
+  expect(toFigures(value, 3)).toBe(text);
+});
+
+test('exact values keep their digits and drop only trailing zeros', () => {
+  expect([1014.696, 1000, 100.0000001, -1.01325].map((value) => upToFigures(value, 6))).toEqual([
+    '1,014.7',
+    '1,000',
+    '100',
+    '−1.01325',
+  ]);
+  expect(toDecimals(0.28, 3)).toBe('0.280');
+});

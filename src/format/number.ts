@@ -1,0 +1,46 @@
+const MINUS = '−';
+
+export const ESTIMATE_FIGURES = 3;
+export const EXACT_FIGURES = 6;
+
+export function roundToFigures(value: number, figures: number): number {
+  return Number(value.toPrecision(figures));
+}
+
+function assemble(negative: boolean, whole: string, fraction: string): string {
+  return (negative ? MINUS : '') + whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction && `.${fraction}`);
+}
+
+/** Significant figures in plain digits, keeping trailing zeros: 3,370 and 19.0, never 3.37e+3. */
+export function toFigures(value: number, figures: number): string {
+  if (value === 0) return '0';
+  const [mantissa = '', exponent] = Math.abs(value)
+    .toExponential(figures - 1)
+    .split('e');
+  const digits = mantissa.replace('.', '');
+  const point = Number(exponent) + 1;
+  return point > 0
+    ? assemble(value < 0, digits.slice(0, point).padEnd(point, '0'), digits.slice(point))
+    : assemble(value < 0, '0', '0'.repeat(-point) + digits);
+}
+
+/** At most this many significant figures, without trailing zeros. */
+export function upToFigures(value: number, figures: number): string {
+  const text = toFigures(value, figures);
+  return text.includes('.') ? text.replace(/\.?0+$/, '') : text;
+}
+
+export function toDecimals(value: number, decimals: number): string {
+  const [whole = '', fraction = ''] = Math.abs(value).toFixed(decimals).split('.');
+  return assemble(value < 0, whole, fraction);
+}
+
+/** Text for an input field: ungrouped, so that it can never be read two ways. */
+export function toFieldText(value: number, figures: number): string {
+  return String(roundToFigures(value, figures));
+}
+
+/** Log systems that drop unusual characters would turn −31 into 31. */
+export function withPlainMinus(text: string): string {
+  return text.split(MINUS).join('-');
+}

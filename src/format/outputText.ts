@@ -1,0 +1,55 @@
+import { isFilled, type ToolForm } from '@/domain/form';
+import type { ToolResult } from '@/domain/result';
+import { resultUnit } from '@/domain/resultUnits';
+import type { OutputDef } from '@/domain/tools/types';
+import { fromEngine, unitDef } from '@/domain/units';
+import { ESTIMATE_FIGURES, EXACT_FIGURES, toDecimals, toFigures, upToFigures } from './number';
+
+export const NO_VALUE = '—';
+export const NOT_CHECKED = 'not checked';
+
+export interface OutputText {
+  output: OutputDef;
+  label: string;
+  /** The digits, or words that say why there are none. */
+  text: string;
+  hasValue: boolean;
+  unit: string;
+  unitLabel: string;
+  /** "at 60 °F and 14.696 psia", for a standard volume or flow. */
+  base: string | undefined;
+  flagged: boolean;
+}
+
+function digitsOf(value: number, { digits }: OutputDef, unit: string): string {
+  if (digits === undefined) return toFigures(value, ESTIMATE_FIGURES);
+  if (digits === 'six') return upToFigures(value, EXACT_FIGURES);
+  if (digits === 'whole') return upToFigures(value, 15);
+  return toDecimals(value, digits[unit] ?? 0);
+}
+
+function absenceOf({ needs }: OutputDef, form: ToolForm, result: ToolResult): string {
+  if (!needs || result.value === null) return NO_VALUE;
+  return isFilled(form, needs) ? 'does not apply' : NOT_CHECKED;
+}
+
+export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[] {
+  return form.outputs.map((output) => {
+    const value = result.outputs[output.key] ?? null;
+    const unit = resultUnit(output, form.values, form.settings);
+    const { label: unitLabel, base } = unitDef(output.dimension, unit);
+    return {
+      output,
+      label: result.outputLabels[output.key] ?? output.label,
+      text:
+        value === null
+          ? absenceOf(output, form, result)
+          : digitsOf(fromEngine(value, output.dimension, unit, result.context), output, unit),
+      hasValue: value !== null,
+      unit,
+      unitLabel,
+      base: base && `at ${base}`,
+      flagged: result.flags.some(({ quantityKey }) => quantityKey === output.key),
+    };
+  });
+}

@@ -1,0 +1,64 @@
+import { entryOf, isFilled, systemUnit, type ToolForm } from '@/domain/form';
+import { METHODS } from '@/domain/methods';
+import type { Method } from '@/domain/methods/types';
+import type { ToolResult } from '@/domain/result';
+import { ATMOSPHERE_INPUT, type CalcSettings } from '@/domain/settings';
+import { unitContext, unitDef } from '@/domain/units';
+import { inUserUnits, printShown, showIn } from './display';
+import { hasPublishedRange, NO_PUBLISHED_RANGE } from './methodText';
+import { EXACT_FIGURES } from './number';
+import { NOT_CHECKED, type OutputText } from './outputText';
+import { studyLine } from './studyText';
+
+export function printAtmosphere({ atmPressureKpa, unitSystem }: CalcSettings): string {
+  const context = unitContext(atmPressureKpa);
+  const shown = showIn(context.atmosphere, 'pressure', systemUnit(ATMOSPHERE_INPUT, unitSystem), context);
+  return printShown(shown, unitSystem === 'si' ? EXACT_FIGURES : EXACT_FIGURES - 1);
+}
+
+/** Why there is no value. */
+export function faultText({ error, fieldErrors }: ToolResult): string | null {
+  return Object.keys(fieldErrors).length > 0 ? 'Correct the marked field to get a result.' : error;
+}
+
+function rangeStatus(main: Method, result: ToolResult): string {
+  if (hasPublishedRange(main)) return 'Within the published and checked ranges.';
+  const hasRanges = result.methodIds.some((id) => METHODS[id].validity.length > 0);
+  return hasRanges ? `${NO_PUBLISHED_RANGE} Within the ranges that the app checks.` : NO_PUBLISHED_RANGE;
+}
+
+function errorLine({ accuracy }: Method, { studyId }: ToolResult): string {
+  if (accuracy.kind === 'measured') return studyLine(studyId ?? accuracy.studies[0]);
+  return studyId ? `${accuracy.statement} ${studyLine(studyId)}` : accuracy.statement;
+}
+
+/** Range status and measured error, which hold only in range; then the plant limits left empty. */
+export function statusLines(form: ToolForm, result: ToolResult): string[] {
+  if (result.value === null || result.methodId === null) return [];
+  const main = METHODS[result.methodId];
+  const isLookup = form.outputs.every(({ digits }) => digits !== undefined);
+  const inRange = [
+    ...(isLookup ? [] : [rangeStatus(main, result)]),
+    inUserUnits(errorLine(main, result), { ...form, context: result.context }),
+  ];
+  const unchecked = (form.tool.limits ?? []).filter(({ name, input }) => name && !isFilled(form, input));
+  return [
+    ...(result.outOfRange.length > 0 ? [] : inRange),
+    ...unchecked.map(({ name }) => `${name}: ${NOT_CHECKED}.`),
+  ];
+}
+
+/** The atmosphere and standard bases behind the numbers, where they matter and are not printed beside them. */
+export function basisLines(form: ToolForm, outputs: readonly OutputText[]): string[] {
+  const inputUnits = form.inputs.map((input) => unitDef(input.dimension, entryOf(form, input).unit));
+  const outputUnits = outputs.map(({ output, unit }) => unitDef(output.dimension, unit));
+  const usesAtmosphere =
+    form.tool.usesAtmosphere ||
+    [...inputUnits, ...outputUnits].some(({ relativeTo }) => relativeTo === 'atmosphere');
+  return [
+    ...(usesAtmosphere ? [`Atmosphere in use: ${printAtmosphere(form.settings)}.`] : []),
+    ...inputUnits
+      .filter(({ base }) => base && !outputUnits.some((printed) => printed.base === base))
+      .map(({ label, base }) => `${label} is at ${base}.`),
+  ];
+}

@@ -1,0 +1,23 @@
+import { evaluateTool } from '@/calc';
+import type { ToolResult } from '@/domain/result';
+import { INITIAL_SETTINGS, type CalcSettings } from '@/domain/settings';
+import { TOOLS } from '@/domain/tools';
+import type { ToolId, ToolValues } from '@/domain/tools/types';
+
+/** Fields by key: a value in the field's default unit, an option id, or a value with its unit. */
+export type Fields = Record<string, number | string | readonly [number | string, string]>;
+
+export function valuesOf(toolId: ToolId, fields: Fields): ToolValues {
+  const entries = Object.entries(fields).map(([key, field]) => {
+    const defaultUnit = TOOLS[toolId].inputs.find((input) => input.key === key)?.defaultUnit ?? '';
+    const [value, unit] = typeof field === 'object' ? field : [field, defaultUnit];
+    return [key, { value: String(value), unit }];
+  });
+  return Object.fromEntries(entries);
+}
+
+export function run(toolId: ToolId, fields: Fields = {}, settings: Partial<CalcSettings> = {}): ToolResult {
+  return evaluateTool(toolId, valuesOf(toolId, fields), { ...INITIAL_SETTINGS, ...settings });
+}
+
+export const psia = (value: number): [number, string] => [value, 'psia'];
