@@ -73,7 +73,7 @@ export function evaluateForm(form: ToolForm): ToolResult {
     outputLabels: estimate.outputLabels ?? {},
     methodId,
     methodIds: unique(methods.flatMap(({ id, builtFrom = [] }) => [id, ...builtFrom])),
-    flags: [...outside, ...crossed],
+    flags: [...crossed, ...outside],
     outOfRange: outside.map(({ key }) => key),
     constraints: unique(constraints).map((text) => inUserUnits(text, display)),
     error: estimate.refusal ?? null,

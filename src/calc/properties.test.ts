@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildForm } from '@/domain/form';
 import { TOOL_LIST } from '@/domain/tools';
 import { logText } from '@/format/logText';

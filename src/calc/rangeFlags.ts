@@ -13,7 +13,7 @@ function crossing(
   { min, max, below, above }: ValidityRange,
   value: number,
 ): [number, string, string?] | undefined {
-  if (min !== undefined && fallsShort(value, min)) return [min, 'from', below];
+  if (min !== undefined && fallsShort(value, min)) return [min, 'down to', below];
   if (max !== undefined && exceeds(value, max)) return [max, 'up to', above];
   return undefined;
 }

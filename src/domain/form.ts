@@ -1,5 +1,5 @@
 import type { Measure } from './measures';
-import type { CalcSettings, UnitSystem } from './settings';
+import { UNIT_SYSTEMS, type CalcSettings, type UnitSystem } from './settings';
 import type {
   ChoiceDef,
   ChoiceOption,
@@ -42,7 +42,7 @@ export function systemUnit(measure: Measure, system: UnitSystem): string {
   return system === 'si' ? measure.siUnit : measure.defaultUnit;
 }
 
-export function defaultEntry(input: InputDef, system: UnitSystem): Entry {
+function defaultEntry(input: InputDef, system: UnitSystem): Entry {
   return { value: input.defaults?.[system] ?? '', unit: systemUnit(input, system) };
 }
 
@@ -65,4 +65,23 @@ export function chosenOption(choice: ChoiceDef, chosen: Chosen): ChoiceOption | 
 
 export function unitAfter(measure: Measure, unit: string): string {
   return measure.units[(measure.units.indexOf(unit) + 1) % measure.units.length] ?? unit;
+}
+
+/** The edits for picking an option, with any other choice moved to its fallback if the pick rules it out. */
+export function pickOption({ tool, chosen }: ToolForm, key: string, optionId: string): ToolValues {
+  const next = { ...chosen, [key]: optionId };
+  const edits: Record<string, Entry> = { [key]: { value: optionId, unit: '' } };
+  for (const choice of tool.choices ?? []) {
+    if (choice.narrowing && !chosenOption(choice, next))
+      edits[choice.key] = { value: choice.narrowing.fallback, unit: '' };
+  }
+  return edits;
+}
+
+/** In either unit system, since a tool keeps the defaults that it was first edited with. */
+export function isAtDefault(form: FormFields, input: InputDef): boolean {
+  const { value, unit } = entryOf(form, input);
+  return UNIT_SYSTEMS.map((system) => defaultEntry(input, system)).some(
+    (entry) => entry.value === value && entry.unit === unit,
+  );
 }

@@ -30,6 +30,7 @@ export interface ToolResult {
   methodId: MethodId | null;
   /** Every method that contributed, the main one first. */
   methodIds: MethodId[];
+  /** Plant limits first, since the result bar has room for only one. */
   flags: ResultFlag[];
   /** The keys of the published and checked flags. */
   outOfRange: string[];

@@ -26,3 +26,11 @@ export function resultUnit(measure: Measure, values: ToolValues, settings: CalcS
     ? entry.unit
     : systemUnit(measure, system);
 }
+
+/** Of the results that share a choice of unit, the first carries the chip. */
+export function ownsUnitChip(result: Measure, results: readonly Measure[]): boolean {
+  return (
+    result.units.length > 1 &&
+    results.find(({ defaultUnit }) => defaultUnit === result.defaultUnit) === result
+  );
+}

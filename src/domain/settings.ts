@@ -32,6 +32,11 @@ export const INITIAL_SETTINGS: Settings = {
 
 export const ATMOSPHERE_KPA = { min: 50, max: 110 } as const;
 
+/** Rounded to drop floating-point noise, which could put a value on a limit just outside it. */
+export function atmosphereInKpa(psia: number): number {
+  return Number((psia / unitContext(1).atmosphere).toPrecision(10));
+}
+
 export const ATMOSPHERE_INPUT: InputDef = {
   ...offering('pressure', ['psia', 'kPaa'], 'kPaa'),
   commaIsDecimalIn: ['psia', 'kPaa'],

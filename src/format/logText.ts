@@ -3,11 +3,9 @@ import { chosenOption, entryOf, type ToolForm } from '@/domain/form';
 import { METHODS } from '@/domain/methods';
 import type { ToolResult } from '@/domain/result';
 import { printShown, showIn, withUnit } from './display';
-import { withPlainMinus } from './number';
+import { TYPED_FIGURES, withPlainMinus } from './number';
 import { describeOutputs } from './outputText';
 import { basisLines, faultText, statusLines } from './statusText';
-
-const TYPED_FIGURES = 10;
 
 function inputLines(form: ToolForm, result: ToolResult): string[] {
   const choices = (form.tool.choices ?? []).map(

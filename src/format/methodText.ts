@@ -3,18 +3,23 @@ import { inUserUnits, type Display } from './display';
 import { conditionText, printLimit } from './flagText';
 import { studyDetail } from './studyText';
 
-export const RANGE_MEANINGS: Record<RangeKind, string> = {
+const RANGE_MEANINGS: Record<RangeKind, string> = {
   published: 'Published: stated for the method by its source or its usual references.',
   checked: 'Checked: this app’s own limit, from comparison with a reference or from engineering judgement.',
 };
 
-export const NO_PUBLISHED_RANGE = 'This method has no published range.';
+export const NO_PUBLISHED_RANGE = 'No published range.';
 
 export function hasPublishedRange(method: Method): boolean {
   return method.validity.some(({ kind }) => kind === 'published');
 }
 
-export interface RangeText {
+export function rangeLegend(method: Method): string[] {
+  const meanings = [...new Set(method.validity.map(({ kind }) => RANGE_MEANINGS[kind]))];
+  return hasPublishedRange(method) ? meanings : [NO_PUBLISHED_RANGE, ...meanings];
+}
+
+interface RangeText {
   label: string;
   /** "Published from 0.55 to 1" */
   limits: string;
@@ -25,7 +30,7 @@ export function describeRange(range: ValidityRange, display: Display): RangeText
   const [min, max] = [range.min, range.max].map((limit) =>
     limit === undefined ? undefined : printLimit(limit, range, display),
   );
-  const span = min && max ? `from ${min} to ${max}` : min ? `from ${min}` : `up to ${max}`;
+  const span = min && max ? `from ${min} to ${max}` : min ? `down to ${min}` : `up to ${max}`;
   const details = [
     range.scope,
     range.below && `Under ${min}: ${range.below}`,

@@ -2,6 +2,8 @@ const MINUS = '−';
 
 export const ESTIMATE_FIGURES = 3;
 export const EXACT_FIGURES = 6;
+/** All the digits that a person types, without floating-point noise. */
+export const TYPED_FIGURES = 10;
 
 export function roundToFigures(value: number, figures: number): number {
   return Number(value.toPrecision(figures));

@@ -3,17 +3,29 @@ import { METHODS } from '@/domain/methods';
 import type { Method } from '@/domain/methods/types';
 import type { ToolResult } from '@/domain/result';
 import { ATMOSPHERE_INPUT, type CalcSettings } from '@/domain/settings';
-import { unitContext, unitDef } from '@/domain/units';
-import { inUserUnits, printShown, showIn } from './display';
+import type { Entry } from '@/domain/tools/types';
+import { fromEngine, unitContext, unitDef } from '@/domain/units';
+import { inUserUnits, withUnit } from './display';
 import { hasPublishedRange, NO_PUBLISHED_RANGE } from './methodText';
-import { EXACT_FIGURES } from './number';
+import { EXACT_FIGURES, toFieldText, upToFigures } from './number';
 import { NOT_CHECKED, type OutputText } from './outputText';
 import { studyLine } from './studyText';
 
-export function printAtmosphere({ atmPressureKpa, unitSystem }: CalcSettings): string {
+/** The atmosphere in the unit system's own unit, to three decimals at sea level: 14.696 psia or 101.325 kPaa. */
+export function atmosphereEntry({ atmPressureKpa, unitSystem }: CalcSettings): Entry {
   const context = unitContext(atmPressureKpa);
-  const shown = showIn(context.atmosphere, 'pressure', systemUnit(ATMOSPHERE_INPUT, unitSystem), context);
-  return printShown(shown, unitSystem === 'si' ? EXACT_FIGURES : EXACT_FIGURES - 1);
+  const unit = systemUnit(ATMOSPHERE_INPUT, unitSystem);
+  const value = fromEngine(context.atmosphere, 'pressure', unit, context);
+  return { value: toFieldText(value, unitSystem === 'si' ? EXACT_FIGURES : EXACT_FIGURES - 1), unit };
+}
+
+export function printAtmosphere(settings: CalcSettings): string {
+  const { value, unit } = atmosphereEntry(settings);
+  return withUnit(value, unitDef('pressure', unit).label);
+}
+
+export function printTotal(total: number): string {
+  return `Total ${upToFigures(total, EXACT_FIGURES)} mol%`;
 }
 
 /** Why there is no value. */
@@ -24,7 +36,7 @@ export function faultText({ error, fieldErrors }: ToolResult): string | null {
 function rangeStatus(main: Method, result: ToolResult): string {
   if (hasPublishedRange(main)) return 'Within the published and checked ranges.';
   const hasRanges = result.methodIds.some((id) => METHODS[id].validity.length > 0);
-  return hasRanges ? `${NO_PUBLISHED_RANGE} Within the ranges that the app checks.` : NO_PUBLISHED_RANGE;
+  return hasRanges ? `${NO_PUBLISHED_RANGE} Within the checked ranges.` : NO_PUBLISHED_RANGE;
 }
 
 function errorLine({ accuracy }: Method, { studyId }: ToolResult): string {

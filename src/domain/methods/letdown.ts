@@ -23,6 +23,7 @@ export const jouleThomson: Method = {
     'P1, P2: inlet and outlet pressure, psia',
     'mu: JT coefficient, °F/psi, averaged over 16 steps down the pressure drop',
     'Tpc, Ppc: from gravity (Sutton 2007); Z: Kareem 2016; cp/R: Kareem 2014',
+    'Tpr = T/Tpc and Ppr = P/Ppc, both absolute.',
     'Tpr is held at 1.2 or more, and Ppr at 0.2 or more.',
   ],
   validity: [

@@ -5,6 +5,7 @@ import type { Method } from './types';
 export const sutton: Method = {
   id: 'sutton',
   name: 'Sutton 2007 pseudo-criticals',
+  shortName: 'Sutton 2007',
   estimates: 'The critical temperature and pressure of a natural gas known only by its gravity, for Z.',
   equations: ['Tpc = 120.1 + 429 SG − 62.9 SG²', 'Ppc = 671.1 + 14 SG − 34.3 SG²'],
   symbols: ['Tpc: pseudo-critical temperature, °R', 'Ppc: pseudo-critical pressure, psia', 'SG: gas gravity'],

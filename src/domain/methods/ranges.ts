@@ -22,10 +22,10 @@ export const over = (of: Quantity, limit: number): RangeCondition => ({ ...of, s
 export const GRAVITY = quantity('sg', 'Gas gravity', 'unitless');
 export const INLET_PRESSURE = quantity('p1', 'Inlet pressure', 'pressure');
 export const HEAT_RATIO = quantity('k', 'Heat capacity ratio k', 'unitless');
-export const PPR = quantity('ppr', 'Ppr (pressure ÷ the gas’s critical pressure)', 'unitless');
+export const PPR = quantity('ppr', 'Ppr (how compressed the gas is)', 'unitless');
 
 export function reducedTemperature(key: string, name: string): Quantity {
-  return quantity(key, `${name} (temperature ÷ the gas’s critical temperature)`, 'unitless');
+  return quantity(key, `${name} (how far the gas is from turning liquid)`, 'unitless');
 }
 
 export const TPR = reducedTemperature('tpr', 'Tpr');

@@ -59,6 +59,8 @@ export type Accuracy =
 export interface Method {
   id: MethodId;
   name: string;
+  /** Used where it is named after a result's main method. */
+  shortName?: string;
   /** One sentence: what it estimates. */
   estimates: string;
   equations: readonly string[];

@@ -47,6 +47,7 @@ const REDUCED_SYMBOLS = [
 export const kareemZ: Method = {
   id: 'kareemZ',
   name: 'Kareem 2016 Z',
+  shortName: 'Kareem 2016',
   estimates: 'The compressibility factor Z of a gas at plant and pipeline pressure.',
   equations: [
     'Z = D (1 + y + y² − y³) / ((D + E y² − F y^G) (1 − y)³)',
@@ -65,7 +66,7 @@ export const kareemZ: Method = {
       min: 1.15,
       max: 3,
       below: 'The gas is close to turning liquid, and Z can be far off.',
-      above: 'The fit does not reach this far above the critical temperature, so Z is less certain.',
+      above: 'The fit was not made for gas this hot or this light, so Z is less certain.',
       inputs: TEMPERATURE_INPUTS,
     }),
     published(PPR, {
@@ -95,6 +96,7 @@ export const kareemZ: Method = {
 export const virialZ: Method = {
   id: 'virialZ',
   name: 'Pitzer–Abbott virial Z',
+  shortName: 'Pitzer–Abbott',
   estimates: 'The compressibility factor Z of a gas or vapour at low pressure.',
   equations: ['Z = 1 + (B0 + w × B1) × Ppr/Tpr', 'B0 = 0.083 − 0.422/Tpr^1.6', 'B1 = 0.139 − 0.172/Tpr^4.2'],
   symbols: ['w: acentric factor, taken as 0 when only gravity is known', ...REDUCED_SYMBOLS],

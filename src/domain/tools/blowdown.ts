@@ -26,6 +26,7 @@ export const blowdown: ToolDef = {
       key: 'mode',
       label: 'Model',
       defaultOption: 'isothermal',
+      hint: 'Isothermal tends to read long, and adiabatic short.',
       options: [
         { id: 'isothermal', label: 'Isothermal' },
         { id: 'adiabatic', label: 'Adiabatic' },

@@ -1,3 +1,5 @@
+import { METHODS } from '../methods';
+import { searchOver } from '../search';
 import { blowdown } from './blowdown';
 import { converter } from './converter';
 import { expander } from './expander';
@@ -47,3 +49,13 @@ export const TOOL_LIST: readonly ToolDef[] = Object.values(TOOLS);
 export function findTool(id: string): ToolDef | undefined {
   return TOOL_LIST.find((tool) => tool.id === id);
 }
+
+/** A tile's second line: the tool's method. */
+export function toolSubtitle({ methodId }: ToolDef): string {
+  return methodId ? METHODS[methodId].name : 'Plant terms, A to Z';
+}
+
+export const searchTools = searchOver(TOOL_LIST, (tool) => ({
+  name: tool.name,
+  keywords: [...tool.keywords, toolSubtitle(tool)],
+}));

@@ -84,6 +84,7 @@ export interface ChoiceDef {
   label: string;
   options: readonly ChoiceOption[];
   defaultOption: string;
+  hint?: string;
   /** Opens a picker sheet, in place of side-by-side options. */
   picker?: boolean;
   /** Narrows the options by the other choices. `fallback` is always offered. */

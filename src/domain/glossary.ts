@@ -1,0 +1,24 @@
+import { GLOSSARY_ENTRIES } from './glossaryEntries';
+import { searchOver } from './search';
+import type { ToolId } from './tools/types';
+
+export interface GlossaryTerm {
+  id: string;
+  term: string;
+  definition: string;
+  relatedToolIds: readonly ToolId[];
+  /** Abbreviations and other names. */
+  keywords: readonly string[];
+}
+
+const TERMS: readonly GlossaryTerm[] = GLOSSARY_ENTRIES.map(
+  ([term, definition, relatedToolIds, keywords]) => ({
+    id: term,
+    term,
+    definition,
+    relatedToolIds,
+    keywords,
+  }),
+);
+
+export const searchGlossary = searchOver(TERMS, ({ term, keywords }) => ({ name: term, keywords }));

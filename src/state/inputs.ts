@@ -1,0 +1,80 @@
+import throttle from 'lodash/throttle';
+import { create } from 'zustand';
+import { buildForm, entryOf } from '@/domain/form';
+import { TOOL_LIST } from '@/domain/tools';
+import type { ToolDef, ToolId, ToolValues } from '@/domain/tools/types';
+import { readLastInputs, removeAllLastInputs, writeLastInputs } from '@/storage/lastInputsRow';
+import { currentSettings } from './settings';
+
+const SAVE_INTERVAL_MS = 500;
+
+interface ToolMemory {
+  values: ToolValues;
+  /** Until the stored row is read, `values` holds only new edits, and saving them would lose the rest. */
+  loaded: boolean;
+}
+
+const UNREAD: ToolMemory = { values: {}, loaded: false };
+
+export const useInputsStore = create<Partial<Record<ToolId, ToolMemory>>>(() => ({}));
+
+const memoryOf = (toolId: ToolId): ToolMemory => useInputsStore.getState()[toolId] ?? UNREAD;
+
+export function useToolValues(toolId: ToolId): ToolValues {
+  return useInputsStore((state) => (state[toolId] ?? UNREAD).values);
+}
+
+const unsaved = new Set<ToolId>();
+
+const saveSoon = throttle(
+  () => {
+    unsaved.forEach((toolId) => writeLastInputs(toolId, memoryOf(toolId).values));
+    unsaved.clear();
+  },
+  SAVE_INTERVAL_MS,
+  { leading: false },
+);
+
+export function saveInputsNow(): void {
+  saveSoon.flush();
+}
+
+export function replaceInputs(toolId: ToolId, values: ToolValues): void {
+  useInputsStore.setState({ [toolId]: { values, loaded: true } });
+  unsaved.add(toolId);
+  saveSoon();
+}
+
+export function editInputs(tool: ToolDef, edits: ToolValues): void {
+  const memory = memoryOf(tool.id);
+  const values = { ...memory.values, ...edits };
+  if (!memory.loaded) return useInputsStore.setState({ [tool.id]: { values, loaded: false } });
+
+  // Editing one field adopts the defaults beside it, so a later change of unit system cannot alter the case.
+  const form = buildForm(tool, values, currentSettings());
+  const adopted = form.inputs.some(({ key }) => key in edits) ? form.inputs : [];
+  replaceInputs(tool.id, {
+    ...values,
+    ...Object.fromEntries(adopted.map((input) => [input.key, entryOf(form, input)])),
+  });
+}
+
+/** Reads a tool's stored row once. Anything typed while it was being read wins. */
+export async function loadInputs(tool: ToolDef): Promise<void> {
+  if (memoryOf(tool.id).loaded) return;
+  const stored = await readLastInputs(tool);
+  const { values: edits, loaded } = memoryOf(tool.id);
+  if (loaded) return;
+  const isEdited = Object.keys(edits).length > 0;
+  // With nothing stored, keeping the same object spares the screen a second render.
+  const values = Object.keys(stored).length > 0 ? stored : edits;
+  useInputsStore.setState({ [tool.id]: { values, loaded: true } });
+  if (isEdited) editInputs(tool, edits);
+}
+
+export function clearAllInputs(): void {
+  saveSoon.cancel();
+  unsaved.clear();
+  useInputsStore.setState(Object.fromEntries(TOOL_LIST.map(({ id }) => [id, { values: {}, loaded: true }])));
+  removeAllLastInputs();
+}

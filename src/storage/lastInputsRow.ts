@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+import { resultUnitKey } from '@/domain/resultUnits';
+import type { Entry, ToolDef, ToolId, ToolValues } from '@/domain/tools/types';
+import { readRow, removeRow, removeRowsUnder, writeRow } from './rows';
+
+const PREFIX = 'lastInputs:';
+
+const SHAPE = v.object({
+  toolId: v.string(),
+  values: v.pipe(
+    v.custom((values) => !Array.isArray(values)),
+    v.any(),
+    v.record(v.string(), v.object({ value: v.string(), unit: v.string() })),
+  ),
+  updatedAt: v.string(),
+});
+
+function isKnown({ inputs, choices = [], outputs }: ToolDef, key: string, { value, unit }: Entry): boolean {
+  return (
+    inputs.some((input) => input.key === key && input.units.includes(unit)) ||
+    choices.some((choice) => choice.key === key && choice.options.some(({ id }) => id === value)) ||
+    outputs.some((output) => resultUnitKey(output) === key && output.units.includes(unit))
+  );
+}
+
+/** An entry that the tool does not know is dropped, and the rest are kept. */
+export async function readLastInputs(tool: ToolDef): Promise<ToolValues> {
+  const row = await readRow(PREFIX + tool.id, SHAPE);
+  return Object.fromEntries(
+    Object.entries(row?.values ?? {}).filter(([key, entry]) => isKnown(tool, key, entry)),
+  );
+}
+
+export function writeLastInputs(toolId: ToolId, values: ToolValues): void {
+  if (Object.keys(values).length === 0) removeRow(PREFIX + toolId);
+  else writeRow(PREFIX + toolId, { toolId, values, updatedAt: new Date().toISOString() });
+}
+
+export function removeAllLastInputs(): void {
+  removeRowsUnder(PREFIX);
+}

@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+import { deviceStore } from './keyValueStore';
+
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Changes run in order, so a slow write cannot undo a later removal. A failed one is ignored: the app runs on in memory. */
+function change(action: () => Promise<unknown>): void {
+  lastChange = lastChange.then(action).catch(() => undefined);
+}
+
+export function writeRow(key: string, row: object): void {
+  change(() => deviceStore.setItem(key, JSON.stringify(row)));
+}
+
+export function removeRow(key: string): void {
+  change(() => deviceStore.removeItem(key));
+}
+
+export function removeRowsUnder(prefix: string): void {
+  change(async () => {
+    const keys = (await deviceStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+    await Promise.all(keys.map((key) => deviceStore.removeItem(key)));
+  });
+}
+
+/** Null if the row is missing or cannot be read. One that is corrupt, or of the wrong shape, is also deleted. */
+export async function readRow<Row>(key: string, shape: v.GenericSchema<unknown, Row>): Promise<Row | null> {
+  let text: string | null;
+  try {
+    text = await deviceStore.getItem(key);
+  } catch {
+    return null;
+  }
+  if (text === null) return null;
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), shape), text);
+  if (parsed.success) return parsed.output;
+  removeRow(key);
+  return null;
+}
