@@ -1,0 +1,1 @@
+export { MethodListPage as default } from '@/screens/MethodListPage';

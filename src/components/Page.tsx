@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, GAP } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+
+/** A screen, clear of the status bar and the keyboard. */
+export function Page({ children }: { children: ReactNode }): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      testID="page"
+      role="main"
+      behavior="padding"
+      style={[useStyles().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The props of a page's scrolling body, whether it is a ScrollView or a list. */
+export function useBodyProps(): ScrollViewProps {
+  const { bottom } = useSafeAreaInsets();
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [useStyles().body, { paddingBottom: bottom + GAP.gutter }],
+  };
+}
+
+export function PageBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  return <ScrollView {...useBodyProps()} {...props} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.canvas },
+  body: { ...COLUMN, flexGrow: 1, gap: GAP.tight, paddingHorizontal: GAP.gutter },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { GAP, RADIUS, TARGET } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+
+export type Surface = 'panel' | 'tonal' | 'solid' | 'danger' | 'bare';
+
+export interface TouchProps extends Omit<PressableProps, 'style'> {
+  surface?: Surface;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a glove-sized, outlined row that changes colour while held. */
+export function Touch({ surface = 'panel', style, disabled, ...rest }: TouchProps): ReactElement {
+  const styles = useStyles();
+  const held = surface === 'solid' ? styles.solidHeld : surface === 'danger' ? styles.panel : styles.held;
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.base,
+        disabled ? styles.disabled : styles[surface],
+        style,
+        pressed && held,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  base: {
+    minHeight: TARGET.least,
+    minWidth: TARGET.least,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.tight,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.edge,
+  },
+  panel: { backgroundColor: palette.panel },
+  tonal: { backgroundColor: palette.brandWash },
+  solid: { backgroundColor: palette.brand, borderColor: palette.brand },
+  danger: { backgroundColor: palette.faultFill, borderColor: palette.faultEdge },
+  bare: { borderWidth: 0, borderRadius: RADIUS.badge },
+  disabled: { borderStyle: 'dashed' },
+  held: { backgroundColor: palette.pressed },
+  solidHeld: { backgroundColor: palette.brandPressed },
+}));

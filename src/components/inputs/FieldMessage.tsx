@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '@/theme/metrics';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+interface Props {
+  text: string;
+  isError?: boolean;
+  testID?: string;
+}
+
+/** A hint or an error under a field. */
+export function FieldMessage({ text, isError, testID }: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      {isError && <Icon name="alert-circle" tone="faultInk" size={20} />}
+      <AppText
+        testID={testID}
+        type={isError ? 'strong' : 'label'}
+        tone={isError ? 'faultInk' : 'inkQuiet'}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight, paddingHorizontal: GAP.tight },
+  text: { flex: 1 },
+});

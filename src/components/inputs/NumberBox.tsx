@@ -1,0 +1,123 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View } from 'react-native';
+import type { InputDef } from '@/domain/tools/types';
+import { GAP, RADIUS, TARGET } from '@/theme/metrics';
+import { useTextScale } from '@/theme/textScale';
+import { themedStyles, usePalette } from '@/theme/theme';
+import { inputType, maxScaleOf } from '@/theme/typography';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+interface Props {
+  input: InputDef;
+  text: string;
+  unitLabel: string;
+  error?: string;
+  flagged?: boolean;
+  onChangeText: (text: string) => void;
+  onFocus?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+/** Narrower than this, at normal text size, the keys beside the box move under it. */
+const LEAST_WIDTH = 118;
+/** The text input reaches up behind the label, so that the whole box takes a tap. */
+const LABEL_OVERLAP = 26;
+
+/** A small label over a large number. */
+export function NumberBox({
+  input,
+  text,
+  unitLabel,
+  error,
+  flagged,
+  onChangeText,
+  onFocus,
+  ref,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const state = error ? styles.invalid : flagged ? styles.flagged : isFocused ? styles.focused : undefined;
+  const name = [input.label, unitLabel, error, flagged && 'flagged'].filter(Boolean).join(', ');
+
+  return (
+    <View style={[styles.box, { flexBasis: LEAST_WIDTH * useTextScale() }, state && styles.thick, state]}>
+      <View style={styles.column}>
+        <View aria-hidden style={styles.labelRow}>
+          <AppText type="label" tone={flagged && !error ? 'cautionText' : 'inkQuiet'} style={styles.label}>
+            {input.label}
+          </AppText>
+        </View>
+        <TextInput
+          ref={ref}
+          testID={`input-${input.key}`}
+          aria-label={name}
+          value={text}
+          onChangeText={onChangeText}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => setIsFocused(false)}
+          keyboardType="decimal-pad"
+          // A minus put there by the ± key must survive the digits typed after it.
+          selectTextOnFocus={text !== '-'}
+          autoComplete="off"
+          autoCorrect={false}
+          placeholder={input.whenEmpty}
+          placeholderTextColor={error ? palette.inkQuiet : palette.inkHint}
+          cursorColor={palette.focus}
+          maxFontSizeMultiplier={maxScaleOf('entry')}
+          style={[styles.input, text === '' && styles.empty]}
+        />
+      </View>
+      {input.units.length === 1 && unitLabel !== '' && (
+        <AppText testID={`unit-${input.key}`} aria-hidden type="row" tone="inkQuiet" style={styles.trailing}>
+          {unitLabel}
+        </AppText>
+      )}
+      {flagged && (
+        <View style={styles.mark}>
+          <Icon name="alert" tone="cautionText" size={18} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 1,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: palette.edge,
+    backgroundColor: palette.panel,
+  },
+  thick: { padding: 0, borderWidth: 2 },
+  focused: { borderColor: palette.focus },
+  flagged: { borderColor: palette.cautionEdge },
+  invalid: { borderColor: palette.faultEdge, backgroundColor: palette.faultFill },
+  column: { flex: 1 },
+  labelRow: { zIndex: 1, paddingTop: 7, paddingHorizontal: GAP.snug, pointerEvents: 'none' },
+  label: { pointerEvents: 'none' },
+  input: {
+    ...inputType('entry'),
+    width: '100%',
+    minHeight: TARGET.main,
+    marginTop: -LABEL_OVERLAP,
+    paddingTop: LABEL_OVERLAP,
+    paddingBottom: GAP.hair,
+    paddingHorizontal: GAP.snug,
+    color: palette.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  empty: inputType('body'),
+  trailing: { paddingRight: GAP.gutter },
+  mark: { position: 'absolute', right: GAP.tight, bottom: GAP.hair, pointerEvents: 'none' },
+}));

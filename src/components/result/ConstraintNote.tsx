@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GAP, RADIUS } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+export function ConstraintNote({ constraints }: { constraints: readonly string[] }): ReactElement | null {
+  const styles = useStyles();
+  if (constraints.length === 0) return null;
+  return (
+    <View testID="constraints" style={styles.note}>
+      <Icon name="information-outline" tone="noteInk" size={20} />
+      <View style={styles.lines}>
+        {constraints.map((text) => (
+          <AppText key={text} type="label" tone="noteInk">
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  note: {
+    flexDirection: 'row',
+    gap: GAP.tight,
+    padding: GAP.snug,
+    borderRadius: RADIUS.badge,
+    backgroundColor: palette.noteFill,
+  },
+  lines: { flex: 1, gap: GAP.hair },
+}));

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GAP, RADIUS } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+interface Props {
+  heading: string;
+  text?: string;
+  /** For the result bar, which shares the screen with the keyboard. */
+  compact?: boolean;
+  testID?: string;
+}
+
+export const FlagBanner = memo(function FlagBanner({ heading, text, compact, testID }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID={testID} accessible style={[styles.banner, compact && styles.compact]}>
+      <View style={styles.headingRow}>
+        <Icon name="alert" tone="cautionInk" size={compact ? 18 : 22} />
+        <AppText type={compact ? 'compactStrong' : 'strong'} tone="cautionInk" style={styles.heading}>
+          {heading}
+        </AppText>
+      </View>
+      {text && (
+        <AppText type={compact ? 'compact' : 'body'} tone="cautionInk">
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  banner: {
+    gap: 2,
+    padding: GAP.snug,
+    borderRadius: RADIUS.badge,
+    borderWidth: 1,
+    borderColor: palette.cautionEdge,
+    backgroundColor: palette.cautionFill,
+  },
+  compact: { paddingVertical: GAP.hair },
+  headingRow: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight },
+  heading: { flex: 1 },
+}));

@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { METHODS } from '@/domain/methods';
+import type { MethodId } from '@/domain/methods/types';
+import type { ToolId } from '@/domain/tools/types';
+import { openMethod } from '@/lib/navigation';
+import { GAP } from '@/theme/metrics';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touch } from '../Touch';
+
+interface LinkProps {
+  id: MethodId;
+  isMain: boolean;
+  toolId: ToolId;
+}
+
+const MethodLink = memo(function MethodLink({ id, isMain, toolId }: LinkProps): ReactElement {
+  const { name, shortName = name } = METHODS[id];
+  return (
+    <Touch
+      role="link"
+      aria-label={`Method: ${name}`}
+      surface="bare"
+      style={styles.link}
+      onPress={() => openMethod(id, toolId)}
+    >
+      <AppText type={isMain ? 'row' : 'label'} tone="brandInk" style={styles.name}>
+        {isMain ? name : shortName}
+      </AppText>
+      <Icon name="chevron-right" size={isMain ? 22 : 16} />
+    </Touch>
+  );
+});
+
+/** The name of every method behind a result. Each opens its page. */
+export function MethodLinks({
+  methodIds,
+  toolId,
+}: {
+  methodIds: readonly MethodId[];
+  toolId: ToolId;
+}): ReactElement {
+  return (
+    <View testID="methods" style={styles.row}>
+      {methodIds.map((id, index) => (
+        <MethodLink key={id} id={id} isMain={index === 0} toolId={toolId} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.tight, marginVertical: -GAP.tight },
+  link: { flexShrink: 1, gap: 0 },
+  name: { flexShrink: 1 },
+});

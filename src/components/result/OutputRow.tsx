@@ -1,0 +1,90 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { unitAfter } from '@/domain/form';
+import { chooseResultUnit } from '@/domain/resultUnits';
+import type { ToolValues } from '@/domain/tools/types';
+import { withUnit } from '@/format/display';
+import type { OutputText } from '@/format/outputText';
+import { currentSettings } from '@/state/settings';
+import { GAP } from '@/theme/metrics';
+import { useTextScale } from '@/theme/textScale';
+import { AppText } from '../AppText';
+import { UnitChip } from '../inputs/UnitChip';
+
+interface Props extends OutputText {
+  isMain?: boolean;
+  /** Given to the rows that have a unit chip. */
+  onEdit?: (edits: ToolValues) => void;
+}
+
+/** With less room than this, at normal text size, the value moves under its name. */
+const LEAST_NAME_WIDTH = 104;
+
+export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
+  const { output, label, text, hasValue, unit, unitLabel, base, flagged, isMain, onEdit } = props;
+  const nameWidth = LEAST_NAME_WIDTH * useTextScale();
+  const chip = onEdit && (
+    <UnitChip
+      testID={isMain ? 'result-unit' : `result-unit-${output.key}`}
+      of={label}
+      unitLabel={unitLabel}
+      onPress={() => onEdit(chooseResultUnit(output, unitAfter(output, unit), currentSettings()))}
+    />
+  );
+  const name = (
+    <AppText type="label" tone="inkQuiet" style={!isMain && [styles.name, { flexBasis: nameWidth }]}>
+      {base ? `${label}, ${base}` : label}
+    </AppText>
+  );
+  // A converter's row is named by its unit already.
+  const digits = chip || !hasValue || label === unitLabel ? text : withUnit(text, unitLabel);
+  const value = (
+    <AppText
+      testID={isMain ? 'result-value' : `output-${output.key}`}
+      type={isMain ? 'result' : hasValue ? 'heading' : 'label'}
+      tone={flagged && !isMain ? 'cautionText' : 'ink'}
+      style={[styles.value, isMain && styles.mainValue]}
+    >
+      {digits}
+    </AppText>
+  );
+
+  return isMain ? (
+    <View>
+      {name}
+      <View style={styles.row}>
+        {value}
+        {chip}
+      </View>
+    </View>
+  ) : (
+    <View style={styles.row}>
+      {name}
+      <View style={styles.reading}>
+        {value}
+        {chip}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: GAP.tight,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: GAP.tight,
+  },
+  value: { flexShrink: 1, maxWidth: '100%' },
+  mainValue: { flexGrow: 1 },
+});

@@ -1,0 +1,52 @@
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Method } from '@/domain/methods/types';
+import { openExternal } from '@/lib/openExternal';
+import { showToast } from '@/state/toast';
+import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Panel } from '../Panel';
+import { Sheet } from '../Sheet';
+import { Touch } from '../Touch';
+
+export const SourceRow = memo(function SourceRow({ method }: { method: Method }): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  const close = (): void => setIsAsking(false);
+  const open = (): void => {
+    close();
+    openExternal(method.sourceUrl).catch(() => showToast({ text: 'No browser could open the link.' }));
+  };
+
+  return (
+    <>
+      <Touch testID="source" surface="bare" onPress={() => setIsAsking(true)}>
+        <AppText tone="inkQuiet" style={styles.words}>
+          <AppText type="row" tone="brandInk">
+            Source
+          </AppText>
+          {`  ${method.shortCitation}`}
+        </AppText>
+        <Icon name="open-in-new" />
+      </Touch>
+      {isAsking && (
+        <Sheet
+          title="Opens in browser"
+          onClose={close}
+          action={<ActionButton label="Open browser" surface="solid" onPress={open} />}
+        >
+          <Panel>
+            <AppText type="strong">{method.citation}</AppText>
+            <AppText tone="inkQuiet">{method.linkNote}</AppText>
+            <AppText type="label" tone="brandInk">
+              {method.sourceUrl}
+            </AppText>
+          </Panel>
+          <AppText tone="inkQuiet">The page needs a connection. Your inputs stay on this device.</AppText>
+        </Sheet>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -1,0 +1,56 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import * as SplashScreen from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
+import { AppState, useColorScheme } from 'react-native';
+import { ICON_FONT_FILES } from '@/components/Icon';
+import { ToastHost } from '@/components/ToastHost';
+import { saveInputsNow } from '@/state/inputs';
+import { loadSettings, useSettingsStore } from '@/state/settings';
+import { PALETTES } from '@/theme/palettes';
+import { ThemeContext } from '@/theme/theme';
+import { FONT_FILES } from '@/theme/typography';
+import { DisclaimerGate } from './DisclaimerGate';
+
+void SplashScreen.preventAutoHideAsync();
+
+function gateScreen({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+  return route.name === 'disclaimer' ? children : <DisclaimerGate>{children}</DisclaimerGate>;
+}
+
+/** Holds the splash until the settings and fonts are read, then shows the themed stack. */
+export function AppShell(): ReactElement | null {
+  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
+  const isReady = useSettingsStore(({ loaded }) => loaded) && (hasFonts || fontError !== null);
+  const preferred = useSettingsStore(({ settings }) => settings.theme);
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = preferred === 'system' ? systemTheme : preferred;
+  const backgroundColor = PALETTES[theme].canvas;
+
+  useEffect(() => {
+    void loadSettings();
+    // Android pauses timers in the background, so a pending write cannot wait for its own.
+    const listener = AppState.addEventListener('change', (state) => state !== 'active' && saveInputsNow());
+    return () => listener.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!isReady) return;
+    void setBackgroundColorAsync(backgroundColor);
+    SplashScreen.hide();
+  }, [isReady, backgroundColor]);
+
+  if (!isReady) return null;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+        screenLayout={gateScreen}
+      />
+      <ToastHost />
+    </ThemeContext>
+  );
+}

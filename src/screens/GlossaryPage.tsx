@@ -1,0 +1,56 @@
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { FlatList, type ListRenderItem } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { SearchBox } from '@/components/inputs/SearchBox';
+import { Page, useBodyProps } from '@/components/Page';
+import { PageHeader } from '@/components/PageHeader';
+import { Sheet } from '@/components/Sheet';
+import { Tile } from '@/components/Tile';
+import { ToolTile } from '@/components/ToolTile';
+import { searchGlossary, type GlossaryTerm } from '@/domain/glossary';
+import { TOOLS } from '@/domain/tools';
+import type { ToolDef, ToolId } from '@/domain/tools/types';
+import { openTool } from '@/lib/navigation';
+
+const TermTile = memo(function TermTile(props: {
+  term: GlossaryTerm;
+  onOpen: (term: GlossaryTerm) => void;
+}): ReactElement {
+  return <Tile title={props.term.term} onPress={() => props.onOpen(props.term)} />;
+});
+
+export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
+  const [query, setQuery] = useState('');
+  const [shown, setShown] = useState<GlossaryTerm | null>(null);
+  const renderTerm = useCallback<ListRenderItem<GlossaryTerm>>(
+    ({ item }) => <TermTile term={item} onOpen={setShown} />,
+    [],
+  );
+  const openRelated = (toolId: ToolId): void => {
+    setShown(null);
+    openTool(toolId);
+  };
+
+  return (
+    <Page>
+      <PageHeader title={tool.name} group={tool.group} />
+      <FlatList
+        {...useBodyProps()}
+        data={searchGlossary(query)}
+        renderItem={renderTerm}
+        ListHeaderComponent={<SearchBox label="Search terms" query={query} onChange={setQuery} />}
+        ListEmptyComponent={
+          <AppText tone="inkQuiet">No term matches. Try a shorter word, or its abbreviation.</AppText>
+        }
+      />
+      {shown && (
+        <Sheet title={shown.term} closeLabel="Close" onClose={() => setShown(null)}>
+          <AppText>{shown.definition}</AppText>
+          {shown.relatedToolIds.map((toolId) => (
+            <ToolTile key={toolId} tool={TOOLS[toolId]} onOpen={openRelated} />
+          ))}
+        </Sheet>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { memo, useContext, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { SearchBox } from '@/components/inputs/SearchBox';
+import { Page, PageBody } from '@/components/Page';
+import { SectionHeading } from '@/components/SectionHeading';
+import { ToolTile } from '@/components/ToolTile';
+import { GROUP_NAMES, searchTools } from '@/domain/tools';
+import { openTool } from '@/lib/navigation';
+import { changeSettings } from '@/state/settings';
+import { GAP } from '@/theme/metrics';
+import { ThemeContext } from '@/theme/theme';
+
+const HomeHeader = memo(function HomeHeader(): ReactElement {
+  const other = useContext(ThemeContext) === 'dark' ? 'light' : 'dark';
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        <AppText role="heading" type="display">
+          Calculators
+        </AppText>
+        <AppText type="label" tone="inkQuiet">
+          Field estimates only
+        </AppText>
+      </View>
+      <View style={styles.buttons}>
+        <RoundButton
+          label={`Switch to ${other} theme`}
+          icon={other === 'dark' ? 'weather-night' : 'white-balance-sunny'}
+          onPress={() => changeSettings({ theme: other })}
+        />
+        <RoundButton label="Settings" icon="cog-outline" onPress={() => router.navigate('/settings')} />
+      </View>
+    </View>
+  );
+});
+
+export function HomePage(): ReactElement {
+  const [query, setQuery] = useState('');
+  const tools = searchTools(query);
+  const isGrouped = query.trim() === '';
+
+  // One flat list, so that a tile keeps its place in the tree as the groups give way to ranked matches.
+  const rows = tools.flatMap((tool, index) => [
+    isGrouped && tool.group !== tools[index - 1]?.group && (
+      <SectionHeading key={`group-${tool.group}`}>{GROUP_NAMES[tool.group]}</SectionHeading>
+    ),
+    <ToolTile key={tool.id} testID={`tile-${tool.id}`} tool={tool} onOpen={openTool} />,
+  ]);
+
+  return (
+    <Page>
+      <PageBody>
+        <HomeHeader />
+        <SearchBox label="Search tools" query={query} onChange={setQuery} />
+        {rows}
+        {tools.length === 0 && (
+          <AppText tone="inkQuiet">
+            No tool matches. Try another word, such as hydrate, purge or pipe.
+          </AppText>
+        )}
+      </PageBody>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: GAP.tight,
+    paddingTop: GAP.gutter,
+    paddingBottom: GAP.hair,
+  },
+  words: { flexGrow: 1, flexShrink: 1, paddingLeft: GAP.hair },
+  buttons: { flexDirection: 'row', gap: GAP.tight },
+});

@@ -1,0 +1,54 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { totalsOneHundred } from '@/calc';
+import { ActionButton, ButtonRow } from '@/components/ActionButton';
+import { FieldMessage } from '@/components/inputs/FieldMessage';
+import { ToolInputRow } from '@/components/inputs/ToolInputRow';
+import type { FieldFocus } from '@/components/inputs/useFieldFocus';
+import { isAtDefault } from '@/domain/form';
+import type { InputDef } from '@/domain/tools/types';
+import { printTotal } from '@/format/statusText';
+import type { OpenTool } from '@/state/useTool';
+
+export function InputList({ open, focus }: { open: OpenTool; focus: FieldFocus }): ReactElement {
+  const { form, result } = open;
+  const folded = form.inputs.filter((input) => input.folded);
+  const mustUnfold = folded.some(
+    (input) =>
+      !isAtDefault(form, input) ||
+      input.key in result.fieldErrors ||
+      result.flags.some(({ inputKey }) => inputKey === input.key),
+  );
+  // Once open it stays open, so that a field never vanishes while it is being typed in.
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  if (mustUnfold && !isUnfolded) setIsUnfolded(true);
+
+  const lastShare = form.inputs.filter(({ share }) => share).pop();
+  const row = (input: InputDef): ReactElement => (
+    <Fragment key={input.key}>
+      <ToolInputRow open={open} input={input} focus={focus} />
+      {input === lastShare && result.total !== null && (
+        <FieldMessage
+          testID="total"
+          text={printTotal(result.total)}
+          isError={!totalsOneHundred(result.total)}
+        />
+      )}
+    </Fragment>
+  );
+
+  return (
+    <>
+      {form.inputs.filter((input) => !input.folded).map(row)}
+      {isUnfolded && folded.map(row)}
+      {folded.length > 0 && !mustUnfold && (
+        <ButtonRow>
+          <ActionButton
+            label={isUnfolded ? 'Fewer inputs' : 'More inputs'}
+            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        </ButtonRow>
+      )}
+    </>
+  );
+}

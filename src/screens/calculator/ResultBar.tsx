@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/AppText';
+import { FlagBanner } from '@/components/result/FlagBanner';
+import { Touch } from '@/components/Touch';
+import { ESTIMATE_ONLY } from '@/domain/disclaimer';
+import { METHODS } from '@/domain/methods';
+import type { ToolResult } from '@/domain/result';
+import { withUnit } from '@/format/display';
+import type { OutputText } from '@/format/outputText';
+import { faultText, printTotal } from '@/format/statusText';
+import { COLUMN, GAP, RADIUS } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+
+interface Props {
+  result: ToolResult;
+  main: OutputText;
+  onShowResult: () => void;
+  /** Given while the keyboard is up: a decimal pad has no Next or Done of its own. */
+  onNext?: () => void;
+}
+
+/** Keeps the value, method, first flag and estimate line in view while the panel is not. */
+export function ResultBar({ result, main, onShowResult, onNext }: Props): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [flag, ...others] = result.flags;
+  const fault = flag ? null : faultText(result);
+  const showResult = (): void => {
+    Keyboard.dismiss();
+    onShowResult();
+  };
+
+  return (
+    <View testID="result-bar" style={[styles.bar, { paddingBottom: GAP.tight + (onNext ? 0 : bottom) }]}>
+      <Touch
+        surface="bare"
+        accessibilityHint="Shows the whole result"
+        style={styles.summary}
+        onPress={showResult}
+      >
+        <View style={styles.value}>
+          <AppText type="compact" tone="inkQuiet">
+            {main.label}
+          </AppText>
+          <AppText type="title">{main.hasValue ? withUnit(main.text, main.unitLabel) : main.text}</AppText>
+        </View>
+        <View style={styles.method}>
+          <AppText type="compactStrong" tone="brandInk" style={styles.right}>
+            {result.methodId && METHODS[result.methodId].name}
+          </AppText>
+          <AppText type="compact" tone="inkQuiet" style={styles.right}>
+            {ESTIMATE_ONLY}
+          </AppText>
+        </View>
+      </Touch>
+      {fault && (
+        <AppText type="compactStrong" tone="faultInk">
+          {result.total === null ? fault : `${printTotal(result.total)}. ${fault}`}
+        </AppText>
+      )}
+      {flag && (
+        <FlagBanner
+          compact
+          heading={others.length > 0 ? `${flag.heading} (+${others.length} more)` : flag.heading}
+          text={flag.finding}
+        />
+      )}
+      {onNext && (
+        <View style={styles.keys}>
+          <Touch surface="tonal" style={styles.key} onPress={onNext}>
+            <AppText type="compactStrong" tone="brandInk">
+              Next
+            </AppText>
+          </Touch>
+          <Touch surface="solid" style={styles.key} onPress={Keyboard.dismiss}>
+            <AppText type="compactStrong" tone="onBrand">
+              Done
+            </AppText>
+          </Touch>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    ...COLUMN,
+    gap: GAP.hair,
+    paddingTop: GAP.hair,
+    paddingHorizontal: GAP.gutter,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.edge,
+    backgroundColor: palette.raised,
+  },
+  summary: { justifyContent: 'space-between' },
+  value: { flex: 1 },
+  method: { flex: 1 },
+  right: { textAlign: 'right' },
+  keys: { flexDirection: 'row', gap: GAP.tight },
+  key: { flex: 1 },
+}));

@@ -1,0 +1,15 @@
+import { useEffect, useRef } from 'react';
+import type { ToolResult } from '@/domain/result';
+import { announce } from '@/lib/announce';
+
+/** Tells a screen reader of each flag once, when it is raised. */
+export function useFlagAnnouncements({ flags, fieldErrors }: ToolResult): void {
+  const heard = useRef<readonly string[]>([]);
+  useEffect(() => {
+    const raised = flags.filter(({ key }) => !heard.current.includes(key));
+    if (raised.length > 0) announce(raised.map(({ heading, message }) => `${heading}. ${message}`).join(' '));
+    // A half-typed number hides the flags without clearing them.
+    const kept = Object.keys(fieldErrors).length > 0 ? heard.current : [];
+    heard.current = [...new Set([...kept, ...flags.map(({ key }) => key)])];
+  }, [flags, fieldErrors]);
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { readEntry } from '@/calc';
+import { FieldMessage } from '@/components/inputs/FieldMessage';
+import { InputRow } from '@/components/inputs/InputRow';
+import { ATMOSPHERE_INPUT, atmosphereInKpa } from '@/domain/settings';
+import type { Entry, ToolValues } from '@/domain/tools/types';
+import { unitContext } from '@/domain/units';
+import { atmosphereEntry, printAtmosphere } from '@/format/statusText';
+import { changeSettings, useSettings } from '@/state/settings';
+
+/** A valid number takes effect as it is typed. */
+export function AtmosphereRow(): ReactElement {
+  const settings = useSettings();
+  const context = unitContext(settings.atmPressureKpa);
+  const [kpaOnOpening] = useState(settings.atmPressureKpa);
+  const [typed, setTyped] = useState<Entry>();
+
+  const entry = typed ?? atmosphereEntry(settings);
+  const read = readEntry(ATMOSPHERE_INPUT, entry, context);
+
+  const edit = ({ atmosphere: next = entry }: ToolValues): void => {
+    setTyped(next);
+    // A chip only restates a valid number, and its rounding must not move the setting.
+    if (next.unit !== entry.unit && 'value' in read) return;
+    const nextRead = readEntry(ATMOSPHERE_INPUT, next, context);
+    // Typing 1013 passes through 101, which must not stay in force once the whole number is refused.
+    changeSettings({ atmPressureKpa: 'error' in nextRead ? kpaOnOpening : atmosphereInKpa(nextRead.value) });
+  };
+
+  return (
+    <>
+      <InputRow
+        input={ATMOSPHERE_INPUT}
+        {...entry}
+        {...context}
+        error={'error' in read ? read.error : undefined}
+        onEdit={edit}
+      />
+      <FieldMessage text={`In use: ${printAtmosphere(settings)}. Every gauge pressure counts from it.`} />
+    </>
+  );
+}
