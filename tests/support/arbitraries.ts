@@ -1,22 +1,22 @@
-import fc, { type Arbitrary } from 'fast-check';
+import * as fc from 'fast-check';
 import { GAS_COMPONENTS } from '@/domain/gasComponents';
 import { STD_CONDITIONS, UNIT_SYSTEMS, type CalcSettings } from '@/domain/settings';
 import type { InputDef, ToolDef, ToolValues } from '@/domain/tools/types';
 import { fromEngine, toEngine, unitContext } from '@/domain/units';
 
 /** Evenly spread, where `fc.double` would crowd around zero. */
-export function between(low: number, high: number): Arbitrary<number> {
+export function between(low: number, high: number): fc.Arbitrary<number> {
   return fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((step) => low + ((high - low) * step) / 1e6);
 }
 
-export const anySettings: Arbitrary<CalcSettings> = fc.record({
+export const anySettings: fc.Arbitrary<CalcSettings> = fc.record({
   unitSystem: fc.constantFrom(...UNIT_SYSTEMS),
   stdCondition: fc.constantFrom(...STD_CONDITIONS),
   atmPressureKpa: between(50, 110),
 });
 
 /** In engine units: near the default, anywhere inside the hard limits, and on or very near their ends. */
-function anyValue(input: InputDef): Arbitrary<number | null> {
+function anyValue(input: InputDef): fc.Arbitrary<number | null> {
   const { min, max, dimension, defaultUnit, defaults } = input;
   const usual = toEngine(
     Number(defaults?.field ?? (min + max) / 3),
@@ -38,7 +38,7 @@ export interface ToolCase {
   numbers: Record<string, number | null>;
 }
 
-export function anyCase(tool: ToolDef): Arbitrary<ToolCase> {
+export function anyCase(tool: ToolDef): fc.Arbitrary<ToolCase> {
   const chosen = (tool.choices ?? []).map(({ key, options }) => {
     const ids = options.map(({ id }) => id);
     return [key, fc.oneof(fc.constant(ids[0]), fc.constantFrom(...ids))];

@@ -1,0 +1,58 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+/** Each layer may import only from those before it. */
+const LAYERS = ['domain', 'format', 'calc', 'storage', 'lib', 'theme', 'state', 'components', 'screens'];
+const PURE_LAYERS = ['domain', 'format', 'calc'];
+const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/**', '@react-native*/**', 'zustand'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts'] },
+  expo,
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'max-lines': ['error', { max: 200, skipBlankLines: true }],
+    },
+  },
+  { files: ['src/domain/glossaryEntries.ts'], rules: { 'max-lines': 'off' } },
+  {
+    files: ['{app,src}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'formatToParts'].map((property) => ({
+          property,
+          message: 'Hermes lacks it on one phone or both.',
+        })),
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: LAYERS.slice(0, -1).map((layer, at) => ({
+            target: `src/${layer}`,
+            from: LAYERS.slice(at + 1).map((later) => `src/${later}`),
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: PURE_LAYERS.map((layer) => `src/${layer}/**`),
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: PLATFORM, allowTypeImports: true, message: 'This layer is pure TypeScript.' }],
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+import { FRESH_INSTALL, type } from '@tests/journeys/operator';
+import { test } from './browserOperator';
+
+test('no result is ever in the document before the disclaimer is accepted, even by Back', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      if (document.querySelector('[data-testid^="result-"]')) sessionStorage.setItem('sawResult', 'yes');
+    }).observe(document, { childList: true, subtree: true });
+  });
+  const sawResult = (): Promise<string | null> => page.evaluate(() => sessionStorage.getItem('sawResult'));
+  await app.launch('/tool/hydrate', FRESH_INSTALL);
+  await expect(page).toHaveURL('/disclaimer');
+  await app.relaunch('/tool/converter');
+  await page.goBack();
+  await app.sees('I understand');
+  expect(await sawResult()).toBeNull();
+  await app.relaunch('/tool/flare');
+  await app.tap('I understand');
+  await app.reads('result-panel', /Estimate only/);
+  expect(await sawResult()).toBe('yes');
+});
+
+test('on a short screen the flag stays in view while typing, and the bar leads to the panel', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 520 });
+  await app.launch('/tool/expander');
+  await type(app, { p2: '100' });
+  await app.reads('result-bar', /°F.*isentropic.*Estimate only.*Outside checked range/);
+  await expect(page.getByTestId('result-bar')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('input-p2')).toBeInViewport({ ratio: 1 });
+  await page.getByTestId('result-bar').getByRole('button').tap();
+  await expect(page.getByTestId('result-value')).toBeInViewport();
+  await expect(page.getByTestId('flag-checked').first()).toBeInViewport();
+  await app.lacks('result-bar');
+});
+
+test('a minus from the ± key survives the digits typed after it', async ({ app, page }) => {
+  await app.launch('/tool/hydrate');
+  await app.tapId('sign-temperature');
+  await app.tapId('input-temperature');
+  await page.keyboard.type('30', { delay: 50 });
+  await app.holds('input-temperature', '-30');
+});
+
+test('a screen reader hears a new flag once, not at every key', async ({ app, page }) => {
+  await app.launch('/tool/methanol');
+  for (const depression of ['30', '30.5', '', '31']) await type(app, { depression });
+  await expect(page.locator('[aria-live]')).toHaveText(/^Outside published range\. Needs 29\.1 wt%[^O]*$/);
+});
+
+test('the system theme is followed until one is chosen', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.launch('/');
+  expect(await app.pageColour()).toBe('#0E1322');
+  await app.tap('Switch to light theme');
+  expect(await app.pageColour()).toBe('#EAF0F8');
+});

@@ -1,0 +1,69 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { accepted, type Operator, type Wanted } from '@tests/journeys/operator';
+
+function operate(page: Page, openedLinks: string[]): Operator {
+  // Screens further down the stack stay in the document, hidden.
+  const byId = (testID: Wanted): Locator => page.getByTestId(testID).filter({ visible: true });
+  const byText = (text: Wanted): Locator => page.getByText(text, { exact: true }).filter({ visible: true });
+  const open = async (path: string): Promise<void> => {
+    await page.goto(path);
+    await expect(byId('page')).toBeVisible();
+  };
+
+  return {
+    async launch(path, rows = accepted()) {
+      await page.goto('/metadata.json');
+      await page.evaluate((stored) => {
+        localStorage.clear();
+        Object.assign(localStorage, stored);
+      }, rows);
+      await open(path);
+    },
+    relaunch: open,
+    goOffline: () => page.context().setOffline(true),
+    tap: (name) =>
+      byText(name)
+        .or(page.getByLabel(name, { exact: true }).filter({ visible: true }))
+        .last()
+        .tap(),
+    tapId: (testID) => byId(testID).tap(),
+    fill: (testID, text) => byId(testID).fill(text),
+    sees: (text) => expect(byText(text).first()).toBeVisible(),
+    seesNo: (text) => expect(byText(text)).toHaveCount(0),
+    reads: (testID, text) =>
+      expect(byId(testID)).toHaveText(typeof text === 'string' ? text : new RegExp(text, 's')),
+    lacks: (testID) => expect(page.getByTestId(testID)).toHaveCount(0),
+    holds: (testID, text) => expect(byId(testID)).toHaveValue(text),
+    tiles: () =>
+      byId(/^tile-/).evaluateAll((tiles) =>
+        tiles.map(({ dataset }) => dataset.testid?.slice('tile-'.length) ?? ''),
+      ),
+    async pageColour() {
+      const rgb = await byId('page').evaluate((element) => getComputedStyle(element).backgroundColor);
+      const channels = rgb.match(/\d+/g) ?? [];
+      return `#${channels.map((channel) => Number(channel).toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+    },
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+    openedLinks: () => page.evaluate(() => undefined).then(() => openedLinks),
+    storedRows: () => page.evaluate(() => ({ ...localStorage })),
+  };
+}
+
+/** Every test also fails on a page error, or on any request to another origin. */
+export const test = base.extend<{ app: Operator }>({
+  app: async ({ page, context, baseURL }, provide) => {
+    const faults: string[] = [];
+    const openedLinks: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    await context.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await page.exposeFunction('open', (url: string) => void openedLinks.push(url));
+    await provide(operate(page, openedLinks));
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,55 @@
+import { METHODS } from '@/domain/methods';
+import { TOOL_LIST } from '@/domain/tools';
+import { accepted, FRESH_INSTALL, type, type Operator } from '@tests/journeys/operator';
+
+type Scene = (app: Operator) => Promise<void>;
+
+function at(path: string, steps?: Scene, rows = accepted()): Scene {
+  return async (app) => {
+    await app.launch(path, rows);
+    await steps?.(app);
+  };
+}
+
+const SI = accepted({ unitSystem: 'si', stdCondition: 'si' });
+
+/** Every screen, and every kind of flag, error and sheet, by topic. */
+export const SCENES: Record<string, Record<string, Scene>> = {
+  tools: Object.fromEntries(TOOL_LIST.map(({ id }) => [id, at(`/tool/${id}`)])),
+  methods: Object.fromEntries(Object.keys(METHODS).map((id) => [id, at(`/methods/${id}`, undefined, SI)])),
+  pages: {
+    disclaimer: at('/', undefined, FRESH_INSTALL),
+    rereading: at('/disclaimer'),
+    home: at('/'),
+    noMatch: at('/', (app) => app.fill('search', 'xyzzy')),
+    methodList: at('/methods'),
+    notFound: at('/tool/nothing'),
+    settings: at('/settings', (app) => type(app, { atmosphere: '1013' })),
+  },
+  states: {
+    published: at('/tool/methanol', (app) => type(app, { depression: '30' })),
+    limits: at('/tool/letdown', (app) => type(app, { t1: '-10', mdmt: '-20', hydrateTemp: '10' }), SI),
+    errors: at('/tool/linefill', (app) => type(app, { id: 'x', length: '', pressure: '1,200' })),
+    bigNumbers: at('/tool/linefill', (app) => type(app, { id: '47.25', length: '5000000' })),
+    moreInputs: at('/tool/blowdown', (app) => app.tap('More inputs'), SI),
+    cycles: at('/tool/purge', (app) => app.tap('Pressure cycles')),
+    chiller: at('/tool/propane', (app) => app.tap('Gas flow'), SI),
+    flows: at('/tool/converter', (app) => app.tap('Flow')),
+    mixture: at('/tool/gas', async (app) => {
+      await app.tapId('choice-gas');
+      await app.tap('Mixture');
+      await type(app, { C1: '85' });
+    }),
+    toast: at('/tool/flare', (app) => app.tap('Reset inputs')),
+  },
+  sheets: {
+    source: at('/methods/virialZ', (app) => app.tapId('source')),
+    gases: at('/tool/gas', (app) => app.tapId('choice-gas')),
+    sizes: at('/tool/pipe', (app) => app.tapId('choice-nps')),
+    schedules: at('/tool/pipe', (app) => app.tapId('choice-schedule')),
+    units: at('/tool/converter', (app) => app.tapId('unit-pressure')),
+    handOff: at('/tool/pipe', (app) => app.tap('Use in…')),
+    term: at('/tool/glossary', (app) => app.tap('API')),
+    clearAll: at('/settings', (app) => app.tap('Clear all remembered inputs')),
+  },
+};

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { accepted, tapEach, type, type Journeys } from './operator';
+
+export const referenceTools: Journeys = {
+  'Home finds tools by operators’ words': async (app) => {
+    await app.launch('/');
+    await app.fill('search', 'meoh');
+    assert.deepEqual(await app.tiles(), ['methanol']);
+    await app.fill('search', 'xyzzy');
+    await app.sees(/No tool matches/);
+    await app.tap('Clear search');
+    assert.equal((await app.tiles()).length, 16);
+  },
+
+  'the theme toggle sets the opposite of the visible theme': async (app) => {
+    await app.launch('/');
+    await app.tap('Switch to dark theme');
+    assert.equal(await app.pageColour(), '#0E1322');
+    await app.tap('Switch to light theme');
+    assert.deepEqual(await app.storedRows(), accepted({ theme: 'light' }));
+  },
+
+  'a pipe size offers only its own schedules, and hands off every digit in SI': async (app) => {
+    await app.launch('/tool/pipe', accepted({ unitSystem: 'si' }));
+    await app.tapId('choice-nps');
+    await app.tap('22 in');
+    await app.sees('Sch 40 is not listed here. Showing STD.');
+    await app.tapId('choice-schedule');
+    await app.seesNo('Sch 40');
+    await app.tap('Sch 10S');
+    await app.reads('result-value', '547.73');
+    await tapEach(app, 'Use in…', 'Line fill');
+    await app.holds('input-id', '547.7256');
+  },
+
+  'the converter lists every unit, and refuses less than a vacuum': async (app) => {
+    await app.launch('/tool/converter');
+    await type(app, { pressure: '0' });
+    await app.tapId('unit-pressure');
+    await app.tap('bara');
+    await app.reads('output-barg', '−1.01325');
+    await type(app, { pressure: '-1' });
+    await app.reads('error-pressure', /perfect vacuum/);
+    await app.tap('Temperature');
+    await type(app, { temperature: '40' });
+    await app.tapId('sign-temperature');
+    await app.reads('output-degC', '−40');
+    await app.tap('Flow');
+    await app.reads('output-Sm3/d', '28,262.5');
+    await app.reads('methods', /NIST SP 811/);
+  },
+
+  'the atmosphere reaches results at once, and a refused one changes nothing': async (app) => {
+    await app.launch('/tool/converter');
+    await app.tap('Atmosphere: 14.696 psia');
+    await type(app, { atmosphere: '12,250' });
+    await app.tap('Back');
+    await app.reads('output-psia', '112.25');
+    await app.tap('Atmosphere: 12.25 psia');
+    await app.tapId('unit-atmosphere');
+    for (const text of ['101', '1013']) await type(app, { atmosphere: text });
+    await app.reads('error-atmosphere', 'Must be at most 110 kPaa.');
+    await app.tap('Back');
+    await app.reads('output-psia', '112.25');
+  },
+
+  'a glossary term is found by its abbreviation, and links to its tool': async (app) => {
+    await app.launch('/tool/glossary');
+    await app.fill('search', 'meg');
+    await app.tap('Ethylene glycol (EG)');
+    await app.sees(/stays in the water phase/);
+    await app.tap('Ethylene glycol injection');
+    await app.holds('input-lean', '80');
+  },
+
+  'SI reaches results and unedited tools, and never a typed number': async (app) => {
+    await app.launch('/');
+    await app.tapId('tile-hydrate');
+    await app.tap('Back');
+    await app.tapId('tile-linefill');
+    await type(app, { z: '0.92' });
+    await app.tapId('result-unit');
+    await tapEach(app, 'Back', 'Settings', 'SI', 'Back');
+    assert.deepEqual(Object.keys(await app.storedRows()).sort(), ['lastInputs:linefill', 'settings']);
+    await app.tapId('tile-linefill');
+    await app.holds('input-pressure', '500');
+    await app.reads('result-value', '2.50');
+    await app.reads('output-standard', '95.1');
+    await app.tap('Back');
+    await app.tapId('tile-hydrate');
+    await app.holds('input-pressure', '4000');
+  },
+};

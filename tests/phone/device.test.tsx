@@ -1,0 +1,80 @@
+import { setStringAsync } from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform, StatusBar } from 'react-native';
+import { accepted, type } from '@tests/journeys/operator';
+import { phone } from './phoneOperator';
+
+function moveKeyboard(verb) {
+  const event = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 300 } };
+  return act(async () =>
+    ['Will', 'Did'].forEach((tense) => DeviceEventEmitter.emit(`keyboard${tense}${verb}`, event)),
+  );
+}
+
+test('while the keyboard is up, a bar keeps the value, method, flag and estimate line in view', async () => {
+  await phone.launch('/tool/methanol');
+  expect(screen.getByTestId('input-depression')).toHaveProp('keyboardType', 'decimal-pad');
+  await moveKeyboard('Show');
+  await type(phone, { depression: '30', water: '5' });
+  await phone.reads(
+    'result-bar',
+    /109 gal\/d.*Hammerschmidt.*Estimate only.*Outside published range.*29.1 wt%/,
+  );
+  await moveKeyboard('Hide');
+  await phone.lacks('result-bar');
+});
+
+test('Next moves through the fields, then puts the keyboard away', async () => {
+  await phone.launch('/tool/methanol');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await moveKeyboard('Show');
+  for (const [key, dismissals] of [
+    ['water', 0],
+    ['lean', 1],
+  ]) {
+    fireEvent(screen.getByTestId(`input-${key}`), 'focus');
+    fireEvent.press(within(screen.getByTestId('result-bar')).getByText('Next'));
+    expect(dismiss).toHaveBeenCalledTimes(dismissals);
+  }
+});
+
+test('a screen reader hears a new flag once, not at every key', async () => {
+  await phone.launch('/tool/methanol');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  for (const depression of ['3', '30', '30.', '30.5', '', '31']) await type(phone, { depression });
+  expect(announce.mock.calls.map(([text]) => text)).toEqual([
+    expect.stringMatching(/^Outside published range\. Needs 29.1/),
+  ]);
+});
+
+test('a unit chip ticks, with a haptic that needs no permission', async () => {
+  await phone.launch('/tool/methanol');
+  await phone.tapId('unit-water');
+  const calls = [Haptics.performAndroidHapticsAsync, Haptics.selectionAsync].map(
+    ({ mock }) => mock.calls.length,
+  );
+  expect(calls).toEqual(Platform.OS === 'android' ? [1, 0] : [0, 1]);
+});
+
+test('a failed copy says so, and no result cannot be copied', async () => {
+  await phone.launch('/tool/methanol');
+  setStringAsync.mockRejectedValueOnce(new Error('Refused'));
+  await phone.tap('Copy result');
+  await phone.sees('Could not copy the result.');
+  await type(phone, { water: '' });
+  expect(screen.getByRole('button', { name: 'Copy result' })).toBeDisabled();
+});
+
+test('the status bar follows the theme', async () => {
+  await phone.launch('/', accepted({ theme: 'dark' }));
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+  await phone.tap('Switch to light theme');
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
+});
+
+test('the vessel diagram shows the level', async () => {
+  await phone.launch('/tool/vessel');
+  await type(phone, { level: '1.5' });
+  expect(screen.getByTestId('diagram')).toHaveAccessibleName('Vessel with liquid at 25 % of its height');
+});

@@ -1,0 +1,151 @@
+import storedFormat1 from '@tests/fixtures/storedFormat1.json';
+import { accepted, FRESH_INSTALL, tapEach, type } from '@tests/journeys/operator';
+import { memoryStore } from '@tests/support/memoryStore';
+import { phone, sendToBackground, wait } from './phoneOperator';
+
+const KEY = 'lastInputs:hydrate';
+const rowOf = (values) =>
+  JSON.stringify({ toolId: 'hydrate', values, updatedAt: '2027-01-06T06:00:00.000Z' });
+const storedValues = () => JSON.parse(memoryStore.rows.get(KEY)).values;
+const REMEMBERED = { pressure: { value: '55', unit: 'barg' }, sg: { value: '0.7', unit: '' } };
+
+/** Holds up one kind of call until the returned function is called. */
+function holdUp(heldCall, heldKey) {
+  let release;
+  const gate = new Promise((resolve) => (release = resolve));
+  memoryStore.before = (call, key) => (call === heldCall && key.startsWith(heldKey) ? gate : undefined);
+  return async () => {
+    release();
+    await wait();
+  };
+}
+
+test('what format 1 stored opens whole', async () => {
+  const rows = Object.fromEntries(
+    Object.entries(storedFormat1).map(([key, row]) => [key, JSON.stringify(row)]),
+  );
+  await phone.launch('/tool/linefill', rows);
+  await phone.holds('input-id', '1,682');
+  // This case is a row of reference/linefill.csv.
+  await phone.reads('result-value', '7.51');
+  await phone.reads('output-standard', '1,610');
+  expect(await phone.pageColour()).toBe('#0E1322');
+  await phone.relaunch('/tool/pipe');
+  await phone.reads('result-value', '134.49');
+  await phone.relaunch('/tool/converter');
+  await phone.reads('output-degF', '−40');
+  expect(await phone.storedRows()).toEqual(rows);
+});
+
+test.each([
+  '{"values":',
+  '',
+  'null',
+  '[]',
+  '42',
+  '{}',
+  rowOf([]),
+  rowOf({ pressure: 5 }),
+  rowOf({ sg: { value: 1, unit: '' } }),
+])('the row %j is deleted, and defaults are used', async (row) => {
+  await phone.launch('/tool/hydrate', { ...accepted(), [KEY]: row });
+  await phone.holds('input-pressure', '600');
+  expect(await phone.storedRows()).toEqual(accepted());
+});
+
+test('an unknown key, unit or preference costs only that field', async () => {
+  const values = {
+    ...REMEMBERED,
+    pressure: { value: '5', unit: 'furlong' },
+    colour: { value: '1', unit: '' },
+  };
+  await phone.launch('/tool/hydrate', {
+    ...accepted({ theme: 'sepia', unitSystem: 'si' }),
+    [KEY]: rowOf(values),
+  });
+  await phone.holds('input-pressure', '4000');
+  await phone.holds('input-sg', '0.7');
+});
+
+test('storage that always throws leaves the app working in memory', async () => {
+  memoryStore.before = () => {
+    throw new Error('Disk failure');
+  };
+  await phone.launch('/', FRESH_INSTALL);
+  await phone.tap('I understand');
+  await phone.tapId('tile-hydrate');
+  await type(phone, { pressure: '700' });
+  await phone.tap('Back');
+  await phone.tapId('tile-hydrate');
+  await phone.holds('input-pressure', '700');
+  await tapEach(phone, 'Back', 'Settings', 'Clear all remembered inputs', 'Clear all', 'Back');
+  await phone.tapId('tile-hydrate');
+  await phone.holds('input-pressure', '600');
+});
+
+test('nothing shows while the settings are being read', async () => {
+  const finishRead = holdUp('getItem', 'settings');
+  await phone.launch('/tool/hydrate', FRESH_INSTALL);
+  await phone.lacks('page');
+  await finishRead();
+  await phone.sees('I understand');
+  await phone.lacks('result-panel');
+});
+
+test('a slow read neither overwrites typing nor loses the other fields', async () => {
+  const finishRead = holdUp('getItem', KEY);
+  await phone.launch('/tool/hydrate', { ...accepted(), [KEY]: rowOf(REMEMBERED) });
+  await type(phone, { pressure: '7' });
+  await wait(2000);
+  await finishRead();
+  await phone.holds('input-pressure', '7');
+  await phone.holds('input-sg', '0.7');
+  await wait(500);
+  expect(storedValues()).toMatchObject({ pressure: { value: '7', unit: 'psig' }, sg: REMEMBERED.sg });
+});
+
+test('steady typing is written once every 500 ms at most', async () => {
+  await phone.launch('/tool/hydrate');
+  const writes = [];
+  memoryStore.before = (call) => void (call === 'setItem' && writes.push(Date.now()));
+  for (let key = 1; key <= 20; key += 1) {
+    await type(phone, { pressure: String(600 + key) });
+    await wait(90);
+  }
+  await wait(500);
+  expect(writes.length).toBeGreaterThanOrEqual(3);
+  for (let at = 1; at < writes.length; at += 1)
+    expect(writes[at] - writes[at - 1]).toBeGreaterThanOrEqual(500);
+  expect(storedValues().pressure.value).toBe('620');
+});
+
+test.each([
+  ['leaving the screen', () => phone.tap('Back')],
+  ['going to the background', sendToBackground],
+])('%s writes at once', async (_, leave) => {
+  await phone.launch('/tool/hydrate');
+  await type(phone, { pressure: '700' });
+  expect(memoryStore.rows.has(KEY)).toBe(false);
+  await leave();
+  expect(storedValues().pressure.value).toBe('700');
+});
+
+test('Clear all resets an open screen, and outlasts a slow write', async () => {
+  await phone.launch('/tool/converter', { ...accepted(), 'lastInputs:retired': '{}' });
+  const finishWrite = holdUp('setItem', 'lastInputs:');
+  await type(phone, { pressure: '7' });
+  await tapEach(phone, 'Atmosphere: 14.696 psia', 'Clear all remembered inputs', 'Clear all', 'Back');
+  await finishWrite();
+  await wait(1000);
+  await phone.holds('input-pressure', '100');
+  expect(await phone.storedRows()).toEqual(accepted());
+});
+
+test('Clear all outlasts a slow read', async () => {
+  const finishRead = holdUp('getItem', KEY);
+  await phone.launch('/tool/hydrate', { ...accepted(), [KEY]: rowOf(REMEMBERED) });
+  await tapEach(phone, 'Back', 'Settings', 'Clear all remembered inputs', 'Clear all', 'Back');
+  await finishRead();
+  await phone.tapId('tile-hydrate');
+  await phone.holds('input-pressure', '600');
+});
