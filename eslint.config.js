@@ -8,7 +8,7 @@ const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/**', '@react-nati
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts'] },
+  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'bench/build', 'test-results', 'expo-env.d.ts'] },
   expo,
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

@@ -82,7 +82,7 @@ export function MethodPage({ methodId, toolId }: { methodId: string; toolId?: st
           <Lines lines={describeAccuracy(method, display)} />
         </Section>
         <Section title="Citation">
-          <AppText>{method.citation}</AppText>
+          <AppText type="strong">{method.citation}</AppText>
           <AppText tone="inkQuiet">{method.linkNote}</AppText>
           <Rule />
           <SourceRow method={method} />

@@ -30,13 +30,13 @@ test('on a short screen the flag stays in view while typing, and the bar leads t
 }) => {
   await page.setViewportSize({ width: 390, height: 520 });
   await app.launch('/tool/expander');
-  await type(app, { p2: '100' });
-  await app.reads('result-bar', /°F.*isentropic.*Estimate only.*Outside checked range/);
+  await type(app, { p2: '150' });
+  await app.reads('result-bar', /Estimate only.*°F.*isentropic.*Outside checked range/);
   await expect(page.getByTestId('result-bar')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('input-p2')).toBeInViewport({ ratio: 1 });
   await page.getByTestId('result-bar').getByRole('button').tap();
   await expect(page.getByTestId('result-value')).toBeInViewport();
-  await expect(page.getByTestId('flag-checked').first()).toBeInViewport();
+  await expect(page.getByTestId('flag-checked')).toBeInViewport();
   await app.lacks('result-bar');
 });
 

@@ -19,7 +19,7 @@ test('while the keyboard is up, a bar keeps the value, method, flag and estimate
   await type(phone, { depression: '30', water: '5' });
   await phone.reads(
     'result-bar',
-    /109 gal\/d.*Hammerschmidt.*Estimate only.*Outside published range.*29.1 wt%/,
+    /Estimate only.*109 gal\/d.*Hammerschmidt.*Outside published range.*29.1 wt%/,
   );
   await moveKeyboard('Hide');
   await phone.lacks('result-bar');

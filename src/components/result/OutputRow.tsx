@@ -8,6 +8,7 @@ import type { OutputText } from '@/format/outputText';
 import { currentSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
+import type { TypeStep } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { UnitChip } from '../inputs/UnitChip';
 
@@ -19,6 +20,13 @@ interface Props extends OutputText {
 
 /** With less room than this, at normal text size, the value moves under its name. */
 const LEAST_NAME_WIDTH = 104;
+
+/** A long number is set smaller, since one broken over two lines reads as two numbers. */
+function typeOf({ text, hasValue, isMain }: Props): TypeStep {
+  if (isMain) return text.length <= 7 ? 'result' : text.length <= 10 ? 'display' : 'title';
+  if (!hasValue) return 'label';
+  return text.length <= 10 ? 'heading' : 'row';
+}
 
 export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
   const { output, label, text, hasValue, unit, unitLabel, base, flagged, isMain, onEdit } = props;
@@ -41,7 +49,7 @@ export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
   const value = (
     <AppText
       testID={isMain ? 'result-value' : `output-${output.key}`}
-      type={isMain ? 'result' : hasValue ? 'heading' : 'label'}
+      type={typeOf(props)}
       tone={flagged && !isMain ? 'cautionText' : 'ink'}
       style={[styles.value, isMain && styles.mainValue]}
     >

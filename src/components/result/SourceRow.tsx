@@ -1,8 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Method } from '@/domain/methods/types';
 import { openExternal } from '@/lib/openExternal';
 import { showToast } from '@/state/toast';
+import { GAP } from '@/theme/metrics';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -21,12 +22,14 @@ export const SourceRow = memo(function SourceRow({ method }: { method: Method })
   return (
     <>
       <Touch testID="source" surface="bare" onPress={() => setIsAsking(true)}>
-        <AppText tone="inkQuiet" style={styles.words}>
+        <View style={styles.words}>
           <AppText type="row" tone="brandInk">
             Source
           </AppText>
-          {`  ${method.shortCitation}`}
-        </AppText>
+          <AppText type="label" tone="inkQuiet" style={styles.citation}>
+            {method.shortCitation}
+          </AppText>
+        </View>
         <Icon name="open-in-new" />
       </Touch>
       {isAsking && (
@@ -49,4 +52,7 @@ export const SourceRow = memo(function SourceRow({ method }: { method: Method })
   );
 });
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: GAP.tight },
+  citation: { flexShrink: 1 },
+});

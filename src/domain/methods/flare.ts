@@ -7,7 +7,7 @@ export const tipMach: Method = {
   name: 'Flare tip Mach check (API 521)',
   estimates: 'The speed of gas leaving a flare tip, as a share of the speed of sound.',
   equations: [
-    'v = Q × 1,000,000/86,400 × (14.696/Patm) × (T/519.67)/A',
+    'v = Q × 1,000,000 / 86,400 × (14.696/Patm) × (T/519.67)/A',
     'c = sqrt(k × 49720.07 × T/M)',
     'Mach = v/c',
   ],

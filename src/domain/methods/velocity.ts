@@ -7,7 +7,7 @@ export const erosional: Method = {
   name: 'API RP 14E erosional velocity',
   estimates: 'The speed of gas in a pipe, and the erosional limit to compare it with.',
   equations: [
-    'v = Q × 1,000,000/86,400 × (14.696/P) × (T/519.67) × Z/A',
+    'v = Q × 1,000,000 / 86,400 × (14.696/P) × (T/519.67) × Z/A',
     'd = P × M / (Z × 10.731577 × T)',
     'Ve = C / sqrt(d)',
   ],

@@ -40,18 +40,20 @@ export function ResultBar({ result, main, onShowResult, onNext }: Props): ReactE
         style={styles.summary}
         onPress={showResult}
       >
-        <View style={styles.value}>
-          <AppText type="compact" tone="inkQuiet">
+        <View style={styles.line}>
+          <AppText type="compact" tone="inkQuiet" style={styles.label}>
             {main.label}
           </AppText>
-          <AppText type="title">{main.hasValue ? withUnit(main.text, main.unitLabel) : main.text}</AppText>
-        </View>
-        <View style={styles.method}>
-          <AppText type="compactStrong" tone="brandInk" style={styles.right}>
-            {result.methodId && METHODS[result.methodId].name}
-          </AppText>
-          <AppText type="compact" tone="inkQuiet" style={styles.right}>
+          <AppText type="compact" tone="inkQuiet">
             {ESTIMATE_ONLY}
+          </AppText>
+        </View>
+        <View style={[styles.line, styles.wrapping]}>
+          <AppText type="title" style={styles.shrinking}>
+            {main.hasValue ? withUnit(main.text, main.unitLabel) : main.text}
+          </AppText>
+          <AppText type="compactStrong" tone="brandInk" style={styles.shrinking}>
+            {result.methodId && METHODS[result.methodId].name}
           </AppText>
         </View>
       </Touch>
@@ -98,10 +100,16 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.raised,
   },
-  summary: { justifyContent: 'space-between' },
-  value: { flex: 1 },
-  method: { flex: 1 },
-  right: { textAlign: 'right' },
+  summary: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: GAP.tight,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  label: { flex: 1 },
+  shrinking: { flexShrink: 1 },
   keys: { flexDirection: 'row', gap: GAP.tight },
   key: { flex: 1 },
 }));
