@@ -46,11 +46,12 @@ module.exports = defineConfig([
   },
   {
     files: PURE_LAYERS.map((layer) => `src/${layer}/**`),
+    ignores: TESTS,
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
-          patterns: [{ group: PLATFORM, allowTypeImports: true, message: 'This layer is pure TypeScript.' }],
+          patterns: [{ group: PLATFORM, message: 'This layer is pure TypeScript.' }],
         },
       ],
     },

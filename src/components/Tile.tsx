@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GAP, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles } from '@/theme/theme';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBadge, type BadgeProps } from './IconBadge';
@@ -15,13 +16,10 @@ interface Props extends Partial<BadgeProps> {
   testID?: string;
 }
 
-/** Above this text size, the words need the room that the icons take. */
-const ICONS_UP_TO_SCALE = 1.4;
-
 /** A full-width row that leads somewhere. */
 export function Tile({ title, subtitle, icon, tint, ...rest }: Props): ReactElement {
   const styles = useStyles();
-  const hasRoom = useTextScale() <= ICONS_UP_TO_SCALE;
+  const hasRoom = useTextScale() <= LARGE_TEXT_SCALE;
   return (
     <Touch style={styles.tile} {...rest}>
       {icon && hasRoom && <IconBadge icon={icon} tint={tint} />}

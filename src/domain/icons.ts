@@ -1,3 +1,48 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+/**
+ * The Material Community Icons in use, with their code points. The set's own table of 7,000 names would be the
+ * largest single addition to the app's bytecode. icons.test.ts checks these against it.
+ */
+export const ICON_GLYPHS = {
+  alert: 0xf0026,
+  'alert-circle': 0xf0028,
+  'approximately-equal': 0xf0f9e,
+  'arrow-right': 0xf0054,
+  autorenew: 0xf006a,
+  'book-open-variant': 0xf14f7,
+  'chevron-down': 0xf0140,
+  'chevron-left': 0xf0141,
+  'chevron-right': 0xf0142,
+  'chevron-up': 0xf0143,
+  'circle-double': 0xf0e95,
+  'clipboard-check-outline': 0xf08a8,
+  close: 0xf0156,
+  'cog-outline': 0xf08bb,
+  'content-copy': 0xf018f,
+  'delete-outline': 0xf09e7,
+  fan: 0xf0210,
+  fire: 0xf0238,
+  'flask-outline': 0xf0096,
+  'function-variant': 0xf0871,
+  'gas-cylinder': 0xf0647,
+  'information-outline': 0xf02fd,
+  magnify: 0xf0349,
+  'math-compass': 0xf0358,
+  molecule: 0xf0bac,
+  'open-in-new': 0xf03cc,
+  pipe: 0xf07e5,
+  'plus-minus-variant': 0xf14c9,
+  restore: 0xf099b,
+  'shield-alert-outline': 0xf0ecd,
+  snowflake: 0xf0717,
+  'snowflake-thermometer': 0xf1a71,
+  speedometer: 0xf04c5,
+  'storage-tank-outline': 0xf1a76,
+  'swap-horizontal': 0xf04e1,
+  'timer-sand': 0xf051f,
+  valve: 0xf1066,
+  'water-plus-outline': 0xf150b,
+  'weather-night': 0xf0594,
+  'white-balance-sunny': 0xf05a8,
+};
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_GLYPHS;

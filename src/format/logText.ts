@@ -28,8 +28,8 @@ function section(title: string, lines: readonly string[]): string[] {
 /** The whole result as plain text, for a shift log. */
 export function logText(form: ToolForm, result: ToolResult): string {
   const outputs = describeOutputs(form, result);
-  const outputLines = outputs.map(({ label, text, hasValue, unitLabel, base = '' }) =>
-    hasValue ? withUnit(`${label}: ${withUnit(text, unitLabel)}`, base) : `${label}: ${text}`,
+  const outputLines = outputs.map(
+    ({ label, text, hasValue, unitLabel }) => `${label}: ${hasValue ? withUnit(text, unitLabel) : text}`,
   );
   const fault = faultText(result);
   const lines = [

@@ -10,14 +10,13 @@ export const NOT_CHECKED = 'not checked';
 
 export interface OutputText {
   output: OutputDef;
+  /** With the base of a standard volume or flow. */
   label: string;
   /** The digits, or words that say why there are none. */
   text: string;
   hasValue: boolean;
   unit: string;
   unitLabel: string;
-  /** "at 60 °F and 14.696 psia", for a standard volume or flow. */
-  base: string | undefined;
   flagged: boolean;
 }
 
@@ -38,9 +37,10 @@ export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[
     const value = result.outputs[output.key] ?? null;
     const unit = resultUnit(output, form.values, form.settings);
     const { label: unitLabel, base } = unitDef(output.dimension, unit);
+    const label = result.outputLabels[output.key] ?? output.label;
     return {
       output,
-      label: result.outputLabels[output.key] ?? output.label,
+      label: base ? `${label}, at ${base}` : label,
       text:
         value === null
           ? absenceOf(output, form, result)
@@ -48,7 +48,6 @@ export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[
       hasValue: value !== null,
       unit,
       unitLabel,
-      base: base && `at ${base}`,
       flagged: result.flags.some(({ quantityKey }) => quantityKey === output.key),
     };
   });

@@ -1,5 +1,5 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
 import { Page, useBodyProps } from '@/components/Page';
@@ -11,6 +11,7 @@ import { searchGlossary, type GlossaryTerm } from '@/domain/glossary';
 import { TOOLS } from '@/domain/tools';
 import type { ToolDef, ToolId } from '@/domain/tools/types';
 import { openTool } from '@/lib/navigation';
+import { COLUMN, GAP } from '@/theme/metrics';
 
 const TermTile = memo(function TermTile(props: {
   term: GlossaryTerm;
@@ -19,13 +20,28 @@ const TermTile = memo(function TermTile(props: {
   return <Tile title={props.term.term} onPress={() => props.onOpen(props.term)} />;
 });
 
+const TermList = memo(function TermList({
+  query,
+  onOpen,
+}: {
+  query: string;
+  onOpen: (term: GlossaryTerm) => void;
+}): ReactElement {
+  return (
+    <FlatList
+      {...useBodyProps()}
+      data={searchGlossary(query)}
+      renderItem={({ item }) => <TermTile term={item} onOpen={onOpen} />}
+      ListEmptyComponent={
+        <AppText tone="inkQuiet">No term matches. Try a shorter word, or its abbreviation.</AppText>
+      }
+    />
+  );
+});
+
 export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<GlossaryTerm | null>(null);
-  const renderTerm = useCallback<ListRenderItem<GlossaryTerm>>(
-    ({ item }) => <TermTile term={item} onOpen={setShown} />,
-    [],
-  );
   const openRelated = (toolId: ToolId): void => {
     setShown(null);
     openTool(toolId);
@@ -34,15 +50,10 @@ export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
   return (
     <Page>
       <PageHeader title={tool.name} group={tool.group} />
-      <FlatList
-        {...useBodyProps()}
-        data={searchGlossary(query)}
-        renderItem={renderTerm}
-        ListHeaderComponent={<SearchBox label="Search terms" query={query} onChange={setQuery} />}
-        ListEmptyComponent={
-          <AppText tone="inkQuiet">No term matches. Try a shorter word, or its abbreviation.</AppText>
-        }
-      />
+      <View style={styles.search}>
+        <SearchBox label="Search terms" query={query} onChange={setQuery} />
+      </View>
+      <TermList query={useDeferredValue(query)} onOpen={setShown} />
       {shown && (
         <Sheet title={shown.term} closeLabel="Close" onClose={() => setShown(null)}>
           <AppText>{shown.definition}</AppText>
@@ -54,3 +65,7 @@ export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { ...COLUMN, paddingHorizontal: GAP.gutter, paddingBottom: GAP.tight },
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useContext, useState, type ReactElement } from 'react';
+import { memo, useContext, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -39,8 +39,10 @@ const HomeHeader = memo(function HomeHeader(): ReactElement {
 
 export function HomePage(): ReactElement {
   const [query, setQuery] = useState('');
-  const tools = searchTools(query);
-  const isGrouped = query.trim() === '';
+  // The key paints first; tiles that come back into the list follow it.
+  const settled = useDeferredValue(query);
+  const tools = searchTools(settled);
+  const isGrouped = settled.trim() === '';
 
   // One flat list, so that a tile keeps its place in the tree as the groups give way to ranked matches.
   const rows = tools.flatMap((tool, index) => [

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { findTool } from '@/domain/tools';
+import { OpenToolProvider } from '@/state/openTool';
 import { CalculatorPage } from './calculator/CalculatorPage';
-import { ConverterPage } from './ConverterPage';
+import { ConverterPage } from './converter/ConverterPage';
 import { GlossaryPage } from './GlossaryPage';
 import { NotFoundPage } from './NotFoundPage';
 
 export function ToolPage({ toolId }: { toolId: string }): ReactElement {
   const tool = findTool(toolId);
   if (!tool) return <NotFoundPage />;
-  if (tool.id === 'converter') return <ConverterPage tool={tool} />;
   if (tool.id === 'glossary') return <GlossaryPage tool={tool} />;
-  return <CalculatorPage key={tool.id} tool={tool} />;
+  return (
+    <OpenToolProvider key={tool.id} tool={tool}>
+      {tool.id === 'converter' ? <ConverterPage tool={tool} /> : <CalculatorPage tool={tool} />}
+    </OpenToolProvider>
+  );
 }

@@ -1,6 +1,6 @@
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
-import { buildForm, entryOf } from '@/domain/form';
+import { buildForm, entryOf, type ToolForm } from '@/domain/form';
 import { TOOL_LIST } from '@/domain/tools';
 import type { ToolDef, ToolId, ToolValues } from '@/domain/tools/types';
 import { readLastInputs, removeAllLastInputs, writeLastInputs } from '@/storage/lastInputsRow';
@@ -22,6 +22,11 @@ const memoryOf = (toolId: ToolId): ToolMemory => useInputsStore.getState()[toolI
 
 export function useToolValues(toolId: ToolId): ToolValues {
   return useInputsStore((state) => (state[toolId] ?? UNREAD).values);
+}
+
+/** For a button's handler, which would otherwise have to be redrawn at every key press. */
+export function currentForm(tool: ToolDef): ToolForm {
+  return buildForm(tool, memoryOf(tool.id).values, currentSettings());
 }
 
 const unsaved = new Set<ToolId>();

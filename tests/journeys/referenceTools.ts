@@ -5,10 +5,12 @@ export const referenceTools: Journeys = {
   'Home finds tools by operators’ words': async (app) => {
     await app.launch('/');
     await app.fill('search', 'meoh');
+    await app.lacks('tile-hydrate');
     assert.deepEqual(await app.tiles(), ['methanol']);
     await app.fill('search', 'xyzzy');
     await app.sees(/No tool matches/);
     await app.tap('Clear search');
+    await app.sees('Reference');
     assert.equal((await app.tiles()).length, 16);
   },
 

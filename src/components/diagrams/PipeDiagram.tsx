@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import type { OpenTool } from '@/state/useTool';
+import { useOpenTool } from '@/state/openTool';
 import { usePalette } from '@/theme/theme';
 
 const RADIUS = 55;
 
 /** The cross-section, with the wall to scale. */
-export function PipeDiagram({ result: { outputs } }: OpenTool): ReactElement | null {
+export function PipeDiagram(): ReactElement | null {
+  const { outputs } = useOpenTool().result;
   const palette = usePalette();
   if (!outputs.id || !outputs.od) return null;
   return (

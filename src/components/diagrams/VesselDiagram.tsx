@@ -2,13 +2,14 @@ import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { tankHeight, tankOf } from '@/calc';
-import type { OpenTool } from '@/state/useTool';
+import { useOpenTool } from '@/state/openTool';
 import { usePalette } from '@/theme/theme';
 
 const [WIDTH, HEIGHT, MARGIN] = [280, 110, 2];
 
 /** The vessel to scale, with its liquid. */
-export function VesselDiagram({ form, result }: OpenTool): ReactElement {
+export function VesselDiagram(): ReactElement {
+  const { form, result } = useOpenTool();
   const palette = usePalette();
   const clipId = `vessel${useId().replace(/\W/g, '')}`;
   const { level } = result.inputs;

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { entryOf } from '@/domain/form';
 import type { InputDef } from '@/domain/tools/types';
-import type { OpenTool } from '@/state/useTool';
+import { useOpenTool } from '@/state/openTool';
 import { InputRow } from './InputRow';
 import type { FieldFocus } from './useFieldFocus';
 
 interface Props {
-  open: OpenTool;
   input: InputDef;
   focus?: FieldFocus;
   picksUnit?: boolean;
 }
 
 /** An input row, fed from an open tool. */
-export function ToolInputRow({ open: { form, result, edit }, input, ...rest }: Props): ReactElement {
+export function ToolInputRow({ input, ...rest }: Props): ReactElement {
+  const { form, result, edit } = useOpenTool();
   return (
     <InputRow
       input={input}

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSteady } from '@/lib/useSteady';
+import { useOpenTool } from '@/state/openTool';
 import { GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-export function ConstraintNote({ constraints }: { constraints: readonly string[] }): ReactElement | null {
+export function ConstraintNote(): ReactElement | null {
+  const constraints = useSteady(useOpenTool().result.constraints);
   const styles = useStyles();
   if (constraints.length === 0) return null;
   return (

@@ -4,6 +4,8 @@ import { METHODS } from '@/domain/methods';
 import type { MethodId } from '@/domain/methods/types';
 import type { ToolId } from '@/domain/tools/types';
 import { openMethod } from '@/lib/navigation';
+import { useSteady } from '@/lib/useSteady';
+import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -34,13 +36,10 @@ const MethodLink = memo(function MethodLink({ id, isMain, toolId }: LinkProps): 
 });
 
 /** The name of every method behind a result. Each opens its page. */
-export function MethodLinks({
-  methodIds,
-  toolId,
-}: {
-  methodIds: readonly MethodId[];
-  toolId: ToolId;
-}): ReactElement {
+export function MethodLinks(): ReactElement {
+  const { form, result } = useOpenTool();
+  const toolId = form.tool.id;
+  const methodIds = useSteady(result.methodIds);
   return (
     <View testID="methods" style={styles.row}>
       {methodIds.map((id, index) => (

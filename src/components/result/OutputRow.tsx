@@ -8,7 +8,7 @@ import type { OutputText } from '@/format/outputText';
 import { currentSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
-import type { TypeStep } from '@/theme/typography';
+import { mainNumberType, numberType } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { UnitChip } from '../inputs/UnitChip';
 
@@ -21,15 +21,8 @@ interface Props extends OutputText {
 /** With less room than this, at normal text size, the value moves under its name. */
 const LEAST_NAME_WIDTH = 104;
 
-/** A long number is set smaller, since one broken over two lines reads as two numbers. */
-function typeOf({ text, hasValue, isMain }: Props): TypeStep {
-  if (isMain) return text.length <= 7 ? 'result' : text.length <= 10 ? 'display' : 'title';
-  if (!hasValue) return 'label';
-  return text.length <= 10 ? 'heading' : 'row';
-}
-
 export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
-  const { output, label, text, hasValue, unit, unitLabel, base, flagged, isMain, onEdit } = props;
+  const { output, label, text, hasValue, unit, unitLabel, flagged, isMain, onEdit } = props;
   const nameWidth = LEAST_NAME_WIDTH * useTextScale();
   const chip = onEdit && (
     <UnitChip
@@ -41,15 +34,14 @@ export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
   );
   const name = (
     <AppText type="label" tone="inkQuiet" style={!isMain && [styles.name, { flexBasis: nameWidth }]}>
-      {base ? `${label}, ${base}` : label}
+      {label}
     </AppText>
   );
-  // A converter's row is named by its unit already.
-  const digits = chip || !hasValue || label === unitLabel ? text : withUnit(text, unitLabel);
+  const digits = chip || !hasValue ? text : withUnit(text, unitLabel);
   const value = (
     <AppText
       testID={isMain ? 'result-value' : `output-${output.key}`}
-      type={typeOf(props)}
+      type={isMain ? mainNumberType(text) : hasValue ? numberType(text) : 'label'}
       tone={flagged && !isMain ? 'cautionText' : 'ink'}
       style={[styles.value, isMain && styles.mainValue]}
     >
@@ -68,10 +60,14 @@ export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
   ) : (
     <View style={styles.row}>
       {name}
-      <View style={styles.reading}>
-        {value}
-        {chip}
-      </View>
+      {chip ? (
+        <View style={styles.reading}>
+          {value}
+          {chip}
+        </View>
+      ) : (
+        value
+      )}
     </View>
   );
 });

@@ -1,37 +1,43 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
+import { evaluateForm } from '@/calc';
+import type { ToolDef } from '@/domain/tools/types';
 import { logText } from '@/format/logText';
 import { feelCopied } from '@/lib/haptics';
-import { replaceInputs } from '@/state/inputs';
+import { currentForm, replaceInputs } from '@/state/inputs';
+import { useOpenTool } from '@/state/openTool';
 import { showToast } from '@/state/toast';
-import type { OpenTool } from '@/state/useTool';
 import { ActionButton, ButtonRow } from '../ActionButton';
 
-export function ResultActions({ form, result }: OpenTool): ReactElement {
-  const { tool, values } = form;
-  const canCopy =
-    Object.keys(result.fieldErrors).length === 0 &&
-    Object.values(result.outputs).some((value) => value !== null);
+function reset(tool: ToolDef): void {
+  const { values } = currentForm(tool);
+  replaceInputs(tool.id, {});
+  showToast({ text: 'Inputs reset', undo: () => replaceInputs(tool.id, values) });
+}
 
-  const reset = (): void => {
-    replaceInputs(tool.id, {});
-    showToast({ text: 'Inputs reset', undo: () => replaceInputs(tool.id, values) });
-  };
-  const copy = async (): Promise<void> => {
-    const copied = await setStringAsync(logText(form, result)).catch(() => false);
-    if (copied) feelCopied();
-    showToast({ text: copied ? 'Result copied' : 'Could not copy the result.' });
-  };
+async function copy(tool: ToolDef): Promise<void> {
+  const form = currentForm(tool);
+  const copied = await setStringAsync(logText(form, evaluateForm(form))).catch(() => false);
+  if (copied) feelCopied();
+  showToast({ text: copied ? 'Result copied' : 'Could not copy the result.' });
+}
 
+export function ResultActions(): ReactElement {
+  const {
+    form: { tool },
+    result,
+    outputs,
+  } = useOpenTool();
+  const canCopy = Object.keys(result.fieldErrors).length === 0 && outputs.some(({ hasValue }) => hasValue);
   return (
     <ButtonRow>
-      <ActionButton label="Reset inputs" icon="restore" onPress={reset} />
+      <ActionButton label="Reset inputs" icon="restore" onPress={() => reset(tool)} />
       <ActionButton
         label="Copy result"
         icon="content-copy"
         surface="solid"
         disabled={!canCopy}
-        onPress={copy}
+        onPress={() => copy(tool)}
       />
     </ButtonRow>
   );

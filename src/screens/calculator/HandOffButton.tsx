@@ -3,30 +3,27 @@ import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { Sheet } from '@/components/Sheet';
 import { ToolTile } from '@/components/ToolTile';
 import { TOOLS } from '@/domain/tools';
-import type { ToolId } from '@/domain/tools/types';
+import type { ToolDef, ToolId } from '@/domain/tools/types';
 import { fromEngine } from '@/domain/units';
 import { toFieldText, TYPED_FIGURES } from '@/format/number';
-import type { OutputText } from '@/format/outputText';
 import { openTool } from '@/lib/navigation';
 import { editInputs } from '@/state/inputs';
-import type { OpenTool } from '@/state/useTool';
+import { useOpenTool } from '@/state/openTool';
 
 /** Sends an output, with all its digits, to the same input of another tool. */
 export function HandOffButton({
-  open,
-  outputs,
+  handOff,
 }: {
-  open: OpenTool;
-  outputs: readonly OutputText[];
+  handOff: NonNullable<ToolDef['handOff']>;
 }): ReactElement | null {
+  const { result, outputs } = useOpenTool();
   const [isAsking, setIsAsking] = useState(false);
-  const { handOff } = open.form.tool;
-  const sent = outputs.find(({ output }) => output.key === handOff?.key);
-  const value = sent && open.result.outputs[sent.output.key];
-  if (!handOff || !sent || !value) return null;
+  const sent = outputs.find(({ output }) => output.key === handOff.key);
+  const value = sent && result.outputs[sent.output.key];
+  if (!sent || !value) return null;
 
   const send = (toolId: ToolId): void => {
-    const exact = fromEngine(value, sent.output.dimension, sent.unit, open.result.context);
+    const exact = fromEngine(value, sent.output.dimension, sent.unit, result.context);
     editInputs(TOOLS[toolId], {
       [handOff.key]: { value: toFieldText(exact, TYPED_FIGURES), unit: sent.unit },
     });

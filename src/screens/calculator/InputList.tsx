@@ -1,16 +1,32 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, memo, useState, type ReactElement } from 'react';
 import { totalsOneHundred } from '@/calc';
-import { ActionButton, ButtonRow } from '@/components/ActionButton';
+import { ActionButton } from '@/components/ActionButton';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { ToolInputRow } from '@/components/inputs/ToolInputRow';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
 import { isAtDefault } from '@/domain/form';
 import type { InputDef } from '@/domain/tools/types';
 import { printTotal } from '@/format/statusText';
-import type { OpenTool } from '@/state/useTool';
+import { useOpenTool } from '@/state/openTool';
 
-export function InputList({ open, focus }: { open: OpenTool; focus: FieldFocus }): ReactElement {
-  const { form, result } = open;
+const FoldButton = memo(function FoldButton({
+  isUnfolded,
+  onChange,
+}: {
+  isUnfolded: boolean;
+  onChange: (isUnfolded: boolean) => void;
+}): ReactElement {
+  return (
+    <ActionButton
+      label={isUnfolded ? 'Fewer inputs' : 'More inputs'}
+      icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+      onPress={() => onChange(!isUnfolded)}
+    />
+  );
+});
+
+export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
+  const { form, result } = useOpenTool();
   const folded = form.inputs.filter((input) => input.folded);
   const mustUnfold = folded.some(
     (input) =>
@@ -25,7 +41,7 @@ export function InputList({ open, focus }: { open: OpenTool; focus: FieldFocus }
   const lastShare = form.inputs.filter(({ share }) => share).pop();
   const row = (input: InputDef): ReactElement => (
     <Fragment key={input.key}>
-      <ToolInputRow open={open} input={input} focus={focus} />
+      <ToolInputRow input={input} focus={focus} />
       {input === lastShare && result.total !== null && (
         <FieldMessage
           testID="total"
@@ -40,15 +56,7 @@ export function InputList({ open, focus }: { open: OpenTool; focus: FieldFocus }
     <>
       {form.inputs.filter((input) => !input.folded).map(row)}
       {isUnfolded && folded.map(row)}
-      {folded.length > 0 && !mustUnfold && (
-        <ButtonRow>
-          <ActionButton
-            label={isUnfolded ? 'Fewer inputs' : 'More inputs'}
-            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
-            onPress={() => setIsUnfolded(!isUnfolded)}
-          />
-        </ButtonRow>
-      )}
+      {folded.length > 0 && !mustUnfold && <FoldButton isUnfolded={isUnfolded} onChange={setIsUnfolded} />}
     </>
   );
 }

@@ -6,25 +6,27 @@ import { FlagBanner } from '@/components/result/FlagBanner';
 import { Touch } from '@/components/Touch';
 import { ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { METHODS } from '@/domain/methods';
-import type { ToolResult } from '@/domain/result';
 import { withUnit } from '@/format/display';
-import type { OutputText } from '@/format/outputText';
 import { faultText, printTotal } from '@/format/statusText';
+import { useOpenTool } from '@/state/openTool';
 import { COLUMN, GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
 interface Props {
-  result: ToolResult;
-  main: OutputText;
   onShowResult: () => void;
   /** Given while the keyboard is up: a decimal pad has no Next or Done of its own. */
   onNext?: () => void;
 }
 
 /** Keeps the value, method, first flag and estimate line in view while the panel is not. */
-export function ResultBar({ result, main, onShowResult, onNext }: Props): ReactElement {
+export function ResultBar({ onShowResult, onNext }: Props): ReactElement | null {
+  const {
+    result,
+    outputs: [main],
+  } = useOpenTool();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  if (!main) return null;
   const [flag, ...others] = result.flags;
   const fault = flag ? null : faultText(result);
   const showResult = (): void => {

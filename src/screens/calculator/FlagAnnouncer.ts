@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
-import type { ToolResult } from '@/domain/result';
 import { announce } from '@/lib/announce';
+import { useOpenTool } from '@/state/openTool';
 
 /** Tells a screen reader of each flag once, when it is raised. */
-export function useFlagAnnouncements({ flags, fieldErrors }: ToolResult): void {
+export function FlagAnnouncer(): null {
+  const { flags, fieldErrors } = useOpenTool().result;
   const heard = useRef<readonly string[]>([]);
   useEffect(() => {
     const raised = flags.filter(({ key }) => !heard.current.includes(key));
@@ -12,4 +13,5 @@ export function useFlagAnnouncements({ flags, fieldErrors }: ToolResult): void {
     const kept = Object.keys(fieldErrors).length > 0 ? heard.current : [];
     heard.current = [...new Set([...kept, ...flags.map(({ key }) => key)])];
   }, [flags, fieldErrors]);
+  return null;
 }
