@@ -2,6 +2,8 @@ export type Parsed = { value: number } | { error: string; alternatives?: readonl
 
 const LONGEST_TEXT = 32;
 
+/** Nearly all input, read without the steps below. */
+const SIMPLE = /^-?\d{1,15}(\.\d{0,15})?$/;
 const SIGN = /^([+\-−–‑－])\s*/;
 const EXPONENT = /e[+-]?\d+$/i;
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -43,6 +45,7 @@ function causeOfRefusal(digits: string): string {
 
 /** Reads the whole of a typed number, or says why it cannot. It never guesses, and never uses part of the text. */
 export function parseNumber(typed: string, commaIsDecimal: boolean): Parsed {
+  if (SIMPLE.test(typed)) return { value: Number(typed) || 0 };
   const text = toWesternDigits(typed).trim();
   if (text === '') return { error: 'Enter a number.' };
   if (text.length > LONGEST_TEXT) return { error: `Too long: use at most ${LONGEST_TEXT} characters.` };

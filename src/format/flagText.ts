@@ -1,7 +1,7 @@
 import { isFilled } from '@/domain/form';
 import type { Quantity } from '@/domain/measures';
 import type { RangeKind, ValidityRange } from '@/domain/methods/types';
-import { printShown, showQuantity, withUnit, type Display } from './display';
+import { printShown, showQuantity, withUnit, type Display, type Shown } from './display';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, roundToFigures, toFigures } from './number';
 
 export const RANGE_HEADINGS: Record<RangeKind, string> = {
@@ -24,24 +24,28 @@ export function originOf(key: string, display: Display): Compared['origin'] {
   return isFilled(display, key) ? 'typed' : 'estimate';
 }
 
+function printSide(shown: Shown, origin: Compared['origin'], figures: number): string {
+  return origin === 'estimate'
+    ? withUnit(toFigures(shown.value, figures), shown.label)
+    : printShown(shown, figures);
+}
+
 /** Prints a value and its limit, adding digits until the printed pair compares as the real pair does. */
-export function printPair(of: Quantity, pair: readonly [Compared, Compared], display: Display): string[] {
-  const sides = pair.map(({ value, origin }) => ({ ...showQuantity(value, of, display), origin }));
-  const order = (least: number): number => {
-    const [a = 0, b = 0] = sides.map(({ value, origin }) =>
-      roundToFigures(value, Math.max(least, FIGURES[origin])),
-    );
-    return Math.sign(a - b);
-  };
-  const realOrder = order(MOST_FIGURES);
-  let least = ESTIMATE_FIGURES;
-  while (order(least) !== realOrder) least += 1;
-  return sides.map((side) => {
-    const figures = Math.max(least, FIGURES[side.origin]);
-    return side.origin === 'estimate'
-      ? withUnit(toFigures(side.value, figures), side.label)
-      : printShown(side, figures);
-  });
+export function printPair(
+  of: Quantity,
+  [value, limit]: readonly [Compared, Compared],
+  display: Display,
+): string[] {
+  const a = showQuantity(value.value, of, display);
+  const b = showQuantity(limit.value, of, display);
+  for (let least = ESTIMATE_FIGURES; ; least += 1) {
+    const aFigures = Math.max(least, FIGURES[value.origin]);
+    const bFigures = Math.max(least, FIGURES[limit.origin]);
+    const gap = roundToFigures(a.value, aFigures) - roundToFigures(b.value, bFigures);
+    if (Math.sign(gap) === Math.sign(a.value - b.value) || least === MOST_FIGURES) {
+      return [printSide(a, value.origin, aFigures), printSide(b, limit.origin, bFigures)];
+    }
+  }
 }
 
 export function printLimit(limit: number, of: Quantity, display: Display): string {

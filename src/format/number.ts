@@ -10,7 +10,8 @@ export function roundToFigures(value: number, figures: number): number {
 }
 
 function assemble(negative: boolean, whole: string, fraction: string): string {
-  return (negative ? MINUS : '') + whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction && `.${fraction}`);
+  const grouped = whole.length > 3 ? whole.replace(/\B(?=(\d{3})+$)/g, ',') : whole;
+  return (negative ? MINUS : '') + grouped + (fraction && `.${fraction}`);
 }
 
 /** Significant figures in plain digits, keeping trailing zeros: 3,370 and 19.0, never 3.37e+3. */

@@ -24,6 +24,9 @@ export function MethodListPage(): ReactElement {
             onPress={() => openMethod(id)}
           />
         ))}
+        <AppText type="label" tone="inkQuiet">
+          Set in Onest, © 2021 The Onest Project Authors, under the SIL Open Font License 1.1.
+        </AppText>
       </PageBody>
     </Page>
   );

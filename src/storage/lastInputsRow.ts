@@ -1,18 +1,14 @@
-import * as v from 'valibot';
+import { record, string, type } from 'superstruct';
 import { resultUnitKey } from '@/domain/resultUnits';
 import type { Entry, ToolDef, ToolId, ToolValues } from '@/domain/tools/types';
 import { readRow, removeRow, removeRowsUnder, writeRow } from './rows';
 
 const PREFIX = 'lastInputs:';
 
-const SHAPE = v.object({
-  toolId: v.string(),
-  values: v.pipe(
-    v.custom((values) => !Array.isArray(values)),
-    v.any(),
-    v.record(v.string(), v.object({ value: v.string(), unit: v.string() })),
-  ),
-  updatedAt: v.string(),
+const SHAPE = type({
+  toolId: string(),
+  values: record(string(), type({ value: string(), unit: string() })),
+  updatedAt: string(),
 });
 
 function isKnown({ inputs, choices = [], outputs }: ToolDef, key: string, { value, unit }: Entry): boolean {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import { create, type Struct } from 'superstruct';
 import { deviceStore } from './keyValueStore';
 
 let lastChange: Promise<unknown> = Promise.resolve();
@@ -24,7 +24,7 @@ export function removeRowsUnder(prefix: string): void {
 }
 
 /** Null if the row is missing or cannot be read. One that is corrupt, or of the wrong shape, is also deleted. */
-export async function readRow<Row>(key: string, shape: v.GenericSchema<unknown, Row>): Promise<Row | null> {
+export async function readRow<Row, Schema>(key: string, shape: Struct<Row, Schema>): Promise<Row | null> {
   let text: string | null;
   try {
     text = await deviceStore.getItem(key);
@@ -32,8 +32,10 @@ export async function readRow<Row>(key: string, shape: v.GenericSchema<unknown, 
     return null;
   }
   if (text === null) return null;
-  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), shape), text);
-  if (parsed.success) return parsed.output;
-  removeRow(key);
-  return null;
+  try {
+    return create(JSON.parse(text), shape);
+  } catch {
+    removeRow(key);
+    return null;
+  }
 }

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import { enums, integer, is, nullable, number, pattern, size, string, type, type Struct } from 'superstruct';
 import {
   ATMOSPHERE_KPA,
   INITIAL_SETTINGS,
@@ -11,21 +11,32 @@ import { readRow, writeRow } from './rows';
 
 const KEY = 'settings';
 
-/** An unknown preference costs only itself. Any doubt about the acceptance spoils the row, so the disclaimer returns. */
-const SHAPE = v.object({
-  theme: v.fallback(v.picklist(THEME_CHOICES), INITIAL_SETTINGS.theme),
-  unitSystem: v.fallback(v.picklist(UNIT_SYSTEMS), INITIAL_SETTINGS.unitSystem),
-  stdCondition: v.fallback(v.picklist(STD_CONDITIONS), INITIAL_SETTINGS.stdCondition),
-  atmPressureKpa: v.fallback(
-    v.pipe(v.number(), v.minValue(ATMOSPHERE_KPA.min), v.maxValue(ATMOSPHERE_KPA.max)),
-    INITIAL_SETTINGS.atmPressureKpa,
-  ),
-  disclaimerVersion: v.pipe(v.number(), v.integer()),
-  disclaimerAcceptedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+/** Any doubt about the acceptance spoils the whole row, so the disclaimer returns. */
+const SHAPE = type({
+  disclaimerVersion: integer(),
+  disclaimerAcceptedAt: nullable(pattern(string(), /^\d{4}-\d\d-\d\dT\d\d:\d\d/)),
 });
 
 export async function readSettings(): Promise<Settings> {
-  return (await readRow(KEY, SHAPE)) ?? INITIAL_SETTINGS;
+  const row = await readRow(KEY, SHAPE);
+  if (!row) return INITIAL_SETTINGS;
+
+  /** An unknown preference costs only itself. */
+  const preference = <Key extends keyof Settings, Schema>(
+    key: Key,
+    shape: Struct<Settings[Key], Schema>,
+  ): Settings[Key] => {
+    const value = (row as Record<string, unknown>)[key];
+    return is(value, shape) ? value : INITIAL_SETTINGS[key];
+  };
+  return {
+    theme: preference('theme', enums(THEME_CHOICES)),
+    unitSystem: preference('unitSystem', enums(UNIT_SYSTEMS)),
+    stdCondition: preference('stdCondition', enums(STD_CONDITIONS)),
+    atmPressureKpa: preference('atmPressureKpa', size(number(), ATMOSPHERE_KPA.min, ATMOSPHERE_KPA.max)),
+    disclaimerVersion: row.disclaimerVersion,
+    disclaimerAcceptedAt: row.disclaimerAcceptedAt,
+  };
 }
 
 export function writeSettings(settings: Settings): void {

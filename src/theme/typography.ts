@@ -33,15 +33,6 @@ const FOR_NUMBERS: readonly TypeStep[] = ['result', 'entry', 'heading'];
 /** Above this text size, rows give up their icons or stack their parts. */
 export const LARGE_TEXT_SCALE = 1.4;
 
-/** A long number is set smaller, since one broken over two lines reads as two numbers. */
-export function numberType({ length }: string): TypeStep {
-  return length <= 10 ? 'heading' : 'row';
-}
-
-export function mainNumberType({ length }: string): TypeStep {
-  return length <= 7 ? 'result' : length <= 10 ? 'display' : 'title';
-}
-
 export function maxScaleOf(step: TypeStep): number {
   return STEPS[step][3];
 }

@@ -8,7 +8,7 @@ import type { OutputText } from '@/format/outputText';
 import { currentSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
-import { mainNumberType, numberType } from '@/theme/typography';
+import type { TypeStep } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { UnitChip } from '../inputs/UnitChip';
 
@@ -20,6 +20,12 @@ interface Props extends OutputText {
 
 /** With less room than this, at normal text size, the value moves under its name. */
 const LEAST_NAME_WIDTH = 104;
+
+/** A long number is set smaller, since one broken over two lines reads as two numbers. */
+function typeOf({ text: { length }, isMain }: Props): TypeStep {
+  if (isMain) return length <= 7 ? 'result' : length <= 10 ? 'display' : 'title';
+  return length <= 10 ? 'heading' : 'row';
+}
 
 export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
   const { output, label, text, hasValue, unit, unitLabel, flagged, isMain, onEdit } = props;
@@ -41,7 +47,7 @@ export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
   const value = (
     <AppText
       testID={isMain ? 'result-value' : `output-${output.key}`}
-      type={isMain ? mainNumberType(text) : hasValue ? numberType(text) : 'label'}
+      type={typeOf(props)}
       tone={flagged && !isMain ? 'cautionText' : 'ink'}
       style={[styles.value, isMain && styles.mainValue]}
     >

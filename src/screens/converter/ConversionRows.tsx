@@ -4,44 +4,37 @@ import { AppText } from '@/components/AppText';
 import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
-import { LARGE_TEXT_SCALE, numberType } from '@/theme/typography';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
-function Converted({ index, isStacked }: { index: number; isStacked: boolean }): ReactElement | null {
-  const row = useOpenTool().outputs[index];
-  if (!row) return null;
-  return (
-    <AppText
-      testID={`output-${row.output.key}`}
-      type={numberType(row.text)}
-      style={[styles.value, !isStacked && styles.filling]}
-    >
-      {row.text}
-    </AppText>
-  );
+/** A bare string, which React updates without redrawing the text element around it. */
+function Converted({ index }: { index: number }): string | undefined {
+  return useOpenTool().outputs[index]?.text;
 }
 
-const ConversionRow = memo(function ConversionRow({
-  index,
-  label,
-}: {
+interface RowProps {
   index: number;
+  unit: string;
   label: string;
-}): ReactElement {
-  const isStacked = useTextScale() > LARGE_TEXT_SCALE;
+}
+
+const ConversionRow = memo(function ConversionRow({ index, unit, label }: RowProps): ReactElement {
+  const isInline = useTextScale() <= LARGE_TEXT_SCALE;
   return (
-    <View accessible style={!isStacked && styles.row}>
-      <AppText type="label" tone="inkQuiet" style={!isStacked && styles.label}>
+    <View accessible style={isInline && styles.row}>
+      <AppText type="label" tone="inkQuiet" style={isInline && styles.label}>
         {label}
       </AppText>
-      <Converted index={index} isStacked={isStacked} />
+      <AppText testID={`output-${unit}`} type="row" style={[styles.value, isInline && styles.filling]}>
+        <Converted index={index} />
+      </AppText>
     </View>
   );
 });
 
 /** Every number changes at every key, so the rows stay as they are and only the numbers in them are redrawn. */
 export function ConversionRows(): ReactElement[] {
-  return useOpenTool().outputs.map(({ output, label }, index) => (
-    <ConversionRow key={output.key} index={index} label={label} />
+  return useOpenTool().outputs.map(({ unit, label }, index) => (
+    <ConversionRow key={unit} index={index} unit={unit} label={label} />
   ));
 }
 
