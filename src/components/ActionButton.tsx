@@ -21,7 +21,7 @@ export function ActionButton({ label, icon, surface = 'panel', ...rest }: Props)
   const tone = rest.disabled ? 'inkQuiet' : (INKS[surface] ?? 'brandInk');
   return (
     <Touch surface={surface} style={styles.button} {...rest}>
-      {icon && <Icon name={icon} tone={tone} size={22} />}
+      {icon && <Icon name={icon} tone={tone} size="medium" />}
       <AppText type="row" tone={tone} style={styles.label}>
         {label}
       </AppText>
@@ -37,7 +37,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 export function RoundButton({ label, icon, ...rest }: Props & { icon: IconName }): ReactElement {
   return (
     <Touch aria-label={label} style={styles.round} {...rest}>
-      <Icon name={icon} size={26} />
+      <Icon name={icon} />
     </Touch>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { PALETTES, type Tone } from '@/theme/palettes';
-import { themedStyles } from '@/theme/theme';
+import type { Tone } from '@/theme/palettes';
+import { useTextTones } from '@/theme/theme';
 import { maxScaleOf, TEXT_TYPES, type TypeStep } from '@/theme/typography';
 
 interface Props extends TextProps {
@@ -9,18 +9,9 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-const TEXT_TONES = (Object.keys(PALETTES.dark) as Tone[]).filter((tone) => /ink|text|^on/i.test(tone));
-
-const useTones = themedStyles((palette) =>
-  Object.fromEntries(TEXT_TONES.map((tone) => [tone, { color: palette[tone] }])),
-);
-
 export function AppText({ type = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
+  const tones = useTextTones();
   return (
-    <Text
-      maxFontSizeMultiplier={maxScaleOf(type)}
-      style={[TEXT_TYPES[type], useTones()[tone], style]}
-      {...rest}
-    />
+    <Text maxFontSizeMultiplier={maxScaleOf(type)} style={[TEXT_TYPES[type], tones[tone], style]} {...rest} />
   );
 }

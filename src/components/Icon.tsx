@@ -1,24 +1,32 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { ICON_GLYPHS, type IconName } from '@/domain/icons';
 import type { Tone } from '@/theme/palettes';
-import { usePalette } from '@/theme/theme';
+import { useTextTones } from '@/theme/theme';
+
+export const ICON_FONT_FILES = {
+  MaterialCommunityIcons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf'),
+};
+
+const sized = (fontSize: number): { fontFamily: string; fontSize: number } => ({
+  fontFamily: 'MaterialCommunityIcons',
+  fontSize,
+});
+
+const SIZES = StyleSheet.create({ small: sized(18), medium: sized(22), large: sized(26), logo: sized(40) });
 
 interface Props {
   name: IconName;
   tone?: Tone;
-  size?: number;
+  size?: keyof typeof SIZES;
 }
 
-const Glyph = createIconSet(
-  ICON_GLYPHS,
-  'material-community',
-  require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf'),
-);
-
-export const ICON_FONT_FILES = Glyph.font;
-
 /** Always decoration: the control that holds it carries the name. */
-export const Icon = memo(function Icon({ name, tone = 'brandInk', size = 24 }: Props): ReactElement {
-  return <Glyph aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+export const Icon = memo(function Icon({ name, tone = 'brandInk', size = 'large' }: Props): ReactElement {
+  const tones = useTextTones();
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[SIZES[size], tones[tone]]}>
+      {String.fromCodePoint(ICON_GLYPHS[name])}
+    </Text>
+  );
 });

@@ -14,7 +14,7 @@ export interface BadgeProps {
 export function IconBadge({ icon, tint = 'brand' }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: usePalette()[`${tint}Wash`] }]}>
-      <Icon name={icon} tone={`${tint}Ink`} size={26} />
+      <Icon name={icon} tone={`${tint}Ink`} />
     </View>
   );
 }

@@ -2,9 +2,9 @@ import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { chosenOption, entryOf, type ToolForm } from '@/domain/form';
 import { METHODS } from '@/domain/methods';
 import type { ToolResult } from '@/domain/result';
-import { printShown, showIn, withUnit } from './display';
+import { printShown, showIn } from './display';
 import { TYPED_FIGURES, withPlainMinus } from './number';
-import { describeOutputs } from './outputText';
+import { describeOutputs, printOutput } from './outputText';
 import { basisLines, faultText, statusLines } from './statusText';
 
 function inputLines(form: ToolForm, result: ToolResult): string[] {
@@ -28,9 +28,7 @@ function section(title: string, lines: readonly string[]): string[] {
 /** The whole result as plain text, for a shift log. */
 export function logText(form: ToolForm, result: ToolResult): string {
   const outputs = describeOutputs(form, result);
-  const outputLines = outputs.map(
-    ({ label, text, hasValue, unitLabel }) => `${label}: ${hasValue ? withUnit(text, unitLabel) : text}`,
-  );
+  const outputLines = outputs.map((output) => `${output.label}: ${printOutput(output)}`);
   const fault = faultText(result);
   const lines = [
     form.tool.name,

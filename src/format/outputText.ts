@@ -3,6 +3,7 @@ import type { ToolResult } from '@/domain/result';
 import { resultUnit } from '@/domain/resultUnits';
 import type { OutputDef } from '@/domain/tools/types';
 import { fromEngine, unitDef } from '@/domain/units';
+import { withUnit } from './display';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, toDecimals, toFigures, upToFigures } from './number';
 
 export const NO_VALUE = '—';
@@ -51,4 +52,8 @@ export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[
       flagged: result.flags.some(({ quantityKey }) => quantityKey === output.key),
     };
   });
+}
+
+export function printOutput({ text, hasValue, unitLabel }: OutputText): string {
+  return hasValue ? withUnit(text, unitLabel) : text;
 }

@@ -32,7 +32,7 @@ export function DisclaimerPage(): ReactElement {
       <PageBody>
         {!isRereading && (
           <View style={styles.mark}>
-            <Icon name="approximately-equal" tone="onBrand" size={40} />
+            <Icon name="approximately-equal" tone="onBrand" size="logo" />
           </View>
         )}
         <AppText role="heading" type="display" style={styles.spaced}>

@@ -37,11 +37,15 @@ const HomeHeader = memo(function HomeHeader(): ReactElement {
   );
 });
 
+/** At launch, the tiles below the first screenful follow by a frame. */
+const FIRST_SCREEN_TILES = 8;
+
 export function HomePage(): ReactElement {
   const [query, setQuery] = useState('');
   // The key paints first; tiles that come back into the list follow it.
   const settled = useDeferredValue(query);
-  const tools = searchTools(settled);
+  const shown = useDeferredValue(Infinity, FIRST_SCREEN_TILES);
+  const tools = searchTools(settled).slice(0, shown);
   const isGrouped = settled.trim() === '';
 
   // One flat list, so that a tile keeps its place in the tree as the groups give way to ranked matches.

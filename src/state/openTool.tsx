@@ -1,5 +1,14 @@
 import { useFocusEffect } from 'expo-router';
-import { createContext, useCallback, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { evaluateForm } from '@/calc';
 import { buildForm, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
@@ -15,7 +24,8 @@ interface OpenTool {
   edit: (edits: ToolValues) => void;
 }
 
-const OpenToolContext = createContext<OpenTool | null>(null);
+const LiveContext = createContext<OpenTool | null>(null);
+const DeferredContext = createContext<OpenTool | null>(null);
 
 /** Holds a tool's remembered inputs and live result. A key press redraws only the parts that read them. */
 export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: ReactNode }): ReactElement {
@@ -26,17 +36,26 @@ export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: 
   useFocusEffect(useCallback(() => saveInputsNow, []));
 
   const edit = useCallback((edits: ToolValues) => editInputs(tool, edits), [tool]);
-  const form = buildForm(tool, values, settings);
-  const result = evaluateForm(form);
+  const open = useMemo(() => {
+    const form = buildForm(tool, values, settings);
+    const result = evaluateForm(form);
+    return { form, result, outputs: describeOutputs(form, result), edit };
+  }, [tool, values, settings, edit]);
+  const deferred = useDeferredValue(open);
+
   return (
-    <OpenToolContext value={{ form, result, outputs: describeOutputs(form, result), edit }}>
-      {children}
-    </OpenToolContext>
+    <LiveContext value={open}>
+      <DeferredContext value={deferred}>{children}</DeferredContext>
+    </LiveContext>
   );
 }
 
-export function useOpenTool(): OpenTool {
-  const open = useContext(OpenToolContext);
+/**
+ * A part that asks for `deferred` follows a key press by a frame. The field, the main value and the flags never
+ * do, so a value is never painted without its flag.
+ */
+export function useOpenTool(timing: 'live' | 'deferred' = 'live'): OpenTool {
+  const open = useContext(timing === 'live' ? LiveContext : DeferredContext);
   if (!open) throw new Error('useOpenTool needs an OpenToolProvider above it');
   return open;
 }

@@ -17,3 +17,9 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (palett
     return (sheets[theme] ??= StyleSheet.create(build(PALETTES[theme])));
   };
 }
+
+/** A text colour for each ink of the palette. */
+export const useTextTones = themedStyles((palette) => {
+  const inks = Object.entries(palette).filter(([tone]) => /ink|text|^on/i.test(tone));
+  return Object.fromEntries(inks.map(([tone, color]) => [tone, { color }]));
+});

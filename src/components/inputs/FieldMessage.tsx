@@ -14,7 +14,7 @@ interface Props {
 export function FieldMessage({ text, isError, testID }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      {isError && <Icon name="alert-circle" tone="faultInk" size={20} />}
+      {isError && <Icon name="alert-circle" tone="faultInk" size="medium" />}
       <AppText
         testID={testID}
         type={isError ? 'strong' : 'label'}

@@ -1,17 +1,15 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { flipSign, stepUnit } from '@/calc';
 import type { Entry, InputDef, ToolValues } from '@/domain/tools/types';
 import { unitDef, type UnitContext } from '@/domain/units';
 import { withUnit } from '@/format/display';
 import { GAP } from '@/theme/metrics';
 import { ActionButton, ButtonRow } from '../ActionButton';
-import { Icon } from '../Icon';
-import { Touch } from '../Touch';
 import { FieldMessage } from './FieldMessage';
+import { InputKeys } from './InputKeys';
 import { NumberBox } from './NumberBox';
-import { PickerSheet } from './PickerSheet';
-import { UnitChip } from './UnitChip';
 import type { FieldFocus } from './useFieldFocus';
 
 /** Flat, so that a key press redraws only the rows that it changes. */
@@ -29,20 +27,21 @@ interface Props extends Entry, UnitContext {
 export const InputRow = memo(function InputRow(props: Props): ReactElement {
   const { input, value, unit, atmosphere, span, error, alternatives, flagged, onEdit, focus, picksUnit } =
     props;
-  const { key, label, dimension, units } = input;
+  const { key, dimension, units } = input;
   const unitLabel = unitDef(dimension, unit).label;
   const lastTyped = useRef<Entry>(undefined);
-  const [isPicking, setIsPicking] = useState(false);
 
   const setText = (text: string): void => {
     lastTyped.current = undefined;
     onEdit({ [key]: { value: text, unit } });
   };
-  const nextUnit = (): void => {
+  const flip = useLatestCallback(() => setText(flipSign(value)));
+  const pickUnit = useLatestCallback((id: string) => onEdit({ [key]: { value, unit: id } }));
+  const nextUnit = useLatestCallback(() => {
     const step = stepUnit(input, { value, unit }, lastTyped.current, { atmosphere, span });
     lastTyped.current = step.typed;
     onEdit({ [key]: step.entry });
-  };
+  });
 
   return (
     <View style={styles.stack}>
@@ -58,25 +57,13 @@ export const InputRow = memo(function InputRow(props: Props): ReactElement {
           onFocus={() => focus?.focused(key)}
         />
         {units.length > 1 && (
-          <View style={styles.keys}>
-            {input.signed && (
-              <Touch
-                testID={`sign-${key}`}
-                aria-label={`Plus or minus: ${label}`}
-                surface="tonal"
-                onPress={() => setText(flipSign(value))}
-              >
-                <Icon name="plus-minus-variant" />
-              </Touch>
-            )}
-            <UnitChip
-              testID={`unit-${key}`}
-              of={label}
-              unitLabel={unitLabel}
-              opensPicker={picksUnit}
-              onPress={picksUnit ? () => setIsPicking(true) : nextUnit}
-            />
-          </View>
+          <InputKeys
+            input={input}
+            unit={unit}
+            onFlipSign={flip}
+            onNextUnit={nextUnit}
+            onPickUnit={picksUnit ? pickUnit : undefined}
+          />
         )}
       </View>
       {error && <FieldMessage testID={`error-${key}`} text={error} isError />}
@@ -93,15 +80,6 @@ export const InputRow = memo(function InputRow(props: Props): ReactElement {
         </ButtonRow>
       )}
       {input.hint && <FieldMessage text={input.hint} />}
-      {isPicking && (
-        <PickerSheet
-          label="Unit"
-          options={units.map((id) => ({ id, label: unitDef(dimension, id).label }))}
-          selected={unit}
-          onSelect={(id) => onEdit({ [key]: { value, unit: id } })}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </View>
   );
 });
@@ -109,5 +87,4 @@ export const InputRow = memo(function InputRow(props: Props): ReactElement {
 const styles = StyleSheet.create({
   stack: { gap: GAP.hair },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: GAP.tight },
-  keys: { flexDirection: 'row', flexShrink: 1, gap: GAP.tight },
 });

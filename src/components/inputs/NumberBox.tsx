@@ -79,7 +79,7 @@ export function NumberBox({
       )}
       {flagged && (
         <View style={styles.mark}>
-          <Icon name="alert" tone="cautionText" size={18} />
+          <Icon name="alert" tone="cautionText" size="small" />
         </View>
       )}
     </View>

@@ -32,7 +32,7 @@ export function UnitChip({ of, unitLabel, onPress, opensPicker, testID }: Props)
       <AppText type="row" tone="brandInk" style={styles.label}>
         {unitLabel}
       </AppText>
-      <Icon name={opensPicker ? 'chevron-down' : 'autorenew'} size={18} />
+      <Icon name={opensPicker ? 'chevron-down' : 'autorenew'} size="small" />
     </Touch>
   );
 }

@@ -8,12 +8,12 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 export function ConstraintNote(): ReactElement | null {
-  const constraints = useSteady(useOpenTool().result.constraints);
+  const constraints = useSteady(useOpenTool('deferred').result.constraints);
   const styles = useStyles();
   if (constraints.length === 0) return null;
   return (
     <View testID="constraints" style={styles.note}>
-      <Icon name="information-outline" tone="noteInk" size={20} />
+      <Icon name="information-outline" tone="noteInk" size="medium" />
       <View style={styles.lines}>
         {constraints.map((text) => (
           <AppText key={text} type="label" tone="noteInk">

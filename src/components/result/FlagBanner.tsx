@@ -18,7 +18,7 @@ export const FlagBanner = memo(function FlagBanner({ heading, text, compact, tes
   return (
     <View testID={testID} accessible style={[styles.banner, compact && styles.compact]}>
       <View style={styles.headingRow}>
-        <Icon name="alert" tone="cautionInk" size={compact ? 18 : 22} />
+        <Icon name="alert" tone="cautionInk" size={compact ? 'small' : 'medium'} />
         <AppText type={compact ? 'compactStrong' : 'strong'} tone="cautionInk" style={styles.heading}>
           {heading}
         </AppText>

@@ -30,14 +30,14 @@ const MethodLink = memo(function MethodLink({ id, isMain, toolId }: LinkProps): 
       <AppText type={isMain ? 'row' : 'label'} tone="brandInk" style={styles.name}>
         {isMain ? name : shortName}
       </AppText>
-      <Icon name="chevron-right" size={isMain ? 22 : 16} />
+      <Icon name="chevron-right" size={isMain ? 'medium' : 'small'} />
     </Touch>
   );
 });
 
 /** The name of every method behind a result. Each opens its page. */
 export function MethodLinks(): ReactElement {
-  const { form, result } = useOpenTool();
+  const { form, result } = useOpenTool('deferred');
   const toolId = form.tool.id;
   const methodIds = useSteady(result.methodIds);
   return (

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { unitAfter } from '@/domain/form';
 import { chooseResultUnit } from '@/domain/resultUnits';
 import type { ToolValues } from '@/domain/tools/types';
-import { withUnit } from '@/format/display';
-import type { OutputText } from '@/format/outputText';
+import { printOutput, type OutputText } from '@/format/outputText';
 import { currentSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -28,7 +27,7 @@ function typeOf({ text: { length }, isMain }: Props): TypeStep {
 }
 
 export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
-  const { output, label, text, hasValue, unit, unitLabel, flagged, isMain, onEdit } = props;
+  const { output, label, text, unit, unitLabel, flagged, isMain, onEdit } = props;
   const nameWidth = LEAST_NAME_WIDTH * useTextScale();
   const chip = onEdit && (
     <UnitChip
@@ -43,7 +42,7 @@ export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
       {label}
     </AppText>
   );
-  const digits = chip || !hasValue ? text : withUnit(text, unitLabel);
+  const digits = chip ? text : printOutput(props);
   const value = (
     <AppText
       testID={isMain ? 'result-value' : `output-${output.key}`}

@@ -27,7 +27,7 @@ export function ResultActions(): ReactElement {
     form: { tool },
     result,
     outputs,
-  } = useOpenTool();
+  } = useOpenTool('deferred');
   const canCopy = Object.keys(result.fieldErrors).length === 0 && outputs.some(({ hasValue }) => hasValue);
   return (
     <ButtonRow>

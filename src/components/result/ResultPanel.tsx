@@ -30,7 +30,7 @@ function Warnings(): ReactElement {
 }
 
 function Status(): ReactElement | null {
-  const { form, result, outputs } = useOpenTool();
+  const { form, result, outputs } = useOpenTool('deferred');
   const lines = [...statusLines(form, result), ...basisLines(form, outputs)].join('\n');
   return lines === '' ? null : (
     <AppText testID="result-status" type="label" tone="inkQuiet">

@@ -38,6 +38,7 @@ export function CalculatorPage({ tool }: { tool: ToolDef }): ReactElement {
             {tool.handOff && <HandOffButton handOff={tool.handOff} />}
           </View>
           <ResultPanel onSummaryLayout={onSummaryLayout}>
+            <OutputRows main />
             <OutputRows />
             {Diagram && <Diagram />}
           </ResultPanel>

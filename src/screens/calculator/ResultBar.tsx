@@ -6,11 +6,36 @@ import { FlagBanner } from '@/components/result/FlagBanner';
 import { Touch } from '@/components/Touch';
 import { ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { METHODS } from '@/domain/methods';
-import { withUnit } from '@/format/display';
+import { printOutput } from '@/format/outputText';
 import { faultText, printTotal } from '@/format/statusText';
 import { useOpenTool } from '@/state/openTool';
 import { COLUMN, GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
+
+/** A bare string, which React updates without redrawing the controls around it. */
+function Live({ part }: { part: 'label' | 'value' | 'method' }): string | null {
+  const {
+    result,
+    outputs: [main],
+  } = useOpenTool();
+  if (!main || !result.methodId) return null;
+  return { label: main.label, value: printOutput(main), method: METHODS[result.methodId].name }[part];
+}
+
+function FirstWarning(): ReactElement | null {
+  const { result } = useOpenTool();
+  const [flag, ...others] = result.flags;
+  if (flag) {
+    const heading = others.length > 0 ? `${flag.heading} (+${others.length} more)` : flag.heading;
+    return <FlagBanner compact heading={heading} text={flag.finding} />;
+  }
+  const fault = faultText(result);
+  return fault === null ? null : (
+    <AppText type="compactStrong" tone="faultInk">
+      {result.total === null ? fault : `${printTotal(result.total)}. ${fault}`}
+    </AppText>
+  );
+}
 
 interface Props {
   onShowResult: () => void;
@@ -19,16 +44,9 @@ interface Props {
 }
 
 /** Keeps the value, method, first flag and estimate line in view while the panel is not. */
-export function ResultBar({ onShowResult, onNext }: Props): ReactElement | null {
-  const {
-    result,
-    outputs: [main],
-  } = useOpenTool();
+export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  if (!main) return null;
-  const [flag, ...others] = result.flags;
-  const fault = flag ? null : faultText(result);
   const showResult = (): void => {
     Keyboard.dismiss();
     onShowResult();
@@ -44,7 +62,7 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement | null 
       >
         <View style={styles.line}>
           <AppText type="compact" tone="inkQuiet" style={styles.label}>
-            {main.label}
+            <Live part="label" />
           </AppText>
           <AppText type="compact" tone="inkQuiet">
             {ESTIMATE_ONLY}
@@ -52,25 +70,14 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement | null 
         </View>
         <View style={[styles.line, styles.wrapping]}>
           <AppText type="title" style={styles.shrinking}>
-            {main.hasValue ? withUnit(main.text, main.unitLabel) : main.text}
+            <Live part="value" />
           </AppText>
           <AppText type="compactStrong" tone="brandInk" style={styles.shrinking}>
-            {result.methodId && METHODS[result.methodId].name}
+            <Live part="method" />
           </AppText>
         </View>
       </Touch>
-      {fault && (
-        <AppText type="compactStrong" tone="faultInk">
-          {result.total === null ? fault : `${printTotal(result.total)}. ${fault}`}
-        </AppText>
-      )}
-      {flag && (
-        <FlagBanner
-          compact
-          heading={others.length > 0 ? `${flag.heading} (+${others.length} more)` : flag.heading}
-          text={flag.finding}
-        />
-      )}
+      <FirstWarning />
       {onNext && (
         <View style={styles.keys}>
           <Touch surface="tonal" style={styles.key} onPress={onNext}>

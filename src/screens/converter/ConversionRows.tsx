@@ -6,9 +6,12 @@ import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
+/** Every row of each category but pressure, and as many as fit above a keyboard. */
+const ROWS_IN_VIEW = 8;
+
 /** A bare string, which React updates without redrawing the text element around it. */
 function Converted({ index }: { index: number }): string | undefined {
-  return useOpenTool().outputs[index]?.text;
+  return useOpenTool(index < ROWS_IN_VIEW ? 'live' : 'deferred').outputs[index]?.text;
 }
 
 interface RowProps {
