@@ -12,8 +12,8 @@ export interface Estimate {
   derived?: Readings;
   /** Replaces the tool's main method. */
   mainMethodId?: MethodId;
-  /** Further methods that contributed, whose flags and constraints apply. */
-  alsoUsed?: readonly MethodId[];
+  /** A method that the inputs called for, beyond those that the tool's definition names. */
+  alsoUsed?: MethodId;
   studyId?: StudyId;
   outputLabels?: Record<string, string>;
   fieldErrors?: Record<string, string>;

@@ -1,11 +1,11 @@
 import { RANKINE_OFFSET } from '@/domain/constants';
-import { buildForm, chosenOption, type ToolForm } from '@/domain/form';
+import { buildForm, chosenOption, isFilled, type ToolForm } from '@/domain/form';
 import { METHODS } from '@/domain/methods';
-import type { MethodId } from '@/domain/methods/types';
+import type { Method } from '@/domain/methods/types';
 import type { ToolResult } from '@/domain/result';
 import { ATMOSPHERE_KPA, type CalcSettings } from '@/domain/settings';
 import { TOOLS } from '@/domain/tools';
-import type { OutputDef, ToolId, ToolValues } from '@/domain/tools/types';
+import type { ChoiceOption, OutputDef, ToolId, ToolValues } from '@/domain/tools/types';
 import { engineUnit } from '@/domain/units';
 import { inUserUnits } from '@/format/display';
 import type { Estimate } from './estimate';
@@ -42,6 +42,17 @@ function runFormula(form: ToolForm, { inputs, context }: FormReading): Estimate 
   return isSound ? estimate : { ...estimate, ...refuse(CANNOT_COMPUTE) };
 }
 
+/** The main one first. Those known without running the formula stay named while a field is invalid. */
+function methodsUsed(form: ToolForm, options: readonly ChoiceOption[], estimate: Estimate): Method[] {
+  const ids = [
+    estimate.mainMethodId ?? options.find(({ methodId }) => methodId)?.methodId ?? form.tool.methodId,
+    ...[form.tool, ...options].map(({ alsoUses }) => alsoUses),
+    ...form.inputs.map(({ key, estimatedBy }) => (estimatedBy && !isFilled(form, key) ? estimatedBy : null)),
+    estimate.alsoUsed,
+  ];
+  return ids.flatMap((id) => (id ? METHODS[id] : []));
+}
+
 const unique = <T>(items: readonly T[]): T[] => [...new Set(items)];
 
 export function evaluateForm(form: ToolForm): ToolResult {
@@ -51,9 +62,7 @@ export function evaluateForm(form: ToolForm): ToolResult {
   const estimate = blocked ?? runFormula(form, reading);
 
   const options = (form.tool.choices ?? []).flatMap((choice) => chosenOption(choice, form.chosen) ?? []);
-  const methodId: MethodId | null =
-    estimate.mainMethodId ?? options.find((option) => option.methodId)?.methodId ?? form.tool.methodId;
-  const methods = methodId ? [methodId, ...(estimate.alsoUsed ?? [])].map((id) => METHODS[id]) : [];
+  const methods = methodsUsed(form, options, estimate);
 
   const readings = { ...reading.inputs, ...reading.context, ...estimate.outputs, ...estimate.derived };
   const outside = blocked ? [] : methods.flatMap((method) => rangeFlags(method, readings, display));
@@ -71,7 +80,7 @@ export function evaluateForm(form: ToolForm): ToolResult {
     unit: first ? engineUnit(first.dimension) : '',
     outputs,
     outputLabels: estimate.outputLabels ?? {},
-    methodId,
+    methodId: methods[0]?.id ?? null,
     methodIds: unique(methods.flatMap(({ id, builtFrom = [] }) => [id, ...builtFrom])),
     flags: [...crossed, ...outside],
     outOfRange: outside.map(({ key }) => key),

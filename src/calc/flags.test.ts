@@ -96,6 +96,8 @@ test.each([
   ['letdown', {}, ['jouleThomson', 'sutton', 'kareemHeat', 'kareemZ']],
   ['propane', { mode: 'gas' }, ['latentHeat', 'kareemHeat', 'sutton']],
   ['gas', { gas: 'mixture' }, ['kareemZ', 'kay']],
+  ['gas', { gas: 'mixture', C1: 80 }, ['kareemZ', 'kay']],
+  ['linefill', { length: '' }, ['linePack', 'sutton']],
   ['purge', { mode: 'cycles', cf: '' }, ['cyclePurge']],
 ])('%s %j names every method it used', (tool, fields, methodIds) => {
   expect(run(tool, fields)).toMatchObject({ methodId: methodIds[0], methodIds });

@@ -55,6 +55,7 @@ test.each([
   ['-', /no digits/],
   ['.', /no digits/],
   ['Infinity', /no digits/],
+  ['N/A', /no digits/],
   ['1.2.3', /dots or commas/],
   ['1,2,3', /dots or commas/],
   ['2..0', /dots or commas/],

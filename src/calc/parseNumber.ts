@@ -35,7 +35,7 @@ function decimalText(digits: string): string | undefined {
 }
 
 function causeOfRefusal(digits: string): string {
-  if (/[/⁄½¼¾⅛⅜⅝⅞]/.test(digits)) return 'Type a fraction as a decimal: 0.75 for 3/4.';
+  if (/\d[/⁄]\d|[½¼¾⅛⅜⅝⅞]/.test(digits)) return 'Type a fraction as a decimal: 0.75 for 3/4.';
   if (!/\d/.test(digits)) return 'Enter a number: this has no digits.';
   if (/[^\d.,\s'’+\-−–]/.test(digits)) return 'Type only the number, with no letters, units or symbols.';
   if (/[+\-−–]/.test(digits)) return 'A number has one sign, at the front.';

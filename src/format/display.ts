@@ -27,7 +27,7 @@ export function printShown({ value, label }: Shown, figures: number): string {
   return withUnit(upToFigures(value, figures), label);
 }
 
-export function showResult(value: number, measure: Measure, display: Display): Shown {
+function showResult(value: number, measure: Measure, display: Display): Shown {
   return showIn(
     value,
     measure.dimension,

@@ -6,7 +6,7 @@ import { fromEngine, unitDef } from '@/domain/units';
 import { withUnit } from './display';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, toDecimals, toFigures, upToFigures } from './number';
 
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 export const NOT_CHECKED = 'not checked';
 
 export interface OutputText {

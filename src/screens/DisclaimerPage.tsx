@@ -19,6 +19,8 @@ import { themedStyles } from '@/theme/theme';
 
 function acceptAndContinue(): void {
   acceptDisclaimer();
+  // A link that arrived while this screen was showing has stacked a second copy of it.
+  if (router.canDismiss()) router.dismissAll();
   router.replace(usePendingLink.getState().path);
 }
 

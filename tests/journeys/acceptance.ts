@@ -158,5 +158,7 @@ export const acceptance: Journeys = {
     await app.holds('input-flow', '33');
     await app.holds('input-id', '6.065');
     await app.reads('unit-id', /^in/);
+    await app.tap('Back');
+    await app.sees('Pipe schedule');
   },
 };

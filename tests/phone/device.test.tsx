@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform, StatusBar } from 'react-native';
-import { accepted, type } from '@tests/journeys/operator';
+import { accepted, FRESH_INSTALL, type } from '@tests/journeys/operator';
 import { phone } from './phoneOperator';
 
 function moveKeyboard(verb) {
@@ -77,4 +78,23 @@ test('the vessel diagram shows the level', async () => {
   await phone.launch('/tool/vessel');
   await type(phone, { level: '1.5' });
   expect(screen.getByTestId('diagram')).toHaveAccessibleName('Vessel with liquid at 25 % of its height');
+});
+
+test('focus selects the text, but never a minus that is being typed after', async () => {
+  await phone.launch('/tool/hydrate');
+  expect(screen.getByTestId('input-pressure')).toHaveProp('selectTextOnFocus', true);
+  await phone.tapId('sign-temperature');
+  fireEvent(screen.getByTestId('input-temperature'), 'focus');
+  await type(phone, { temperature: '-3' });
+  expect(screen.getByTestId('input-temperature')).toHaveProp('selectTextOnFocus', false);
+});
+
+test('a link that arrives at the disclaimer leaves no second disclaimer behind', async () => {
+  await phone.launch('/', FRESH_INSTALL);
+  await act(async () => router.push('/tool/flare'));
+  await phone.lacks('result-panel');
+  await phone.tap('I understand');
+  await phone.sees('Flare tip check');
+  await phone.tap('Back');
+  await phone.sees('Calculators');
 });

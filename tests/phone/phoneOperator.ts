@@ -24,7 +24,7 @@ export async function sendToBackground(): Promise<void> {
 let unmount: (() => void) | undefined;
 
 /** Ends the process: nothing in memory survives. */
-export async function quit(): Promise<void> {
+async function quit(): Promise<void> {
   if (!unmount) return;
   await sendToBackground();
   unmount();

@@ -3,7 +3,7 @@ import type { KeyValueStore } from '@/storage/keyValueStore';
 type Call = keyof KeyValueStore;
 
 /** The in-memory stand-in for device storage. Put corrupt text in `rows`; make a call throw or wait in `before`. */
-export class MemoryStore implements KeyValueStore {
+class MemoryStore implements KeyValueStore {
   rows = new Map<string, string>();
   before: (call: Call, key?: string) => Promise<void> | void = () => undefined;
 

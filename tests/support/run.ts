@@ -7,7 +7,7 @@ import type { ToolId, ToolValues } from '@/domain/tools/types';
 /** Fields by key: a value in the field's default unit, an option id, or a value with its unit. */
 export type Fields = Record<string, number | string | readonly [number | string, string]>;
 
-export function valuesOf(toolId: ToolId, fields: Fields): ToolValues {
+function valuesOf(toolId: ToolId, fields: Fields): ToolValues {
   const entries = Object.entries(fields).map(([key, field]) => {
     const defaultUnit = TOOLS[toolId].inputs.find((input) => input.key === key)?.defaultUnit ?? '';
     const [value, unit] = typeof field === 'object' ? field : [field, defaultUnit];

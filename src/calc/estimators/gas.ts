@@ -74,7 +74,6 @@ export function estimateGas(given: Given): Estimate {
     outputs: { z: chosen.z, molarMass, sg: molarMass / AIR_MOLAR_MASS, ...point },
     derived: { ...phase.derived, ...chosen.derived, ...acidGases, tpr },
     mainMethodId: chosen.methodId,
-    alsoUsed: ['kay'],
     refusal: chosen.refusal,
   };
 }

@@ -16,7 +16,6 @@ export function estimateLetdown({ p1, t1, p2, sg }: Given): Estimate {
   const unanswered: Estimate = {
     outputs: {},
     derived: { inletTpr: inlet.tpr, ppr: Math.max(inlet.ppr, LOWEST_PPR) },
-    alsoUsed: ['kareemZ'],
   };
   if (fallsShort(inlet.tpr, 1.05)) {
     return { ...unanswered, refusal: 'No result: the inlet is likely to be liquid or close to it.' };

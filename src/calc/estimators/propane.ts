@@ -45,7 +45,6 @@ export function estimatePropane(given: Given): Estimate {
   return {
     ...balance(given, sensibleDuty(given)),
     derived: { outletTpr: reducedState(suttonCriticals(given.sg), given.pressure, given.gasOut).tpr },
-    alsoUsed: ['kareemHeat'],
     studyId: 'chiller',
   };
 }

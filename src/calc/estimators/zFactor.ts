@@ -52,7 +52,7 @@ export function withZ(
   return {
     outputs: chosen.z === undefined ? {} : formula(chosen.z),
     derived: { ...chosen.derived, tpr, z: chosen.z },
-    alsoUsed: ['sutton', chosen.methodId],
+    alsoUsed: chosen.methodId,
     studyId: 'zGravity',
     refusal: chosen.refusal,
   };

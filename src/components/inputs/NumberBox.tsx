@@ -37,7 +37,11 @@ export function NumberBox({
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const [isFocused, setIsFocused] = useState(false);
+  const [textOnFocus, setTextOnFocus] = useState<string>();
+  const isFocused = textOnFocus !== undefined;
+  // A minus put there by the ± key must survive the digits typed after it. The answer is held while the field has
+  // focus, because Android selects the whole text again when this prop turns on.
+  const selectsOnFocus = !['', '-'].includes(textOnFocus ?? text);
   const state = error ? styles.invalid : flagged ? styles.flagged : isFocused ? styles.focused : undefined;
   const name = [input.label, unitLabel, error, flagged && 'flagged'].filter(Boolean).join(', ');
 
@@ -56,13 +60,12 @@ export function NumberBox({
           value={text}
           onChangeText={onChangeText}
           onFocus={() => {
-            setIsFocused(true);
+            setTextOnFocus(text);
             onFocus?.();
           }}
-          onBlur={() => setIsFocused(false)}
+          onBlur={() => setTextOnFocus(undefined)}
           keyboardType="decimal-pad"
-          // A minus put there by the ± key must survive the digits typed after it.
-          selectTextOnFocus={text !== '-'}
+          selectTextOnFocus={selectsOnFocus}
           autoComplete="off"
           autoCorrect={false}
           placeholder={input.whenEmpty}

@@ -48,7 +48,7 @@ export const isentropic: Method = {
       min: 1.25,
       max: 1.35,
       below: 'For natural gas the result then reads warm.',
-      above: 'A simulator’s real-gas Cp/Cv reads far too cold here; use the ideal-gas value.',
+      above: 'The result reads far too cold. Use the ideal-gas value, about 1.3, not a simulator’s Cp/Cv.',
     }),
     gasTemperature('t1', 'Inlet temperature'),
     checked(OUTLET, { min: -160, below: 'Methane itself may condense, which holds the real outlet warmer.' }),

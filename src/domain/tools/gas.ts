@@ -24,6 +24,7 @@ export const gas: ToolDef = {
     'critical',
   ],
   methodId: 'kareemZ',
+  alsoUses: 'kay',
   choices: [
     {
       key: 'gas',

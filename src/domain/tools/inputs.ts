@@ -64,7 +64,12 @@ export function heatRatioInput(k: number, more?: Partial<InputDef>): InputDef {
 
 export function zInput(more?: Partial<InputDef>): InputDef {
   const limits = { min: 0.2, excludesMin: false, max: 3 };
-  return input('z', 'Z factor', 'unitless', null, { ...limits, whenEmpty: 'Estimated', ...more });
+  return input('z', 'Z factor', 'unitless', null, {
+    ...limits,
+    whenEmpty: 'Estimated',
+    estimatedBy: 'sutton',
+    ...more,
+  });
 }
 
 export const BELOW_INLET: InputRule = {

@@ -21,6 +21,7 @@ export const letdown: ToolDef = {
     'MDMT',
   ],
   methodId: 'jouleThomson',
+  alsoUses: 'kareemZ',
   inputs: [
     input('p1', 'Inlet pressure', 'pressure', [800, 5500]),
     input('t1', 'Inlet temperature', 'temperature', [80, 27]),

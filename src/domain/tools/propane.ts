@@ -25,7 +25,7 @@ export const propane: ToolDef = {
       defaultOption: 'duty',
       options: [
         { id: 'duty', label: 'Known duty' },
-        { id: 'gas', label: 'Gas flow' },
+        { id: 'gas', label: 'Gas flow', alsoUses: 'kareemHeat' },
       ],
     },
   ],

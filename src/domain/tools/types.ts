@@ -58,6 +58,8 @@ export interface InputDef extends Quantity, Conditional {
   defaults?: Record<UnitSystem, string>;
   /** What an empty optional field means. */
   whenEmpty?: string;
+  /** The method that stands in for it while it is empty. */
+  estimatedBy?: MethodId;
   hint?: string;
   /** Has a ± key. */
   signed?: boolean;
@@ -75,6 +77,7 @@ export interface ChoiceOption {
   label: string;
   /** Replaces the tool's method. */
   methodId?: MethodId;
+  alsoUses?: MethodId;
   /** Shown with the methods' own constraints. */
   constraint?: string;
 }
@@ -121,6 +124,8 @@ export interface ToolDef {
   icon: IconName;
   keywords: readonly string[];
   methodId: MethodId | null;
+  /** A second method, whose flags and constraints apply too. */
+  alsoUses?: MethodId;
   choices?: readonly ChoiceDef[];
   inputs: readonly InputDef[];
   outputs: readonly OutputDef[];
