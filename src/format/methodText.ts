@@ -31,15 +31,14 @@ export function describeRange(range: ValidityRange, display: Display): RangeText
     limit === undefined ? undefined : printLimit(limit, range, display),
   );
   const span = min && max ? `from ${min} to ${max}` : min ? `down to ${min}` : `up to ${max}`;
-  const details = [
-    range.scope,
-    range.below && `Under ${min}: ${range.below}`,
-    range.above && `Over ${max}: ${range.above}`,
-  ];
+  const beyond =
+    min && max
+      ? [`Under ${min}: ${range.below}`, `Over ${max}: ${range.above}`]
+      : [range.below ?? range.above];
   return {
     label: range.label,
     limits: `${range.kind === 'published' ? 'Published' : 'Checked'} ${span}${conditionText(range, display)}`,
-    details: details.flatMap((text) => (text ? inUserUnits(text, display) : [])),
+    details: [range.scope, ...beyond].flatMap((text) => (text ? inUserUnits(text, display) : [])),
   };
 }
 

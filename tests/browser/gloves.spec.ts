@@ -35,6 +35,9 @@ for (const [topic, scenes] of Object.entries(SCENES)) {
         );
         for (const width of [320, 390]) {
           await page.setViewportSize({ width, height: 700 });
+          await page.evaluate(
+            () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+          );
           expect.soft(await layoutFaults(page), `${name} at ${width} pt`).toEqual([]);
         }
       }

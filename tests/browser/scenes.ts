@@ -31,6 +31,7 @@ export const SCENES: Record<string, Record<string, Scene>> = {
     limits: at('/tool/letdown', (app) => type(app, { t1: '-10', mdmt: '-20', hydrateTemp: '10' }), SI),
     errors: at('/tool/linefill', (app) => type(app, { id: 'x', length: '', pressure: '1,200' })),
     bigNumbers: at('/tool/linefill', (app) => type(app, { id: '47.25', length: '5000000' })),
+    converted: at('/tool/expander', (app) => app.tapId('unit-t1')),
     moreInputs: at('/tool/blowdown', (app) => app.tap('More inputs'), SI),
     cycles: at('/tool/purge', (app) => app.tap('Pressure cycles')),
     chiller: at('/tool/propane', (app) => app.tap('Gas flow'), SI),

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import type { InputDef } from '@/domain/tools/types';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -21,6 +21,7 @@ interface Props {
 
 /** Narrower than this, at normal text size, the keys beside the box move under it. */
 const LEAST_WIDTH = 118;
+const NARROW_SCREEN = 360;
 /** The text input reaches up behind the label, so that the whole box takes a tap. */
 const LABEL_OVERLAP = 26;
 
@@ -42,11 +43,15 @@ export function NumberBox({
   // A minus put there by the ± key must survive the digits typed after it. The answer is held while the field has
   // focus, because Android selects the whole text again when this prop turns on.
   const selectsOnFocus = !['', '-'].includes(textOnFocus ?? text);
+  const scale = useTextScale();
+  // Beside a ± key on the narrowest phones, six converted figures fit only in smaller type. Larger text gets its own line.
+  const isTight =
+    useWindowDimensions().width < NARROW_SCREEN && scale <= 1 && input.signed && text.length > 6;
   const state = error ? styles.invalid : flagged ? styles.flagged : isFocused ? styles.focused : undefined;
   const name = [input.label, unitLabel, error, flagged && 'flagged'].filter(Boolean).join(', ');
 
   return (
-    <View style={[styles.box, { flexBasis: LEAST_WIDTH * useTextScale() }, state && styles.thick, state]}>
+    <View style={[styles.box, { flexBasis: LEAST_WIDTH * scale }, state && styles.thick, state]}>
       <View style={styles.column}>
         <View aria-hidden style={styles.labelRow}>
           <AppText type="label" tone={flagged && !error ? 'cautionText' : 'inkQuiet'} style={styles.label}>
@@ -72,7 +77,7 @@ export function NumberBox({
           placeholderTextColor={error ? palette.inkQuiet : palette.inkHint}
           cursorColor={palette.focus}
           maxFontSizeMultiplier={maxScaleOf('entry')}
-          style={[styles.input, text === '' && styles.empty]}
+          style={[styles.input, isTight && styles.tight, text === '' && styles.empty]}
         />
       </View>
       {input.units.length === 1 && unitLabel !== '' && (
@@ -120,6 +125,7 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  tight: inputType('row'),
   empty: inputType('body'),
   trailing: { paddingRight: GAP.gutter },
   mark: { position: 'absolute', right: GAP.tight, bottom: GAP.hair, pointerEvents: 'none' },
