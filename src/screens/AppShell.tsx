@@ -12,12 +12,12 @@ import { loadSettings, useSettingsStore } from '@/state/settings';
 import { PALETTES } from '@/theme/palettes';
 import { ThemeContext } from '@/theme/theme';
 import { FONT_FILES } from '@/theme/typography';
-import { DisclaimerGate } from './DisclaimerGate';
+import { DisclaimerGate, type GatedScreen } from './DisclaimerGate';
 
 void SplashScreen.preventAutoHideAsync();
 
-function gateScreen({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-  return route.name === 'disclaimer' ? children : <DisclaimerGate>{children}</DisclaimerGate>;
+function gateScreen({ route, children }: GatedScreen): ReactElement {
+  return <DisclaimerGate route={route}>{children}</DisclaimerGate>;
 }
 
 /** Holds the splash until the settings and fonts are read, then shows the themed stack. */

@@ -21,7 +21,7 @@ function acceptAndContinue(): void {
   acceptDisclaimer();
   // A link that arrived while this screen was showing has stacked a second copy of it.
   if (router.canDismiss()) router.dismissAll();
-  router.replace(usePendingLink.getState().path);
+  router.replace(usePendingLink.getState().href);
 }
 
 /** The button follows the text, so on a small screen it is reached only by scrolling through all of it. */

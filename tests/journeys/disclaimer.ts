@@ -28,6 +28,20 @@ export const disclaimer: Journeys = {
     ]),
   ),
 
+  'every kind of address goes on after the disclaimer': async (app) => {
+    const pages = {
+      '/disclaimer': 'Calculators',
+      '/methods': 'Methods',
+      '/methods/kay': 'Equation',
+      '/no/such/page': 'Page not found',
+    };
+    for (const [path, text] of Object.entries(pages)) {
+      await app.launch(path, FRESH_INSTALL);
+      await app.tap('I understand');
+      await app.sees(text);
+    }
+  },
+
   'reading the disclaimer again keeps the first acceptance': async (app) => {
     await app.launch('/settings');
     await app.tap('Re-read disclaimer');

@@ -94,7 +94,7 @@ test('a link that arrives at the disclaimer leaves no second disclaimer behind',
   await act(async () => router.push('/tool/flare'));
   await phone.lacks('result-panel');
   await phone.tap('I understand');
-  await phone.sees('Flare tip check');
+  await phone.reads('methods', /Flare tip Mach check/);
   await phone.tap('Back');
   await phone.sees('Calculators');
 });

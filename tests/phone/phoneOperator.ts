@@ -47,6 +47,7 @@ async function press(element: Parameters<typeof fireEvent.press>[0]): Promise<vo
 
 export const phone: Operator = {
   async launch(path, rows = accepted()) {
+    await quit();
     memoryStore.rows = new Map(Object.entries(rows));
     await start(path);
   },
