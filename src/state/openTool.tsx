@@ -17,7 +17,7 @@ import { describeOutputs, type OutputText } from '@/format/outputText';
 import { editInputs, loadInputs, saveInputsNow, useToolValues } from './inputs';
 import { useSettings } from './settings';
 
-interface OpenTool {
+export interface OpenTool {
   form: ToolForm;
   result: ToolResult;
   outputs: readonly OutputText[];
@@ -51,10 +51,12 @@ export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: 
 }
 
 /**
- * A part that asks for `deferred` follows a key press by a frame. The field, the main value and the flags never
- * do, so a value is never painted without its flag.
+ * A `deferred` part follows a key press by a frame. A main value and its flags must share one timing, so that the
+ * value is never painted without them.
  */
-export function useOpenTool(timing: 'live' | 'deferred' = 'live'): OpenTool {
+export type Timing = 'live' | 'deferred';
+
+export function useOpenTool(timing: Timing = 'live'): OpenTool {
   const open = useContext(timing === 'live' ? LiveContext : DeferredContext);
   if (!open) throw new Error('useOpenTool needs an OpenToolProvider above it');
   return open;

@@ -13,7 +13,7 @@ import { NumberBox } from './NumberBox';
 import type { FieldFocus } from './useFieldFocus';
 
 /** Flat, so that a key press redraws only the rows that it changes. */
-interface Props extends Entry, UnitContext {
+export interface InputRowProps extends Entry, UnitContext {
   input: InputDef;
   error?: string;
   alternatives?: readonly string[];
@@ -24,7 +24,7 @@ interface Props extends Entry, UnitContext {
   picksUnit?: boolean;
 }
 
-export const InputRow = memo(function InputRow(props: Props): ReactElement {
+export const InputRow = memo(function InputRow(props: InputRowProps): ReactElement {
   const { input, value, unit, atmosphere, span, error, alternatives, flagged, onEdit, focus, picksUnit } =
     props;
   const { key, dimension, units } = input;

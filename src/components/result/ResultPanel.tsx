@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { METHODS } from '@/domain/methods';
 import { basisLines, faultText, statusLines } from '@/format/statusText';
-import { useOpenTool } from '@/state/openTool';
+import { useOpenTool, type Timing } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Panel, Rule } from '../Panel';
@@ -12,8 +12,8 @@ import { FlagBanner } from './FlagBanner';
 import { MethodLinks } from './MethodLinks';
 import { SourceRow } from './SourceRow';
 
-function Warnings(): ReactElement {
-  const { result } = useOpenTool();
+function Warnings({ timing }: { timing: Timing }): ReactElement {
+  const { result } = useOpenTool(timing);
   const fault = faultText(result);
   return (
     <>
@@ -40,6 +40,8 @@ function Status(): ReactElement | null {
 }
 
 interface Props {
+  /** The timing of the main value among the children. */
+  timing: Timing;
   /** Reports the part from the value down to the last flag. */
   onSummaryLayout?: (event: LayoutChangeEvent) => void;
   /** The output rows. */
@@ -47,8 +49,8 @@ interface Props {
 }
 
 /** What stands around every result: its methods, flags, constraints, estimate line and source. */
-export function ResultPanel({ onSummaryLayout, children }: Props): ReactElement {
-  const { methodId, flags } = useOpenTool().result;
+export function ResultPanel({ timing, onSummaryLayout, children }: Props): ReactElement {
+  const { methodId, flags } = useOpenTool(timing).result;
   const flagged = flags.length > 0;
   return (
     <Panel testID="result-panel" flagged={flagged}>
@@ -56,7 +58,7 @@ export function ResultPanel({ onSummaryLayout, children }: Props): ReactElement 
         {children}
         <Rule />
         <MethodLinks />
-        <Warnings />
+        <Warnings timing={timing} />
       </View>
       <Status />
       <ConstraintNote />

@@ -24,6 +24,9 @@ export function CalculatorPage({ tool }: { tool: ToolDef }): ReactElement {
   const isKeyboardUp = useKeyboardUp();
   const { isOffScreen, focus, showResult, onFrameLayout, onSummaryLayout, bodyProps, inputsProps } =
     useResultInView(isKeyboardUp);
+  const hasBar = isKeyboardUp || isOffScreen;
+  // Whichever of the bar and the panel the user is reading paints with the key.
+  const panelTiming = hasBar ? 'deferred' : 'live';
   const Diagram = tool.diagram && DIAGRAMS[tool.diagram];
   const focusNext = (): void => focus.advance(tool.inputs.map(({ key }) => key));
 
@@ -37,16 +40,14 @@ export function CalculatorPage({ tool }: { tool: ToolDef }): ReactElement {
             <InputList focus={focus} />
             {tool.handOff && <HandOffButton handOff={tool.handOff} />}
           </View>
-          <ResultPanel onSummaryLayout={onSummaryLayout}>
-            <OutputRows main />
-            <OutputRows />
+          <ResultPanel timing={panelTiming} onSummaryLayout={onSummaryLayout}>
+            <OutputRows main timing={panelTiming} />
+            <OutputRows timing="deferred" />
             {Diagram && <Diagram />}
           </ResultPanel>
           <ResultActions />
         </PageBody>
-        {(isKeyboardUp || isOffScreen) && (
-          <ResultBar onShowResult={showResult} onNext={isKeyboardUp ? focusNext : undefined} />
-        )}
+        {hasBar && <ResultBar onShowResult={showResult} onNext={isKeyboardUp ? focusNext : undefined} />}
       </View>
       <FlagAnnouncer />
     </Page>

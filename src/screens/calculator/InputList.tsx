@@ -1,8 +1,9 @@
-import { Fragment, memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { totalsOneHundred } from '@/calc';
 import { ActionButton } from '@/components/ActionButton';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
-import { ToolInputRow } from '@/components/inputs/ToolInputRow';
+import { InputRow } from '@/components/inputs/InputRow';
+import { inputRowProps } from '@/components/inputs/inputRowProps';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
 import { isAtDefault } from '@/domain/form';
 import type { InputDef } from '@/domain/tools/types';
@@ -26,7 +27,8 @@ const FoldButton = memo(function FoldButton({
 });
 
 export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
-  const { form, result } = useOpenTool();
+  const open = useOpenTool();
+  const { form, result } = open;
   const folded = form.inputs.filter((input) => input.folded);
   const mustUnfold = folded.some(
     (input) =>
@@ -38,23 +40,22 @@ export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
   const [isUnfolded, setIsUnfolded] = useState(false);
   if (mustUnfold && !isUnfolded) setIsUnfolded(true);
 
-  const lastShare = form.inputs.filter(({ share }) => share).pop();
+  const shares = form.inputs.filter(({ share }) => share);
   const row = (input: InputDef): ReactElement => (
-    <Fragment key={input.key}>
-      <ToolInputRow input={input} focus={focus} />
-      {input === lastShare && result.total !== null && (
+    <InputRow key={input.key} {...inputRowProps(open, input)} focus={focus} />
+  );
+
+  return (
+    <>
+      {shares.map(row)}
+      {result.total !== null && (
         <FieldMessage
           testID="total"
           text={printTotal(result.total)}
           isError={!totalsOneHundred(result.total)}
         />
       )}
-    </Fragment>
-  );
-
-  return (
-    <>
-      {form.inputs.filter((input) => !input.folded).map(row)}
+      {form.inputs.filter((input) => !input.share && !input.folded).map(row)}
       {isUnfolded && folded.map(row)}
       {folded.length > 0 && !mustUnfold && <FoldButton isUnfolded={isUnfolded} onChange={setIsUnfolded} />}
     </>

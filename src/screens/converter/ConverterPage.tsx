@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ChoiceRows } from '@/components/inputs/ChoiceRows';
-import { ToolInputRow } from '@/components/inputs/ToolInputRow';
+import { InputRow } from '@/components/inputs/InputRow';
+import { inputRowProps } from '@/components/inputs/inputRowProps';
 import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { ResultActions } from '@/components/result/ResultActions';
@@ -13,7 +14,10 @@ import { useOpenTool } from '@/state/openTool';
 import { ConversionRows } from './ConversionRows';
 
 function CategoryInput(): ReactElement[] {
-  return useOpenTool().form.inputs.map((input) => <ToolInputRow key={input.key} input={input} picksUnit />);
+  const open = useOpenTool();
+  return open.form.inputs.map((input) => (
+    <InputRow key={input.key} {...inputRowProps(open, input)} picksUnit />
+  ));
 }
 
 function AtmosphereTile(): ReactElement | null {
@@ -36,7 +40,7 @@ export function ConverterPage({ tool }: { tool: ToolDef }): ReactElement {
         <ChoiceRows />
         <CategoryInput />
         <AtmosphereTile />
-        <ResultPanel>
+        <ResultPanel timing="live">
           <ConversionRows />
         </ResultPanel>
         <ResultActions />
