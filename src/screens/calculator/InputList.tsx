@@ -27,7 +27,8 @@ const FoldButton = memo(function FoldButton({
 });
 
 export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
-  const open = useOpenTool();
+  // Text paints with the key. Errors and marks, which move every row under them, follow by a frame.
+  const open = { ...useOpenTool(), result: useOpenTool('deferred').result };
   const { form, result } = open;
   const folded = form.inputs.filter((input) => input.folded);
   const mustUnfold = folded.some(
