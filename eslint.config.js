@@ -2,8 +2,19 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 /** Each layer may import only from those before it. */
-const LAYERS = ['domain', 'format', 'calc', 'storage', 'lib', 'theme', 'state', 'components', 'screens'];
-const PURE_LAYERS = ['domain', 'format', 'calc'];
+const LAYERS = [
+  'domain',
+  'format',
+  'calc',
+  'lookup',
+  'storage',
+  'lib',
+  'theme',
+  'state',
+  'components',
+  'screens',
+];
+const PURE_LAYERS = ['domain', 'format', 'calc', 'lookup'];
 const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/**', '@react-native*/**', 'zustand'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
@@ -20,7 +31,7 @@ module.exports = defineConfig([
       'max-lines': ['error', { max: 200, skipBlankLines: true }],
     },
   },
-  { files: ['src/domain/glossaryEntries.ts'], rules: { 'max-lines': 'off' } },
+  { files: ['src/lookup/glossaryEntries.ts'], rules: { 'max-lines': 'off' } },
   {
     files: ['{app,src}/**'],
     ignores: TESTS,

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_PATH } from './scripts/chromium';
 
-const PORT = 8765;
+const PORT = Number(process.env.PORT ?? 8765);
 
 export default defineConfig({
   testDir: 'tests/browser',

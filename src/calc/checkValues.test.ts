@@ -27,9 +27,9 @@ test('glycol holds a rich strength only when it is above the minimum', () => {
   // 70 wt% rich from 80 wt% lean takes 7 lb of lean per lb of water, and a barrel of water is 350.154 lb.
   expect(run('glycol', { rich: 70 })).toMatchObject({
     outputs: { massRate: expect.closeTo(7 * 350.154, 2) },
-    outputLabels: { rate: 'Rate to hold the rich strength' },
+    rows: [{ label: 'Rate to hold the rich strength' }, {}, {}],
   });
-  expect(run('glycol', { rich: 20 })).toMatchObject({ value: expect.closeTo(29.25, 2), outputLabels: {} });
+  expect(run('glycol', { rich: 20 })).toMatchObject({ value: expect.closeTo(29.25, 2) });
 });
 
 test('Kareem’s Z, and Z from gravity', () => {

@@ -4,8 +4,8 @@ import { METHODS } from '@/domain/methods';
 import type { Method } from '@/domain/methods/types';
 import type { ToolResult } from '@/domain/result';
 import { ATMOSPHERE_KPA, type CalcSettings } from '@/domain/settings';
-import { TOOLS } from '@/domain/tools';
-import type { ChoiceOption, OutputDef, ToolId, ToolValues } from '@/domain/tools/types';
+import { TOOLS, type ToolId } from '@/calc/tools';
+import type { ChoiceOption, OutputDef, ToolValues } from '@/domain/toolDef';
 import { engineUnit } from '@/domain/units';
 import { inUserUnits } from '@/format/display';
 import type { Estimate } from './estimate';
@@ -37,7 +37,7 @@ function isPossible(value: number, { dimension, digits }: OutputDef): boolean {
 function runFormula(form: ToolForm, { inputs, context }: FormReading): Estimate {
   // The tool's definition is what guarantees the keys that its estimator expects.
   const given = { ...form.chosen, ...inputs, atmosphere: context.atmosphere } as never;
-  const estimate = ESTIMATORS[form.tool.id](given);
+  const estimate = ESTIMATORS[form.tool.id]?.(given) ?? refuse();
   const isSound = form.outputs.every((output) => isPossible(estimate.outputs[output.key] ?? 0, output));
   return isSound ? estimate : { ...estimate, ...refuse(CANNOT_COMPUTE) };
 }
@@ -73,15 +73,20 @@ export function evaluateForm(form: ToolForm): ToolResult {
   ];
 
   const outputs = Object.fromEntries(form.outputs.map(({ key }) => [key, estimate.outputs[key] ?? null]));
+  const methodIds = unique(methods.flatMap(({ id, builtFrom = [] }) => [id, ...builtFrom]));
   const [first] = form.outputs;
   return {
     ...reading,
     value: (first && outputs[first.key]) ?? null,
     unit: first ? engineUnit(first.dimension) : '',
     outputs,
-    outputLabels: estimate.outputLabels ?? {},
+    rows: form.outputs.map((row) => ({ ...row, label: estimate.outputLabels?.[row.key] ?? row.label })),
+    likely: {},
+    marks: [],
+    notes: [],
+    methods: methodIds.map((id) => METHODS[id]),
     methodId: methods[0]?.id ?? null,
-    methodIds: unique(methods.flatMap(({ id, builtFrom = [] }) => [id, ...builtFrom])),
+    methodIds,
     flags: [...crossed, ...outside],
     outOfRange: outside.map(({ key }) => key),
     constraints: unique(constraints).map((text) => inUserUnits(text, display)),

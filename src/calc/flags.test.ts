@@ -1,4 +1,4 @@
-import { TOOL_LIST } from '@/domain/tools';
+import { TOOL_LIST } from '@/calc/tools';
 import { psia, run } from '@tests/support/run';
 
 const SI = { unitSystem: 'si', stdCondition: 'si' };

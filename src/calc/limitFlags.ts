@@ -1,6 +1,6 @@
 import { amount } from '@/domain/measures';
 import type { ResultFlag } from '@/domain/result';
-import type { PlantLimit } from '@/domain/tools/types';
+import type { PlantLimit } from '@/domain/toolDef';
 import { inUserUnits, type Display } from '@/format/display';
 import { originOf, printPair } from '@/format/flagText';
 import type { Readings } from './estimate';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { buildForm } from '@/domain/form';
-import { TOOL_LIST } from '@/domain/tools';
+import { TOOL_LIST } from '@/calc/tools';
 import { logText } from '@/format/logText';
 import { anyCase, anySettings, between, typedCase } from '@tests/support/arbitraries';
 import { expectNear } from '@tests/support/expectNear';

@@ -1,4 +1,4 @@
-import type { Entry, InputDef } from '@/domain/tools/types';
+import type { Entry, InputDef } from '@/domain/toolDef';
 import { toEngine, type UnitContext } from '@/domain/units';
 import { printShown, showIn } from '@/format/display';
 import { EXACT_FIGURES, roundToFigures } from '@/format/number';

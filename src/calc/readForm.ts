@@ -1,6 +1,6 @@
 import { chosenOption, entryOf, isFilled, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
-import type { InputDef, InputRule } from '@/domain/tools/types';
+import type { InputDef, InputRule } from '@/domain/toolDef';
 import { unitContext } from '@/domain/units';
 import { insideHeightOf } from './estimators/vessel';
 import type { Parsed } from './parseNumber';

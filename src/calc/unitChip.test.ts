@@ -1,4 +1,4 @@
-import { TOOLS } from '@/domain/tools';
+import { TOOLS } from '@/calc/tools';
 import { stepUnit } from './unitChip';
 
 const inputOf = (tool, key) => TOOLS[tool].inputs.find((input) => input.key === key);

@@ -1,5 +1,5 @@
 import { unitAfter } from '@/domain/form';
-import type { Entry, InputDef } from '@/domain/tools/types';
+import type { Entry, InputDef } from '@/domain/toolDef';
 import { fromEngine, toEngine, type UnitContext } from '@/domain/units';
 import { EXACT_FIGURES, toFieldText } from '@/format/number';
 import { parseEntry } from './readEntry';

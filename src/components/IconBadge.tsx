@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/domain/icons';
-import type { GroupId } from '@/domain/tools/types';
+import type { GroupId } from '@/domain/toolDef';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 import { Icon } from './Icon';

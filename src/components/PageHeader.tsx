@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GROUP_NAMES } from '@/domain/tools';
-import type { GroupId } from '@/domain/tools/types';
+import { GROUP_NAMES } from '@/calc/tools';
+import type { GroupId } from '@/domain/toolDef';
 import { goBack } from '@/lib/navigation';
 import { COLUMN, GAP } from '@/theme/metrics';
 import { RoundButton } from './ActionButton';

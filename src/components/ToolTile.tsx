@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { toolSubtitle } from '@/domain/tools';
-import type { ToolDef, ToolId } from '@/domain/tools/types';
+import { toolSubtitle } from '@/calc/tools';
+import type { ToolDef } from '@/domain/toolDef';
 import { Tile } from './Tile';
 
 interface Props {
   tool: ToolDef;
-  onOpen: (toolId: ToolId) => void;
+  onOpen: (toolId: string) => void;
   testID?: string;
 }
 

@@ -9,7 +9,7 @@ import type {
   OutputDef,
   ToolDef,
   ToolValues,
-} from './tools/types';
+} from './toolDef';
 
 /** A tool with its values filled in from the defaults, and only what its choices show. */
 export interface ToolForm {

@@ -1,4 +1,6 @@
 import type { MethodId, RangeKind } from './methods/types';
+import type { MethodDef } from './methodDef';
+import type { OutputDef } from './toolDef';
 import type { StudyId } from './studies';
 import type { UnitContext } from './units';
 
@@ -18,14 +20,36 @@ export interface ResultFlag {
   inputKey?: string;
 }
 
+export interface Interval {
+  low: number;
+  high: number;
+}
+
+export interface ScaleMark {
+  /** A word or two, such as "MDMT". */
+  label: string;
+  /** In the headline's engine unit. */
+  value: number;
+  /** The limit is crossed, or close. */
+  flagged: boolean;
+}
+
 export interface ToolResult {
   /** The first output, or null when there is no answer. */
   value: number | null;
   unit: string;
   /** Unrounded, in engine units. */
   outputs: Record<string, number | null>;
-  /** Titles that replace an output's usual label for this result. */
-  outputLabels: Record<string, string>;
+  /** The outputs to show, the headline first. */
+  rows: readonly OutputDef[];
+  /** By output key, in engine units. Absent where the result is exact, unmeasured or outside a range. */
+  likely: Record<string, Interval>;
+  /** The plant's limits, to draw against the headline. */
+  marks: readonly ScaleMark[];
+  /** Sentences about this result: what was not checked, what is missing, a guideline. */
+  notes: string[];
+  /** The methods of `methodIds`. */
+  methods: readonly MethodDef[];
   /** The main method; null for the glossary, which has none. */
   methodId: MethodId | null;
   /** Every method that contributed, the main one first. */
@@ -47,4 +71,12 @@ export interface ToolResult {
   /** The study that measured this result's error, where it is not the main method's first. */
   studyId: StudyId | null;
   context: UnitContext;
+}
+
+export function hasFieldError({ fieldErrors }: Pick<ToolResult, 'fieldErrors'>): boolean {
+  return Object.keys(fieldErrors).length > 0;
+}
+
+export function isInputFlagged({ flags }: ToolResult, key: string): boolean {
+  return flags.some(({ inputKey }) => inputKey === key);
 }

@@ -1,7 +1,7 @@
 import { systemUnit } from './form';
 import type { Measure } from './measures';
 import type { CalcSettings, UnitSystem } from './settings';
-import type { ToolValues } from './tools/types';
+import type { ToolValues } from './toolDef';
 
 /** Results with the same default unit share one choice, so that a tool's temperatures or times switch together. */
 export function resultUnitKey(measure: Measure): string {

@@ -1,5 +1,5 @@
 import { offering } from './measures';
-import type { InputDef } from './tools/types';
+import type { InputDef } from './toolDef';
 import { unitContext } from './units';
 
 export const THEME_CHOICES = ['dark', 'light', 'system'] as const;

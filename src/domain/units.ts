@@ -190,3 +190,8 @@ export function fromEngine(value: number, dimension: Dimension, id: string, cont
   const def = unitDef(dimension, id);
   return shift(value, -zeroOf(def, context)) / scaleOf(def, context);
 }
+
+/** A field's unit, as its chip shows it. */
+export function fieldUnitLabel(dimension: Dimension, id: string, _context: UnitContext): string {
+  return unitDef(dimension, id).label;
+}

@@ -1,7 +1,7 @@
 import { isFilled, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import { resultUnit } from '@/domain/resultUnits';
-import type { OutputDef } from '@/domain/tools/types';
+import type { OutputDef } from '@/domain/toolDef';
 import { fromEngine, unitDef } from '@/domain/units';
 import { withUnit } from './display';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, toDecimals, toFigures, upToFigures } from './number';
@@ -34,11 +34,11 @@ function absenceOf({ needs }: OutputDef, form: ToolForm, result: ToolResult): st
 }
 
 export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[] {
-  return form.outputs.map((output) => {
+  return result.rows.map((output) => {
     const value = result.outputs[output.key] ?? null;
     const unit = resultUnit(output, form.values, form.settings);
     const { label: unitLabel, base } = unitDef(output.dimension, unit);
-    const label = result.outputLabels[output.key] ?? output.label;
+    const { label } = output;
     return {
       output,
       label: base ? `${label}, at ${base}` : label,

@@ -3,7 +3,7 @@ import { METHODS } from '@/domain/methods';
 import type { Method } from '@/domain/methods/types';
 import type { ToolResult } from '@/domain/result';
 import { ATMOSPHERE_INPUT, type CalcSettings } from '@/domain/settings';
-import type { Entry } from '@/domain/tools/types';
+import type { Entry } from '@/domain/toolDef';
 import { fromEngine, unitContext, unitDef } from '@/domain/units';
 import { inUserUnits, withUnit } from './display';
 import { hasPublishedRange, NO_PUBLISHED_RANGE } from './methodText';

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import type { MethodId } from '@/domain/methods/types';
-import type { ToolId } from '@/domain/tools/types';
 
-export function openTool(toolId: ToolId): void {
+export function openTool(toolId: string): void {
   router.navigate(`/tool/${toolId}`);
 }
 
 /** With a tool, the page prints its ranges in that tool's units. */
-export function openMethod(methodId: MethodId, toolId?: ToolId): void {
+export function openMethod(methodId: string, toolId?: string): void {
   router.navigate(`/methods/${methodId}${toolId ? `?tool=${toolId}` : ''}`);
 }
 

@@ -7,9 +7,9 @@ import { PageHeader } from '@/components/PageHeader';
 import { Sheet } from '@/components/Sheet';
 import { Tile } from '@/components/Tile';
 import { ToolTile } from '@/components/ToolTile';
-import { searchGlossary, type GlossaryTerm } from '@/domain/glossary';
-import { TOOLS } from '@/domain/tools';
-import type { ToolDef, ToolId } from '@/domain/tools/types';
+import { searchGlossary, type GlossaryTerm } from '@/lookup/glossary';
+import { TOOLS } from '@/calc/tools';
+import type { ToolDef } from '@/domain/toolDef';
 import { openTool } from '@/lib/navigation';
 import { COLUMN, GAP } from '@/theme/metrics';
 
@@ -42,7 +42,7 @@ const TermList = memo(function TermList({
 export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<GlossaryTerm | null>(null);
-  const openRelated = (toolId: ToolId): void => {
+  const openRelated = (toolId: string): void => {
     setShown(null);
     openTool(toolId);
   };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findTool } from '@/domain/tools';
+import { findTool } from '@/calc/tools';
 import { OpenToolProvider } from '@/state/openTool';
 import { CalculatorPage } from './calculator/CalculatorPage';
 import { ConverterPage } from './converter/ConverterPage';

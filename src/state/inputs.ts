@@ -1,8 +1,8 @@
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
 import { buildForm, entryOf, type ToolForm } from '@/domain/form';
-import { TOOL_LIST } from '@/domain/tools';
-import type { ToolDef, ToolId, ToolValues } from '@/domain/tools/types';
+import { TOOL_LIST } from '@/calc/tools';
+import type { ToolDef, ToolValues } from '@/domain/toolDef';
 import { readLastInputs, removeAllLastInputs, writeLastInputs } from '@/storage/lastInputsRow';
 import { currentSettings } from './settings';
 
@@ -16,11 +16,11 @@ interface ToolMemory {
 
 const UNREAD: ToolMemory = { values: {}, loaded: false };
 
-export const useInputsStore = create<Partial<Record<ToolId, ToolMemory>>>(() => ({}));
+export const useInputsStore = create<Partial<Record<string, ToolMemory>>>(() => ({}));
 
-const memoryOf = (toolId: ToolId): ToolMemory => useInputsStore.getState()[toolId] ?? UNREAD;
+const memoryOf = (toolId: string): ToolMemory => useInputsStore.getState()[toolId] ?? UNREAD;
 
-export function useToolValues(toolId: ToolId): ToolValues {
+export function useToolValues(toolId: string): ToolValues {
   return useInputsStore((state) => (state[toolId] ?? UNREAD).values);
 }
 
@@ -29,7 +29,7 @@ export function currentForm(tool: ToolDef): ToolForm {
   return buildForm(tool, memoryOf(tool.id).values, currentSettings());
 }
 
-const unsaved = new Set<ToolId>();
+const unsaved = new Set<string>();
 
 const saveSoon = throttle(
   () => {
@@ -44,7 +44,7 @@ export function saveInputsNow(): void {
   saveSoon.flush();
 }
 
-export function replaceInputs(toolId: ToolId, values: ToolValues): void {
+export function replaceInputs(toolId: string, values: ToolValues): void {
   useInputsStore.setState({ [toolId]: { values, loaded: true } });
   unsaved.add(toolId);
   saveSoon();

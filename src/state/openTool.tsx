@@ -12,7 +12,7 @@ import {
 import { evaluateForm } from '@/calc';
 import { buildForm, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
-import type { ToolDef, ToolValues } from '@/domain/tools/types';
+import type { ToolDef, ToolValues } from '@/domain/toolDef';
 import { describeOutputs, type OutputText } from '@/format/outputText';
 import { editInputs, loadInputs, saveInputsNow, useToolValues } from './inputs';
 import { useSettings } from './settings';

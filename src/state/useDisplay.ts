@@ -1,5 +1,5 @@
 import { buildForm } from '@/domain/form';
-import { findTool } from '@/domain/tools';
+import { findTool } from '@/calc/tools';
 import { unitContext } from '@/domain/units';
 import type { Display } from '@/format/display';
 import { useInputsStore } from './inputs';

@@ -1,6 +1,6 @@
 import { record, string, type } from 'superstruct';
 import { resultUnitKey } from '@/domain/resultUnits';
-import type { Entry, ToolDef, ToolId, ToolValues } from '@/domain/tools/types';
+import type { Entry, ToolDef, ToolValues } from '@/domain/toolDef';
 import { readRow, removeRow, removeRowsUnder, writeRow } from './rows';
 
 const PREFIX = 'lastInputs:';
@@ -27,7 +27,7 @@ export async function readLastInputs(tool: ToolDef): Promise<ToolValues> {
   );
 }
 
-export function writeLastInputs(toolId: ToolId, values: ToolValues): void {
+export function writeLastInputs(toolId: string, values: ToolValues): void {
   if (Object.keys(values).length === 0) removeRow(PREFIX + toolId);
   else writeRow(PREFIX + toolId, { toolId, values, updatedAt: new Date().toISOString() });
 }

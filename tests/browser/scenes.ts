@@ -1,5 +1,5 @@
 import { METHODS } from '@/domain/methods';
-import { TOOL_LIST } from '@/domain/tools';
+import { TOOL_LIST } from '@/calc/tools';
 import { accepted, FRESH_INSTALL, type, type Operator } from '@tests/journeys/operator';
 
 type Scene = (app: Operator) => Promise<void>;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { GAS_COMPONENTS } from '@/domain/gasComponents';
 import { STD_CONDITIONS, UNIT_SYSTEMS, type CalcSettings } from '@/domain/settings';
-import type { InputDef, ToolDef, ToolValues } from '@/domain/tools/types';
+import type { InputDef, ToolDef, ToolValues } from '@/domain/toolDef';
 import { fromEngine, toEngine, unitContext } from '@/domain/units';
 
 /** Evenly spread, where `fc.double` would crowd around zero. */

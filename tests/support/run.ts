@@ -1,8 +1,8 @@
 import { evaluateTool } from '@/calc';
 import type { ToolResult } from '@/domain/result';
 import { INITIAL_SETTINGS, type CalcSettings } from '@/domain/settings';
-import { TOOLS } from '@/domain/tools';
-import type { ToolId, ToolValues } from '@/domain/tools/types';
+import { TOOLS, type ToolId } from '@/calc/tools';
+import type { ToolValues } from '@/domain/toolDef';
 
 /** Fields by key: a value in the field's default unit, an option id, or a value with its unit. */
 export type Fields = Record<string, number | string | readonly [number | string, string]>;

@@ -1,4 +1,4 @@
-import { converter } from '@/domain/tools/converter';
+import { converter } from '@/calc/tools/converter';
 import type { Estimate } from '../estimate';
 
 /** Every output is the same engine value; each is printed in its own unit. */

@@ -1,4 +1,3 @@
-import type { ToolId } from '@/domain/tools/types';
 import type { Estimate } from '../estimate';
 import { estimateBlowdown } from './blowdown';
 import { restateInEveryUnit } from './converter';
@@ -16,7 +15,7 @@ import { estimateVelocity } from './velocity';
 import { estimateVessel } from './vessel';
 
 /** Each takes its tool's choices, its inputs in engine units, and `atmosphere` in psia. */
-export const ESTIMATORS: Record<ToolId, (given: never) => Estimate> = {
+export const ESTIMATORS: Record<string, (given: never) => Estimate> = {
   hydrate: estimateHydrate,
   methanol: estimateMethanol,
   glycol: estimateGlycol,

@@ -1,4 +1,4 @@
-import type { Chosen } from '@/domain/tools/types';
+import type { Chosen } from '@/domain/toolDef';
 import { jonesLiquidVolume, tankCapacity, tankHeight, type Tank } from '../correlations/tank';
 import type { Estimate } from '../estimate';
 

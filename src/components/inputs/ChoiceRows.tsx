@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { chosenOption, offeredOptions, pickOption } from '@/domain/form';
-import type { ChoiceDef, ChoiceOption, ToolDef } from '@/domain/tools/types';
+import type { ChoiceDef, ChoiceOption, ToolDef } from '@/domain/toolDef';
 import { currentForm, editInputs } from '@/state/inputs';
 import { useOpenTool } from '@/state/openTool';
 import { showToast } from '@/state/toast';

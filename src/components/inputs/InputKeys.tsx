@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { InputDef } from '@/domain/tools/types';
+import type { InputDef } from '@/domain/toolDef';
 import { unitDef } from '@/domain/units';
 import { GAP } from '@/theme/metrics';
 import { Icon } from '../Icon';

@@ -2,7 +2,7 @@ import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { flipSign, stepUnit } from '@/calc';
-import type { Entry, InputDef, ToolValues } from '@/domain/tools/types';
+import type { Entry, InputDef, ToolValues } from '@/domain/toolDef';
 import { unitDef, type UnitContext } from '@/domain/units';
 import { withUnit } from '@/format/display';
 import { GAP } from '@/theme/metrics';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
-import type { InputDef } from '@/domain/tools/types';
+import type { InputDef } from '@/domain/toolDef';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles, usePalette } from '@/theme/theme';

@@ -1,5 +1,5 @@
 import { entryOf } from '@/domain/form';
-import type { InputDef } from '@/domain/tools/types';
+import type { InputDef } from '@/domain/toolDef';
 import type { OpenTool } from '@/state/openTool';
 import type { InputRowProps } from './InputRow';
 

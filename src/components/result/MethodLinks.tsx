@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { METHODS } from '@/domain/methods';
 import type { MethodId } from '@/domain/methods/types';
-import type { ToolId } from '@/domain/tools/types';
 import { openMethod } from '@/lib/navigation';
 import { useSteady } from '@/lib/useSteady';
 import { useOpenTool } from '@/state/openTool';
@@ -14,7 +13,7 @@ import { Touch } from '../Touch';
 interface LinkProps {
   id: MethodId;
   isMain: boolean;
-  toolId: ToolId;
+  toolId: string;
 }
 
 const MethodLink = memo(function MethodLink({ id, isMain, toolId }: LinkProps): ReactElement {

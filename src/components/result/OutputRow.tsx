@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { unitAfter } from '@/domain/form';
 import { chooseResultUnit } from '@/domain/resultUnits';
-import type { ToolValues } from '@/domain/tools/types';
+import type { ToolValues } from '@/domain/toolDef';
 import { printOutput, type OutputText } from '@/format/outputText';
 import { currentSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { evaluateForm } from '@/calc';
-import type { ToolDef } from '@/domain/tools/types';
+import type { ToolDef } from '@/domain/toolDef';
 import { logText } from '@/format/logText';
 import { feelCopied } from '@/lib/haptics';
 import { currentForm, replaceInputs } from '@/state/inputs';

@@ -8,7 +8,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { OutputRows } from '@/components/result/OutputRows';
 import { ResultActions } from '@/components/result/ResultActions';
 import { ResultPanel } from '@/components/result/ResultPanel';
-import type { ToolDef } from '@/domain/tools/types';
+import type { ToolDef } from '@/domain/toolDef';
 import { useKeyboardUp } from '@/lib/useKeyboardUp';
 import { GAP } from '@/theme/metrics';
 import { FlagAnnouncer } from './FlagAnnouncer';
@@ -38,7 +38,7 @@ export function CalculatorPage({ tool }: { tool: ToolDef }): ReactElement {
           <View style={styles.inputs} {...inputsProps}>
             <ChoiceRows />
             <InputList focus={focus} />
-            {tool.handOff && <HandOffButton handOff={tool.handOff} />}
+            <HandOffButton tool={tool} />
           </View>
           <ResultPanel timing={panelTiming} onSummaryLayout={onSummaryLayout}>
             <OutputRows main timing={panelTiming} />

@@ -2,29 +2,32 @@ import { useState, type ReactElement } from 'react';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { Sheet } from '@/components/Sheet';
 import { ToolTile } from '@/components/ToolTile';
-import { TOOLS } from '@/domain/tools';
-import type { ToolDef, ToolId } from '@/domain/tools/types';
+import { findTool, TOOL_LIST } from '@/calc/tools';
+import type { ToolDef } from '@/domain/toolDef';
 import { fromEngine } from '@/domain/units';
 import { toFieldText, TYPED_FIGURES } from '@/format/number';
 import { openTool } from '@/lib/navigation';
-import { editInputs } from '@/state/inputs';
-import { useOpenTool } from '@/state/openTool';
+import { currentForm, editInputs } from '@/state/inputs';
+import { evaluateForm } from '@/calc';
+import { describeOutputs } from '@/format/outputText';
 
 /** Sends an output, with all its digits, to the same input of another tool. */
-export function HandOffButton({
-  handOff,
-}: {
-  handOff: NonNullable<ToolDef['handOff']>;
-}): ReactElement | null {
-  const { result, outputs } = useOpenTool();
+export function HandOffButton({ tool }: { tool: ToolDef }): ReactElement | null {
+  'use no memo';
+  const { handOff = { key: '', to: [] } } = tool;
+  const form = currentForm(tool);
+  const result = evaluateForm(form);
+  const outputs = describeOutputs(form, result);
   const [isAsking, setIsAsking] = useState(false);
   const sent = outputs.find(({ output }) => output.key === handOff.key);
   const value = sent && result.outputs[sent.output.key];
   if (!sent || !value) return null;
 
-  const send = (toolId: ToolId): void => {
+  const send = (toolId: string): void => {
+    const target = findTool(toolId);
+    if (!target) return;
     const exact = fromEngine(value, sent.output.dimension, sent.unit, result.context);
-    editInputs(TOOLS[toolId], {
+    editInputs(target, {
       [handOff.key]: { value: toFieldText(exact, TYPED_FIGURES), unit: sent.unit },
     });
     setIsAsking(false);
@@ -36,8 +39,8 @@ export function HandOffButton({
       <ActionButton label="Use in…" icon="arrow-right" surface="tonal" onPress={() => setIsAsking(true)} />
       {isAsking && (
         <Sheet title={`Use ${sent.text} ${sent.unitLabel} in`} onClose={() => setIsAsking(false)}>
-          {handOff.to.map((toolId) => (
-            <ToolTile key={toolId} tool={TOOLS[toolId]} onOpen={send} />
+          {TOOL_LIST.filter(({ id }) => handOff.to.includes(id)).map((tool) => (
+            <ToolTile key={tool.id} tool={tool} onOpen={send} />
           ))}
         </Sheet>
       )}

@@ -6,7 +6,7 @@ import { InputRow } from '@/components/inputs/InputRow';
 import { inputRowProps } from '@/components/inputs/inputRowProps';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
 import { isAtDefault } from '@/domain/form';
-import type { InputDef } from '@/domain/tools/types';
+import type { InputDef } from '@/domain/toolDef';
 import { printTotal } from '@/format/statusText';
 import { useOpenTool } from '@/state/openTool';
 

@@ -8,7 +8,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { ResultActions } from '@/components/result/ResultActions';
 import { ResultPanel } from '@/components/result/ResultPanel';
 import { Tile } from '@/components/Tile';
-import type { ToolDef } from '@/domain/tools/types';
+import type { ToolDef } from '@/domain/toolDef';
 import { printAtmosphere } from '@/format/statusText';
 import { useOpenTool } from '@/state/openTool';
 import { ConversionRows } from './ConversionRows';

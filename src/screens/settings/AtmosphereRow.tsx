@@ -3,7 +3,7 @@ import { readEntry } from '@/calc';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { InputRow } from '@/components/inputs/InputRow';
 import { ATMOSPHERE_INPUT, atmosphereInKpa } from '@/domain/settings';
-import type { Entry, ToolValues } from '@/domain/tools/types';
+import type { Entry, ToolValues } from '@/domain/toolDef';
 import { unitContext } from '@/domain/units';
 import { atmosphereEntry, printAtmosphere } from '@/format/statusText';
 import { changeSettings, useSettings } from '@/state/settings';

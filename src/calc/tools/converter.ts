@@ -1,8 +1,8 @@
-import { RANKINE_OFFSET } from '../constants';
-import { MEASURES, offering, type Measure } from '../measures';
-import { unitDef, unitIds } from '../units';
+import { RANKINE_OFFSET } from '@/domain/constants';
+import { MEASURES, offering, type Measure } from '@/domain/measures';
+import { unitDef, unitIds } from '@/domain/units';
 import { LARGEST_INPUT } from './inputs';
-import type { InputDef, OutputDef, ToolDef } from './types';
+import type { InputDef, OutputDef, ToolDef } from '@/domain/toolDef';
 
 interface Category {
   id: string;

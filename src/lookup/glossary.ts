@@ -1,6 +1,6 @@
 import { GLOSSARY_ENTRIES } from './glossaryEntries';
 import { searchOver } from './search';
-import type { ToolId } from './tools/types';
+import type { ToolId } from '@/calc/tools';
 
 export interface GlossaryTerm {
   id: string;

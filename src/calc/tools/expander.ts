@@ -1,6 +1,6 @@
-import { quantity } from '../measures';
+import { quantity } from '@/domain/measures';
 import { BELOW_INLET, gravityInput, heatRatioInput, input } from './inputs';
-import type { ToolDef } from './types';
+import type { ToolDef } from '@/domain/toolDef';
 
 export const expander: ToolDef = {
   id: 'expander',

@@ -1,6 +1,6 @@
-import { MEASURES, quantity, type Quantity } from '../measures';
+import { MEASURES, quantity, type Quantity } from '@/domain/measures';
 import { gravityInput, input } from './inputs';
-import type { ToolDef } from './types';
+import type { ToolDef } from '@/domain/toolDef';
 
 const FROM_GAS = { shownFor: { mode: 'gas' } };
 const LIQUID_PROPANE = { min: -100, excludesMin: false, max: 200 };

@@ -1,25 +1,7 @@
-import type { IconName } from '../icons';
-import type { Quantity } from '../measures';
-import type { MethodId } from '../methods/types';
-import type { UnitSystem } from '../settings';
-
-export type ToolId =
-  | 'hydrate'
-  | 'methanol'
-  | 'glycol'
-  | 'letdown'
-  | 'expander'
-  | 'blowdown'
-  | 'purge'
-  | 'propane'
-  | 'linefill'
-  | 'vessel'
-  | 'velocity'
-  | 'flare'
-  | 'pipe'
-  | 'gas'
-  | 'converter'
-  | 'glossary';
+import type { IconName } from './icons';
+import type { Quantity } from './measures';
+import type { MethodId } from './methods/types';
+import type { UnitSystem } from './settings';
 
 export type GroupId = 'hydrates' | 'pressureTemp' | 'volumesFlow' | 'reference';
 
@@ -99,6 +81,8 @@ export interface OutputDef extends Quantity, Conditional {
   digits?: 'whole' | 'six' | Readonly<Record<string, number>>;
   /** The optional input without which it reads "not checked". */
   needs?: string;
+  /** Shown in the result bar too, where the first output is not the whole answer. */
+  inBar?: boolean;
 }
 
 /** A limit of the plant, not of the method: the estimate stands, and crosses it. */
@@ -118,7 +102,7 @@ export interface PlantLimit {
 }
 
 export interface ToolDef {
-  id: ToolId;
+  id: string;
   group: GroupId;
   name: string;
   icon: IconName;
@@ -134,5 +118,5 @@ export interface ToolDef {
   /** The formula takes the local atmosphere even when no gauge pressure is typed. */
   usesAtmosphere?: boolean;
   /** Sends an output to the input of the same key in other tools. */
-  handOff?: { key: string; to: readonly ToolId[] };
+  handOff?: { key: string; to: readonly string[] };
 }

@@ -1,6 +1,6 @@
-import { quantity } from '../measures';
+import { quantity } from '@/domain/measures';
 import { gravityInput, heatRatioInput, input } from './inputs';
-import type { ToolDef } from './types';
+import type { ToolDef } from '@/domain/toolDef';
 
 const MACH = quantity('mach', 'Tip Mach number', 'unitless');
 

@@ -1,6 +1,6 @@
-import { quantity } from '../measures';
+import { quantity } from '@/domain/measures';
 import { BELOW_INLET, gravityInput, input } from './inputs';
-import type { ToolDef } from './types';
+import type { ToolDef } from '@/domain/toolDef';
 
 const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
 

@@ -1,6 +1,6 @@
-import { quantity } from '../measures';
+import { quantity } from '@/domain/measures';
 import { input } from './inputs';
-import type { InputDef, OutputDef, ToolDef } from './types';
+import type { InputDef, OutputDef, ToolDef } from '@/domain/toolDef';
 
 const DEMAND: readonly InputDef[] = [
   input('depression', 'Required depression', 'difference', [20, 11]),

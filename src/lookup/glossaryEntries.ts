@@ -1,4 +1,4 @@
-import type { ToolId } from './tools/types';
+import type { ToolId } from '@/calc/tools';
 
 type GlossaryEntry = readonly [term: string, definition: string, tools: ToolId[], alsoFoundBy: string[]];
 

@@ -1,7 +1,7 @@
-import { GAS_COMPONENTS } from '../gasComponents';
-import { quantity } from '../measures';
+import { GAS_COMPONENTS } from '@/domain/gasComponents';
+import { quantity } from '@/domain/measures';
 import { input } from './inputs';
-import type { ToolDef } from './types';
+import type { ToolDef } from '@/domain/toolDef';
 
 const DEFAULT_ANALYSIS: Record<string, number> = { C1: 87, C2: 6, C3: 3, nC4: 1.2, N2: 1.5, CO2: 1.3 };
 

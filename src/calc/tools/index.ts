@@ -1,5 +1,4 @@
-import { METHODS } from '../methods';
-import { searchOver } from '../search';
+import { METHODS } from '@/domain/methods';
 import { blowdown } from './blowdown';
 import { converter } from './converter';
 import { expander } from './expander';
@@ -13,7 +12,7 @@ import { linefill } from './linefill';
 import { pipe } from './pipe';
 import { propane } from './propane';
 import { purge } from './purge';
-import type { GroupId, ToolDef, ToolId } from './types';
+import type { GroupId, ToolDef } from '@/domain/toolDef';
 import { velocity } from './velocity';
 import { vessel } from './vessel';
 
@@ -24,7 +23,7 @@ export const GROUP_NAMES: Record<GroupId, string> = {
   reference: 'Reference',
 };
 
-export const TOOLS: Record<ToolId, ToolDef> = {
+export const TOOLS = {
   hydrate,
   methanol,
   glycol,
@@ -43,8 +42,10 @@ export const TOOLS: Record<ToolId, ToolDef> = {
   glossary,
 };
 
+export type ToolId = keyof typeof TOOLS;
+
 /** In the order of the Home screen. */
-export const TOOL_LIST: readonly ToolDef[] = Object.values(TOOLS);
+export const TOOL_LIST = Object.values(TOOLS) as readonly (ToolDef & { id: ToolId })[];
 
 export function findTool(id: string): ToolDef | undefined {
   return TOOL_LIST.find((tool) => tool.id === id);
@@ -54,8 +55,3 @@ export function findTool(id: string): ToolDef | undefined {
 export function toolSubtitle({ methodId }: ToolDef): string {
   return methodId ? METHODS[methodId].name : 'Plant terms, A to Z';
 }
-
-export const searchTools = searchOver(TOOL_LIST, (tool) => ({
-  name: tool.name,
-  keywords: [...tool.keywords, toolSubtitle(tool)],
-}));

@@ -1,4 +1,4 @@
-import type { ToolDef } from './types';
+import type { ToolDef } from '@/domain/toolDef';
 
 export const glossary: ToolDef = {
   id: 'glossary',

@@ -1,6 +1,6 @@
-import { RANKINE_OFFSET } from '../constants';
-import { quantity, type MeasureId } from '../measures';
-import type { InputDef, InputRule } from './types';
+import { RANKINE_OFFSET } from '@/domain/constants';
+import { quantity, type MeasureId } from '@/domain/measures';
+import type { InputDef, InputRule } from '@/domain/toolDef';
 
 export const LARGEST_INPUT = 1e12;
 

@@ -1,6 +1,6 @@
-import { quantity } from '../measures';
-import { findPipe, PIPE_SCHEDULES, PIPE_SIZES } from '../pipeTable';
-import type { ToolDef } from './types';
+import { quantity } from '@/domain/measures';
+import { findPipe, PIPE_SCHEDULES, PIPE_SIZES } from '@/domain/pipeTable';
+import type { ToolDef } from '@/domain/toolDef';
 
 const EXACT = { digits: { in: 3, mm: 2, in2: 3, cm2: 2, 'lb/ft': 2, 'kg/m': 2 } };
 

@@ -1,5 +1,5 @@
 import { searchGlossary } from './glossary';
-import { searchTools } from './tools';
+import { searchTools } from './toolSearch';
 
 test.each([
   ['MeOH', 'methanol'],

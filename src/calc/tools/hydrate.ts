@@ -1,6 +1,6 @@
-import { quantity } from '../measures';
+import { quantity } from '@/domain/measures';
 import { gravityInput, input } from './inputs';
-import type { ToolDef } from './types';
+import type { ToolDef } from '@/domain/toolDef';
 
 export const hydrate: ToolDef = {
   id: 'hydrate',

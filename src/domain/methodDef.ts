@@ -1,0 +1,1 @@
+export type { Method as MethodDef } from './methods/types';
