@@ -9,9 +9,9 @@ import { ICON_FONT_FILES } from '@/components/Icon';
 import { ToastHost } from '@/components/ToastHost';
 import { saveInputsNow } from '@/state/inputs';
 import { loadSettings, useSettingsStore } from '@/state/settings';
+import { FONT_FILES } from '@/theme/fonts';
 import { PALETTES } from '@/theme/palettes';
 import { ThemeContext } from '@/theme/theme';
-import { FONT_FILES } from '@/theme/typography';
 import { DisclaimerGate, type GatedScreen } from './DisclaimerGate';
 
 void SplashScreen.preventAutoHideAsync();

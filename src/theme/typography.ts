@@ -1,12 +1,6 @@
-import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
-import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
-import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
-import { Onest_700Bold } from '@expo-google-fonts/onest/700Bold';
 import { StyleSheet, type TextStyle } from 'react-native';
+import type { FONT_FILES } from './fonts';
 import { UNAPPLIED_TEXT_SCALE } from './textScale';
-
-/** One family for each weight, since Android ignores `fontWeight` on a bundled font. */
-export const FONT_FILES = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold };
 
 type Step = readonly [family: keyof typeof FONT_FILES, size: number, lineHeight: number, maxScale: number];
 
@@ -27,9 +21,6 @@ const STEPS = {
 
 export type TypeStep = keyof typeof STEPS;
 
-/** Live numbers keep their width as they change. In a sentence, a tabular 1 looks like a gap. */
-const FOR_NUMBERS: readonly TypeStep[] = ['result', 'entry', 'heading'];
-
 /** Above this text size, rows give up their icons or stack their parts. */
 export const LARGE_TEXT_SCALE = 1.4;
 
@@ -41,7 +32,7 @@ export function maxScaleOf(step: TypeStep): number {
 export function inputType(step: TypeStep): TextStyle {
   const [fontFamily, size] = STEPS[step];
   const fontSize = size * Math.min(UNAPPLIED_TEXT_SCALE, maxScaleOf(step));
-  return { fontFamily, fontSize, fontVariant: FOR_NUMBERS.includes(step) ? ['tabular-nums'] : undefined };
+  return { fontFamily, fontSize };
 }
 
 function textType(step: TypeStep): TextStyle {
