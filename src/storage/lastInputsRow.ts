@@ -1,15 +1,12 @@
-import { record, string, type } from 'superstruct';
+import { is, record, string, type, unknown } from 'superstruct';
 import { resultUnitKey } from '@/domain/resultUnits';
 import type { Entry, ToolDef, ToolValues } from '@/domain/toolDef';
 import { readRow, removeRow, removeRowsUnder, writeRow } from './rows';
 
 const PREFIX = 'lastInputs:';
 
-const SHAPE = type({
-  toolId: string(),
-  values: record(string(), type({ value: string(), unit: string() })),
-  updatedAt: string(),
-});
+const SHAPE = type({ values: record(string(), unknown()) });
+const ENTRY = type({ value: string(), unit: string() });
 
 function isKnown({ inputs, choices = [], outputs }: ToolDef, key: string, { value, unit }: Entry): boolean {
   return (
@@ -19,11 +16,13 @@ function isKnown({ inputs, choices = [], outputs }: ToolDef, key: string, { valu
   );
 }
 
-/** An entry that the tool does not know is dropped, and the rest are kept. */
+/** An entry of the wrong shape, or that the tool does not know, is dropped, and the rest are kept. */
 export async function readLastInputs(tool: ToolDef): Promise<ToolValues> {
   const row = await readRow(PREFIX + tool.id, SHAPE);
   return Object.fromEntries(
-    Object.entries(row?.values ?? {}).filter(([key, entry]) => isKnown(tool, key, entry)),
+    Object.entries(row?.values ?? {}).flatMap(([key, entry]) =>
+      is(entry, ENTRY) && isKnown(tool, key, entry) ? [[key, entry]] : [],
+    ),
   );
 }
 

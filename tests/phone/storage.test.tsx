@@ -37,21 +37,24 @@ test('what format 1 stored opens whole', async () => {
   expect(await phone.storedRows()).toEqual(rows);
 });
 
-test.each([
-  '{"values":',
-  '',
-  'null',
-  '[]',
-  '42',
-  '{}',
-  rowOf([]),
-  rowOf({ pressure: 5 }),
-  rowOf({ sg: { value: 1, unit: '' } }),
-])('the row %j is deleted, and defaults are used', async (row) => {
-  await phone.launch('/tool/hydrate', { ...accepted(), [KEY]: row });
-  await phone.holds('input-pressure', '600');
-  expect(await phone.storedRows()).toEqual(accepted());
-});
+test.each(['{"values":', '', 'null', '[]', '42', '{}', rowOf([])])(
+  'the row %j is deleted, and defaults are used',
+  async (row) => {
+    await phone.launch('/tool/hydrate', { ...accepted(), [KEY]: row });
+    await phone.holds('input-pressure', '600');
+    expect(await phone.storedRows()).toEqual(accepted());
+  },
+);
+
+test.each([5, null, [[]], { value: 700, unit: 'psig' }, { value: '700' }])(
+  'the entry %j costs only itself',
+  async (pressure) => {
+    await phone.launch('/tool/hydrate', { ...accepted(), [KEY]: rowOf({ ...REMEMBERED, pressure }) });
+    await phone.holds('input-pressure', '600');
+    await phone.holds('input-sg', '0.7');
+    expect(storedValues().sg).toEqual(REMEMBERED.sg);
+  },
+);
 
 test('an unknown key, unit or preference costs only that field', async () => {
   const values = {
