@@ -1,11 +1,10 @@
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { chosenOption, entryOf, type ToolForm } from '@/domain/form';
-import { METHODS } from '@/domain/methods';
 import type { ToolResult } from '@/domain/result';
 import { printShown, showIn } from './display';
 import { TYPED_FIGURES, withPlainMinus } from './number';
 import { describeOutputs, printOutput } from './outputText';
-import { basisLines, faultText, statusLines } from './statusText';
+import { basisLines, faultText } from './statusText';
 
 function inputLines(form: ToolForm, result: ToolResult): string[] {
   const choices = (form.tool.choices ?? []).map(
@@ -34,12 +33,12 @@ export function logText(form: ToolForm, result: ToolResult): string {
     form.tool.name,
     ...section('Inputs', [...inputLines(form, result), ...basisLines(form, outputs)]),
     ...section('Results', fault ? [...outputLines, fault] : outputLines),
-    `Method: ${result.methodIds.map((id) => METHODS[id].name).join('; ')}`,
+    `Method: ${result.methods.map(({ name }) => name).join('; ')}`,
     ...section(
       'Flags',
       result.flags.map(({ heading, message }) => `${heading}. ${message}`),
     ),
-    ...statusLines(form, result),
+    ...result.notes,
     ...section('Constraints', result.constraints),
     `${ESTIMATE_ONLY}. ${ESTIMATE_ADVICE}`,
   ];

@@ -1,4 +1,4 @@
-import { isFilled, type ToolForm } from '@/domain/form';
+import { type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import { resultUnit } from '@/domain/resultUnits';
 import type { OutputDef } from '@/domain/toolDef';
@@ -7,7 +7,6 @@ import { withUnit } from './display';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, toDecimals, toFigures, upToFigures } from './number';
 
 const NO_VALUE = '—';
-export const NOT_CHECKED = 'not checked';
 
 export interface OutputText {
   output: OutputDef;
@@ -28,11 +27,6 @@ function digitsOf(value: number, { digits }: OutputDef, unit: string): string {
   return toDecimals(value, digits[unit] ?? 0);
 }
 
-function absenceOf({ needs }: OutputDef, form: ToolForm, result: ToolResult): string {
-  if (!needs || result.value === null) return NO_VALUE;
-  return isFilled(form, needs) ? 'does not apply' : NOT_CHECKED;
-}
-
 export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[] {
   return result.rows.map((output) => {
     const value = result.outputs[output.key] ?? null;
@@ -44,7 +38,7 @@ export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[
       label: base ? `${label}, at ${base}` : label,
       text:
         value === null
-          ? absenceOf(output, form, result)
+          ? NO_VALUE
           : digitsOf(fromEngine(value, output.dimension, unit, result.context), output, unit),
       hasValue: value !== null,
       unit,

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { METHODS } from '@/domain/methods';
-import type { MethodId } from '@/domain/methods/types';
+import type { MethodDef } from '@/domain/methodDef';
 import { openMethod } from '@/lib/navigation';
 import { useSteady } from '@/lib/useSteady';
 import { useOpenTool } from '@/state/openTool';
@@ -11,13 +10,13 @@ import { Icon } from '../Icon';
 import { Touch } from '../Touch';
 
 interface LinkProps {
-  id: MethodId;
+  method: MethodDef;
   isMain: boolean;
   toolId: string;
 }
 
-const MethodLink = memo(function MethodLink({ id, isMain, toolId }: LinkProps): ReactElement {
-  const { name, shortName = name } = METHODS[id];
+const MethodLink = memo(function MethodLink({ method, isMain, toolId }: LinkProps): ReactElement {
+  const { id, name, shortName = name } = method;
   return (
     <Touch
       role="link"
@@ -38,11 +37,11 @@ const MethodLink = memo(function MethodLink({ id, isMain, toolId }: LinkProps): 
 export function MethodLinks(): ReactElement {
   const { form, result } = useOpenTool('deferred');
   const toolId = form.tool.id;
-  const methodIds = useSteady(result.methodIds);
+  const methods = useSteady(result.methods);
   return (
     <View testID="methods" style={styles.row}>
-      {methodIds.map((id, index) => (
-        <MethodLink key={id} id={id} isMain={index === 0} toolId={toolId} />
+      {methods.map((method, index) => (
+        <MethodLink key={method.id} method={method} isMain={index === 0} toolId={toolId} />
       ))}
     </View>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
-import { METHODS } from '@/domain/methods';
-import { basisLines, faultText, statusLines } from '@/format/statusText';
+import { basisLines, faultText } from '@/format/statusText';
 import { useOpenTool, type Timing } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -31,7 +30,7 @@ function Warnings({ timing }: { timing: Timing }): ReactElement {
 
 function Status(): ReactElement | null {
   const { form, result, outputs } = useOpenTool('deferred');
-  const lines = [...statusLines(form, result), ...basisLines(form, outputs)].join('\n');
+  const lines = [...result.notes, ...basisLines(form, outputs)].join('\n');
   return lines === '' ? null : (
     <AppText testID="result-status" type="label" tone="inkQuiet">
       {lines}
@@ -50,7 +49,7 @@ interface Props {
 
 /** What stands around every result: its methods, flags, constraints, estimate line and source. */
 export function ResultPanel({ timing, onSummaryLayout, children }: Props): ReactElement {
-  const { methodId, flags } = useOpenTool(timing).result;
+  const { methods, flags } = useOpenTool(timing).result;
   const flagged = flags.length > 0;
   return (
     <Panel testID="result-panel" flagged={flagged}>
@@ -66,7 +65,7 @@ export function ResultPanel({ timing, onSummaryLayout, children }: Props): React
         <AppText type="strong">{ESTIMATE_ONLY}.</AppText> {ESTIMATE_ADVICE}
       </AppText>
       <Rule />
-      {methodId && <SourceRow method={METHODS[methodId]} />}
+      {methods[0] && <SourceRow method={methods[0]} />}
     </Panel>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Method } from '@/domain/methods/types';
+import type { MethodDef } from '@/domain/methodDef';
 import { openExternal } from '@/lib/openExternal';
 import { showToast } from '@/state/toast';
 import { GAP } from '@/theme/metrics';
@@ -11,7 +11,7 @@ import { Panel } from '../Panel';
 import { Sheet } from '../Sheet';
 import { Touch } from '../Touch';
 
-export const SourceRow = memo(function SourceRow({ method }: { method: Method }): ReactElement {
+export const SourceRow = memo(function SourceRow({ method }: { method: MethodDef }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const close = (): void => setIsAsking(false);
   const open = (): void => {

@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { Touch } from '@/components/Touch';
 import { ESTIMATE_ONLY } from '@/domain/disclaimer';
-import { METHODS } from '@/domain/methods';
 import { printOutput } from '@/format/outputText';
 import { faultText, printTotal } from '@/format/statusText';
 import { useOpenTool } from '@/state/openTool';
@@ -18,8 +17,8 @@ function Live({ part }: { part: 'label' | 'value' | 'method' }): string | null {
     result,
     outputs: [main],
   } = useOpenTool();
-  if (!main || !result.methodId) return null;
-  return { label: main.label, value: printOutput(main), method: METHODS[result.methodId].name }[part];
+  if (!main || !result.methods[0]) return null;
+  return { label: main.label, value: printOutput(main), method: result.methods[0].name }[part];
 }
 
 function FirstWarning(): ReactElement | null {
