@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { keepUnitsWhole } from '@/format/unbroken';
 import type { Tone } from '@/theme/palettes';
 import { useTextTones } from '@/theme/theme';
 import { maxScaleOf, TEXT_TYPES, type TypeStep } from '@/theme/typography';
@@ -9,9 +10,11 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function AppText({ type = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
+export function AppText({ type = 'body', tone = 'ink', style, children, ...rest }: Props): ReactElement {
   const tones = useTextTones();
   return (
-    <Text maxFontSizeMultiplier={maxScaleOf(type)} style={[TEXT_TYPES[type], tones[tone], style]} {...rest} />
+    <Text maxFontSizeMultiplier={maxScaleOf(type)} style={[TEXT_TYPES[type], tones[tone], style]} {...rest}>
+      {typeof children === 'string' ? keepUnitsWhole(children) : children}
+    </Text>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GAP } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
+import { TapCover } from './TapCover';
 
 /** A screen, clear of the status bar and the keyboard. */
 export function Page({ children }: { children: ReactNode }): ReactElement {
@@ -15,6 +16,7 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
       style={[useStyles().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {children}
+      <TapCover />
     </KeyboardAvoidingView>
   );
 }
@@ -24,6 +26,8 @@ export function useBodyProps(): ScrollViewProps {
   const { bottom } = useSafeAreaInsets();
   return {
     keyboardShouldPersistTaps: 'handled',
+    // A browser counts any scroll as a drag, even the one that brings a focused field into view.
+    keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
     contentContainerStyle: [useStyles().body, { paddingBottom: bottom + GAP.gutter }],
   };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GROUP_NAMES } from '@/calc/tools';
 import type { GroupId } from '@/domain/toolDef';
@@ -13,7 +13,7 @@ interface Props {
   group?: GroupId;
 }
 
-export const PageHeader = memo(function PageHeader({ title, group }: Props): ReactElement {
+export function PageHeader({ title, group }: Props): ReactElement {
   return (
     <View style={styles.header}>
       <RoundButton label="Back" icon="chevron-left" surface="bare" onPress={goBack} />
@@ -29,7 +29,7 @@ export const PageHeader = memo(function PageHeader({ title, group }: Props): Rea
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { ActionButton, ButtonRow } from './ActionButton';
 import { AppText } from './AppText';
+import { TapCover } from './TapCover';
 
 interface Props {
   title: string;
@@ -19,6 +20,7 @@ interface Props {
 export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -30,7 +32,12 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
       <View style={[styles.scrim, { paddingTop: top }]}>
         <Pressable role="button" aria-label="Dismiss" style={styles.backdrop} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: bottom + GAP.gutter }]}>
-          <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" type="title">
               {title}
             </AppText>
@@ -41,6 +48,7 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
             {action}
           </ButtonRow>
         </View>
+        <TapCover />
       </View>
     </Modal>
   );

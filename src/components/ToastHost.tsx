@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/lib/announce';
+import { guardTaps } from '@/lib/tapGuard';
 import { showToast, useToastStore } from '@/state/toast';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -25,6 +26,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const undo = (): void => {
+    guardTaps();
     toast.undo?.();
     showToast(null);
   };

@@ -9,6 +9,8 @@ export type GroupId = 'hydrates' | 'pressureTemp' | 'volumesFlow' | 'reference';
 export interface Entry {
   value: string;
   unit: string;
+  /** The unit of an empty field holds only under this system. */
+  system?: UnitSystem;
 }
 
 export type ToolValues = Readonly<Record<string, Entry>>;

@@ -1,10 +1,12 @@
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
-import { buildForm, entryOf, type ToolForm } from '@/domain/form';
+import { applyEdits, buildForm, keptOnReset, type ToolForm } from '@/domain/form';
 import { TOOL_LIST } from '@/calc/tools';
 import type { ToolDef, ToolValues } from '@/domain/toolDef';
+import { guardTaps } from '@/lib/tapGuard';
 import { readLastInputs, removeAllLastInputs, writeLastInputs } from '@/storage/lastInputsRow';
 import { currentSettings } from './settings';
+import { showToast } from './toast';
 
 const SAVE_INTERVAL_MS = 500;
 
@@ -51,17 +53,22 @@ export function replaceInputs(toolId: string, values: ToolValues): void {
 }
 
 export function editInputs(tool: ToolDef, edits: ToolValues): void {
-  const memory = memoryOf(tool.id);
-  const values = { ...memory.values, ...edits };
-  if (!memory.loaded) return useInputsStore.setState({ [tool.id]: { values, loaded: false } });
+  const { values, loaded } = memoryOf(tool.id);
+  if (loaded) replaceInputs(tool.id, applyEdits(tool, values, edits, currentSettings().unitSystem));
+  else useInputsStore.setState({ [tool.id]: { values: { ...values, ...edits }, loaded } });
+}
 
-  // Editing one field adopts the defaults beside it, so a later change of unit system cannot alter the case.
-  const form = buildForm(tool, values, currentSettings());
-  const adopted = form.inputs.some(({ key }) => key in edits) ? form.inputs : [];
-  replaceInputs(tool.id, {
-    ...values,
-    ...Object.fromEntries(adopted.map((input) => [input.key, entryOf(form, input)])),
-  });
+/** The case that each reset replaced, so that Undo restores it after a second Reset too. */
+const beforeReset = new WeakMap<ToolValues, ToolValues>();
+
+export function resetInputs(tool: ToolDef): void {
+  const { values } = memoryOf(tool.id);
+  const typed = beforeReset.get(values) ?? values;
+  const kept = keptOnReset(tool, values);
+  beforeReset.set(kept, typed);
+  guardTaps();
+  replaceInputs(tool.id, kept);
+  showToast({ text: 'Inputs reset', undo: () => replaceInputs(tool.id, typed) });
 }
 
 /** Reads a tool's stored row once. Anything typed while it was being read wins. */

@@ -29,6 +29,7 @@ export function changeSettings(changes: Partial<Settings>): void {
 }
 
 export function chooseUnitSystem(unitSystem: UnitSystem): void {
+  if (unitSystem === currentSettings().unitSystem) return;
   changeSettings({ unitSystem, stdCondition: unitSystem === 'si' ? 'si' : 'us' });
 }
 

@@ -1,10 +1,17 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { accepted, type Operator, type Wanted } from '@tests/journeys/operator';
 
+/** A pattern's spaces also match the no-break space that the screen puts between a number and its unit. */
+const spaced = (text: Wanted): Wanted =>
+  typeof text === 'string'
+    ? text
+    : new RegExp(text.source.replace(/ /g, '\\s'), `${text.flags.replace('s', '')}s`);
+
 function operate(page: Page, openedLinks: string[]): Operator {
   // Screens further down the stack stay in the document, hidden.
   const byId = (testID: Wanted): Locator => page.getByTestId(testID).filter({ visible: true });
-  const byText = (text: Wanted): Locator => page.getByText(text, { exact: true }).filter({ visible: true });
+  const byText = (text: Wanted): Locator =>
+    page.getByText(spaced(text), { exact: true }).filter({ visible: true });
   const open = async (path: string): Promise<void> => {
     await page.goto(path);
     await expect(byId('page')).toBeVisible();
@@ -28,10 +35,10 @@ function operate(page: Page, openedLinks: string[]): Operator {
         .tap(),
     tapId: (testID) => byId(testID).tap(),
     fill: (testID, text) => byId(testID).fill(text),
+    keys: (text) => page.keyboard.type(text),
     sees: (text) => expect(byText(text).first()).toBeVisible(),
     seesNo: (text) => expect(byText(text)).toHaveCount(0),
-    reads: (testID, text) =>
-      expect(byId(testID)).toHaveText(typeof text === 'string' ? text : new RegExp(text, 's')),
+    reads: (testID, text) => expect(byId(testID)).toHaveText(spaced(text)),
     lacks: (testID) => expect(page.getByTestId(testID)).toHaveCount(0),
     holds: (testID, text) => expect(byId(testID)).toHaveValue(text),
     tiles: () =>

@@ -15,6 +15,8 @@ export interface Operator {
   tapId(testID: string): Promise<void>;
   /** Replaces the text of an input. */
   fill(testID: string, text: string): Promise<void>;
+  /** Types key by key into the focused field, over whatever is selected. Tap the field first. */
+  keys(text: string): Promise<void>;
   sees(text: Wanted): Promise<void>;
   seesNo(text: Wanted): Promise<void>;
   /** A string must be the element's whole text. */

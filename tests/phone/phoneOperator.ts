@@ -8,6 +8,8 @@ import { useSettingsStore } from '@/state/settings';
 import { useToastStore } from '@/state/toast';
 import { accepted, type Operator } from '@tests/journeys/operator';
 import { memoryStore } from '@tests/support/memoryStore';
+import { pressKey, tapField } from './keypad';
+import { caret } from './nativeField';
 
 /** Lets storage answer and timers run for this long. */
 export async function wait(milliseconds: number = 0): Promise<void> {
@@ -27,6 +29,7 @@ let unmount: (() => void) | undefined;
 async function quit(): Promise<void> {
   if (!unmount) return;
   await sendToBackground();
+  caret.testID = undefined;
   unmount();
   unmount = undefined;
   useInputsStore.setState(useInputsStore.getInitialState(), true);
@@ -60,7 +63,17 @@ export const phone: Operator = {
   },
   tap: (name) =>
     press(screen.queryByLabelText(name) ?? screen.queryByRole('radio', { name }) ?? screen.getByText(name)),
-  tapId: (testID) => press(screen.getByTestId(testID)),
+  async tapId(testID) {
+    if (testID.startsWith('input-')) tapField(testID);
+    else fireEvent.press(screen.getByTestId(testID));
+    await wait();
+  },
+  async keys(text) {
+    for (const key of text) {
+      pressKey(key);
+      await wait();
+    }
+  },
   async fill(testID, text) {
     fireEvent.changeText(screen.getByTestId(testID), text);
     await wait();

@@ -1,3 +1,8 @@
+import { TextInput } from 'react-native';
+import { NATIVE_FIELD } from './nativeField';
+
+Object.assign(TextInput.prototype, NATIVE_FIELD);
+
 jest.mock('@/storage/keyValueStore', () => ({
   deviceStore: jest.requireActual('@tests/support/memoryStore').memoryStore,
 }));

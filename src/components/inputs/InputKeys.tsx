@@ -1,7 +1,8 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { InputDef } from '@/domain/toolDef';
 import { unitDef } from '@/domain/units';
+import { LEAVES_FOCUS } from '@/lib/textField';
 import { GAP } from '@/theme/metrics';
 import { Icon } from '../Icon';
 import { Touch } from '../Touch';
@@ -11,6 +12,7 @@ import { UnitChip } from './UnitChip';
 interface Props {
   input: InputDef;
   unit: string;
+  unitLabel: string;
   onFlipSign: () => void;
   onNextUnit: () => void;
   /** Given where the chip opens a list, instead of stepping to the next unit. */
@@ -18,9 +20,10 @@ interface Props {
 }
 
 /** The ± key and the unit chip beside a field. */
-export const InputKeys = memo(function InputKeys({
+export function InputKeys({
   input,
   unit,
+  unitLabel,
   onFlipSign,
   onNextUnit,
   onPickUnit,
@@ -35,17 +38,20 @@ export const InputKeys = memo(function InputKeys({
           aria-label={`Plus or minus: ${label}`}
           surface="tonal"
           onPress={onFlipSign}
+          {...LEAVES_FOCUS}
         >
           <Icon name="plus-minus-variant" />
         </Touch>
       )}
-      <UnitChip
-        testID={`unit-${key}`}
-        of={label}
-        unitLabel={unitDef(dimension, unit).label}
-        opensPicker={onPickUnit !== undefined}
-        onPress={onPickUnit ? () => setIsPicking(true) : onNextUnit}
-      />
+      {units.length > 1 && (
+        <UnitChip
+          testID={`unit-${key}`}
+          of={label}
+          unitLabel={unitLabel}
+          opensPicker={onPickUnit !== undefined}
+          onPress={onPickUnit ? () => setIsPicking(true) : onNextUnit}
+        />
+      )}
       {isPicking && onPickUnit && (
         <PickerSheet
           label="Unit"
@@ -57,6 +63,6 @@ export const InputKeys = memo(function InputKeys({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ keys: { flexDirection: 'row', flexShrink: 1, gap: GAP.tight } });

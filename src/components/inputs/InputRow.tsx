@@ -1,88 +1,100 @@
-import { memo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import { flipSign, stepUnit } from '@/calc';
-import type { Entry, InputDef, ToolValues } from '@/domain/toolDef';
-import { unitDef, type UnitContext } from '@/domain/units';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { withUnit } from '@/format/display';
+import { guardTaps } from '@/lib/tapGuard';
 import { GAP } from '@/theme/metrics';
 import { ActionButton, ButtonRow } from '../ActionButton';
 import { FieldMessage } from './FieldMessage';
 import { InputKeys } from './InputKeys';
 import { NumberBox } from './NumberBox';
+import { useEntryKeys, type EditedEntry } from './useEntryKeys';
 import type { FieldFocus } from './useFieldFocus';
 
 /** Flat, so that a key press redraws only the rows that it changes. */
-export interface InputRowProps extends Entry, UnitContext {
-  input: InputDef;
+export interface InputRowProps extends EditedEntry {
+  unitLabel: string;
   error?: string;
   alternatives?: readonly string[];
   flagged?: boolean;
-  onEdit: (edits: ToolValues) => void;
   focus?: FieldFocus;
   /** The chip opens a list, and picking from it keeps the number as typed. */
   picksUnit?: boolean;
+  /** For a screen with no result bar: the decimal pad of iOS has no Done of its own. */
+  hasDoneKey?: boolean;
 }
 
-export const InputRow = memo(function InputRow(props: InputRowProps): ReactElement {
-  const { input, value, unit, atmosphere, span, error, alternatives, flagged, onEdit, focus, picksUnit } =
-    props;
-  const { key, dimension, units } = input;
-  const unitLabel = unitDef(dimension, unit).label;
-  const lastTyped = useRef<Entry>(undefined);
+export function InputRow(props: InputRowProps): ReactElement {
+  const { input, value, unit, unitLabel, error, alternatives, flagged, focus, picksUnit, hasDoneKey } = props;
+  const field = useRef<TextInput>(null);
+  const { unconverted, type, focused, tapped, flip, nextUnit, pickUnit } = useEntryKeys(props, field);
 
-  const setText = (text: string): void => {
-    lastTyped.current = undefined;
-    onEdit({ [key]: { value: text, unit } });
-  };
-  const flip = useLatestCallback(() => setText(flipSign(value)));
-  const pickUnit = useLatestCallback((id: string) => onEdit({ [key]: { value, unit: id } }));
-  const nextUnit = useLatestCallback(() => {
-    const step = stepUnit(input, { value, unit }, lastTyped.current, { atmosphere, span });
-    lastTyped.current = step.typed;
-    onEdit({ [key]: step.entry });
-  });
+  useEffect(() => {
+    focus?.attach(input.key, field.current);
+    return () => focus?.attach(input.key, null);
+  }, [focus, input.key]);
 
   return (
     <View style={styles.stack}>
       <View style={styles.row}>
         <NumberBox
-          ref={(field) => focus?.attach(key, field)}
+          ref={field}
           input={input}
           text={value}
           unitLabel={unitLabel}
           error={error}
           flagged={flagged}
-          onChangeText={setText}
-          onFocus={() => focus?.focused(key)}
+          hasDoneKey={hasDoneKey}
+          onChangeText={type}
+          onTap={tapped}
+          onFocus={() => {
+            focused();
+            focus?.focused(input.key);
+          }}
         />
-        {units.length > 1 && (
+        {(input.signed || input.units.length > 1) && (
           <InputKeys
             input={input}
             unit={unit}
+            unitLabel={unitLabel}
             onFlipSign={flip}
             onNextUnit={nextUnit}
             onPickUnit={picksUnit ? pickUnit : undefined}
           />
         )}
       </View>
-      {error && <FieldMessage testID={`error-${key}`} text={error} isError />}
-      {alternatives && (
-        <ButtonRow>
-          {alternatives.map((text) => (
-            <ActionButton
-              key={text}
-              label={withUnit(text, unitLabel)}
-              surface="tonal"
-              onPress={() => setText(text)}
-            />
-          ))}
-        </ButtonRow>
-      )}
+      {error && <FieldMessage testID={`error-${input.key}`} text={error} isError />}
+      {alternatives && <Readings texts={alternatives} unitLabel={unitLabel} onPick={type} />}
+      {unconverted && <Readings verb="Keep " texts={[unconverted]} unitLabel={unitLabel} onPick={type} />}
       {input.hint && <FieldMessage text={input.hint} />}
     </View>
   );
-});
+}
+
+interface ReadingsProps {
+  verb?: string;
+  texts: readonly string[];
+  unitLabel: string;
+  onPick: (text: string) => void;
+}
+
+/** What the operator may have meant. A pick removes the buttons, and the next row takes their place. */
+function Readings({ verb = '', texts, unitLabel, onPick }: ReadingsProps): ReactElement {
+  return (
+    <ButtonRow>
+      {texts.map((text) => (
+        <ActionButton
+          key={text}
+          label={verb + withUnit(text.trim(), unitLabel)}
+          surface="tonal"
+          onPress={() => {
+            guardTaps();
+            onPick(text);
+          }}
+        />
+      ))}
+    </ButtonRow>
+  );
+}
 
 const styles = StyleSheet.create({
   stack: { gap: GAP.hair },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import type { InputDef } from '@/domain/toolDef';
+import { onFieldTap, withPastedBreaks } from '@/lib/textField';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles, usePalette } from '@/theme/theme';
@@ -14,8 +15,10 @@ interface Props {
   unitLabel: string;
   error?: string;
   flagged?: boolean;
+  hasDoneKey?: boolean;
   onChangeText: (text: string) => void;
-  onFocus?: () => void;
+  onFocus: () => void;
+  onTap: () => void;
   ref?: Ref<TextInput>;
 }
 
@@ -32,21 +35,20 @@ export function NumberBox({
   unitLabel,
   error,
   flagged,
+  hasDoneKey,
   onChangeText,
   onFocus,
+  onTap,
   ref,
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const [textOnFocus, setTextOnFocus] = useState<string>();
-  const isFocused = textOnFocus !== undefined;
-  // A minus put there by the ± key must survive the digits typed after it. The answer is held while the field has
-  // focus, because Android selects the whole text again when this prop turns on.
-  const selectsOnFocus = !['', '-'].includes(textOnFocus ?? text);
+  const [isFocused, setIsFocused] = useState(false);
   const scale = useTextScale();
   // Beside a ± key on the narrowest phones, six converted figures fit only in smaller type. Larger text gets its own line.
   const isTight =
     useWindowDimensions().width < NARROW_SCREEN && scale <= 1 && input.signed && text.length > 6;
+  const isEmpty = text === '';
   const state = error ? styles.invalid : flagged ? styles.flagged : isFocused ? styles.focused : undefined;
   const name = [input.label, unitLabel, error, flagged && 'flagged'].filter(Boolean).join(', ');
 
@@ -63,21 +65,22 @@ export function NumberBox({
           testID={`input-${input.key}`}
           aria-label={name}
           value={text}
-          onChangeText={onChangeText}
+          onChangeText={(typed) => onChangeText(withPastedBreaks(typed))}
           onFocus={() => {
-            setTextOnFocus(text);
-            onFocus?.();
+            setIsFocused(true);
+            onFocus();
           }}
-          onBlur={() => setTextOnFocus(undefined)}
+          onBlur={() => setIsFocused(false)}
+          {...onFieldTap(onTap)}
           keyboardType="decimal-pad"
-          selectTextOnFocus={selectsOnFocus}
+          returnKeyType={hasDoneKey ? 'done' : undefined}
           autoComplete="off"
           autoCorrect={false}
           placeholder={input.whenEmpty}
           placeholderTextColor={error ? palette.inkQuiet : palette.inkHint}
           cursorColor={palette.focus}
           maxFontSizeMultiplier={maxScaleOf('entry')}
-          style={[styles.input, isTight && styles.tight, text === '' && styles.empty]}
+          style={[styles.input, isTight && styles.tight, isEmpty && styles.empty]}
         />
       </View>
       {input.units.length === 1 && unitLabel !== '' && (

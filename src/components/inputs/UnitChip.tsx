@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { feelUnitChange } from '@/lib/haptics';
+import { LEAVES_FOCUS } from '@/lib/textField';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Touch } from '../Touch';
+import { Touch, type TouchProps } from '../Touch';
 
-interface Props {
+interface Props extends Pick<TouchProps, 'surface' | 'style'> {
   /** What the unit belongs to, for a screen reader. */
   of: string;
   unitLabel: string;
@@ -16,7 +17,8 @@ interface Props {
   testID: string;
 }
 
-export function UnitChip({ of, unitLabel, onPress, opensPicker, testID }: Props): ReactElement {
+export function UnitChip(props: Props): ReactElement {
+  const { of, unitLabel, onPress, opensPicker, testID, surface = 'tonal', style } = props;
   const press = (): void => {
     feelUnitChange();
     onPress();
@@ -25,9 +27,10 @@ export function UnitChip({ of, unitLabel, onPress, opensPicker, testID }: Props)
     <Touch
       testID={testID}
       aria-label={`${unitLabel}: change the unit of ${of}`}
-      surface="tonal"
-      style={styles.chip}
+      surface={surface}
+      style={[styles.chip, style]}
       onPress={press}
+      {...LEAVES_FOCUS}
     >
       <AppText type="row" tone="brandInk" style={styles.label}>
         {unitLabel}

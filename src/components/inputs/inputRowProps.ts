@@ -1,5 +1,6 @@
 import { entryOf } from '@/domain/form';
 import type { InputDef } from '@/domain/toolDef';
+import { fieldUnitLabel } from '@/domain/units';
 import type { OpenTool } from '@/state/openTool';
 import type { InputRowProps } from './InputRow';
 
@@ -10,8 +11,8 @@ export function inputRowProps({ form, result, edit }: OpenTool, input: InputDef)
     input,
     value,
     unit,
-    atmosphere: result.context.atmosphere,
-    span: input.withinSpan ? result.context.span : undefined,
+    unitLabel: fieldUnitLabel(input.dimension, unit, result.context),
+    getContext: () => result.context,
     error: result.fieldErrors[input.key],
     alternatives: result.alternatives[input.key],
     flagged: result.flags.some(({ inputKey }) => inputKey === input.key),

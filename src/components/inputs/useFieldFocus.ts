@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 /** Tracks a form's text inputs, for the Next key and for keeping the active one in view. */
@@ -32,6 +32,7 @@ function trackFields(onFocus: (field: TextInput) => void): FieldFocus {
   };
 }
 
+/** The first `onFocus` is kept, so it must read nothing but refs. */
 export function useFieldFocus(onFocus: (field: TextInput) => void): FieldFocus {
-  return useMemo(() => trackFields(onFocus), [onFocus]);
+  return useState(() => trackFields(onFocus))[0];
 }

@@ -4,7 +4,7 @@ import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { InputRow } from '@/components/inputs/InputRow';
 import { ATMOSPHERE_INPUT, atmosphereInKpa } from '@/domain/settings';
 import type { Entry, ToolValues } from '@/domain/toolDef';
-import { unitContext } from '@/domain/units';
+import { fieldUnitLabel, unitContext } from '@/domain/units';
 import { atmosphereEntry, printAtmosphere } from '@/format/statusText';
 import { changeSettings, useSettings } from '@/state/settings';
 
@@ -32,7 +32,9 @@ export function AtmosphereRow(): ReactElement {
       <InputRow
         input={ATMOSPHERE_INPUT}
         {...entry}
-        {...context}
+        unitLabel={fieldUnitLabel('pressure', entry.unit, context)}
+        getContext={() => context}
+        hasDoneKey
         error={'error' in read ? read.error : undefined}
         onEdit={edit}
       />

@@ -38,7 +38,7 @@ export function SettingsPage(): ReactElement {
   return (
     <Page>
       <PageHeader title="Settings" />
-      <PageBody keyboardDismissMode="on-drag">
+      <PageBody>
         <AtmosphereRow />
         <Preference
           label="Unit system"
