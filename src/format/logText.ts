@@ -4,7 +4,7 @@ import type { ToolResult } from '@/domain/result';
 import { printShown, showIn } from './display';
 import { TYPED_FIGURES, withPlainMinus } from './number';
 import { describeOutputs, printOutput } from './outputText';
-import { basisLines, faultText } from './statusText';
+import { atmosphereLine, baseLines, faultText, typedUnits } from './statusText';
 
 function inputLines(form: ToolForm, result: ToolResult): string[] {
   const choices = (form.tool.choices ?? []).map(
@@ -27,11 +27,17 @@ function section(title: string, lines: readonly string[]): string[] {
 /** The whole result as plain text, for a shift log. */
 export function logText(form: ToolForm, result: ToolResult): string {
   const outputs = describeOutputs(form, result);
-  const outputLines = outputs.map((output) => `${output.label}: ${printOutput(output)}`);
+  const outputLines = outputs.map(
+    (output) => `${output.label}: ${printOutput(output)}${output.likely ? `. ${output.likely}` : ''}`,
+  );
   const fault = faultText(result);
   const lines = [
     form.tool.name,
-    ...section('Inputs', [...inputLines(form, result), ...basisLines(form, outputs)]),
+    ...section('Inputs', [
+      ...inputLines(form, result),
+      ...baseLines(typedUnits(form, result)),
+      atmosphereLine(form.settings),
+    ]),
     ...section('Results', fault ? [...outputLines, fault] : outputLines),
     `Method: ${result.methods.map(({ name }) => name).join('; ')}`,
     ...section(

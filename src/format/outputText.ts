@@ -4,6 +4,7 @@ import { resultUnit } from '@/domain/resultUnits';
 import type { OutputDef } from '@/domain/toolDef';
 import { fromEngine, unitDef } from '@/domain/units';
 import { withUnit } from './display';
+import { printLikely } from './likelyText';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, toDecimals, toFigures, upToFigures } from './number';
 
 const NO_VALUE = '—';
@@ -12,9 +13,10 @@ export interface OutputText {
   output: OutputDef;
   /** With the base of a standard volume or flow. */
   label: string;
-  /** The digits, or words that say why there are none. */
+  /** The digits, or a dash. */
   text: string;
   hasValue: boolean;
+  likely: string | undefined;
   unit: string;
   unitLabel: string;
   flagged: boolean;
@@ -29,21 +31,22 @@ function digitsOf(value: number, { digits }: OutputDef, unit: string): string {
 
 export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[] {
   return result.rows.map((output) => {
-    const value = result.outputs[output.key] ?? null;
+    const { key, label, dimension } = output;
+    const value = result.outputs[key] ?? null;
+    const range = result.likely[key];
     const unit = resultUnit(output, form.values, form.settings);
-    const { label: unitLabel, base } = unitDef(output.dimension, unit);
-    const { label } = output;
+    const { label: unitLabel, base } = unitDef(dimension, unit);
+    const shown = (inEngineUnits: number): number =>
+      fromEngine(inEngineUnits, dimension, unit, result.context);
     return {
       output,
       label: base ? `${label}, at ${base}` : label,
-      text:
-        value === null
-          ? NO_VALUE
-          : digitsOf(fromEngine(value, output.dimension, unit, result.context), output, unit),
+      text: value === null ? NO_VALUE : digitsOf(shown(value), output, unit),
       hasValue: value !== null,
+      likely: range && printLikely({ low: shown(range.low), high: shown(range.high) }, unitLabel),
       unit,
       unitLabel,
-      flagged: result.flags.some(({ quantityKey }) => quantityKey === output.key),
+      flagged: result.flags.some(({ quantityKey }) => quantityKey === key),
     };
   });
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { findTool } from '@/calc/tools';
+import { Page } from '@/components/Page';
+import { PageHeader } from '@/components/PageHeader';
 import { OpenToolProvider } from '@/state/openTool';
-import { CalculatorPage } from './calculator/CalculatorPage';
-import { ConverterPage } from './converter/ConverterPage';
+import { Calculator } from './calculator/Calculator';
+import { Converter } from './converter/Converter';
 import { GlossaryPage } from './GlossaryPage';
 import { NotFoundPage } from './NotFoundPage';
 
@@ -11,8 +13,11 @@ export function ToolPage({ toolId }: { toolId: string }): ReactElement {
   if (!tool) return <NotFoundPage />;
   if (tool.id === 'glossary') return <GlossaryPage tool={tool} />;
   return (
-    <OpenToolProvider key={tool.id} tool={tool}>
-      {tool.id === 'converter' ? <ConverterPage tool={tool} /> : <CalculatorPage tool={tool} />}
-    </OpenToolProvider>
+    <Page>
+      <PageHeader title={tool.name} group={tool.group} />
+      <OpenToolProvider key={tool.id} tool={tool}>
+        {tool.id === 'converter' ? <Converter /> : <Calculator />}
+      </OpenToolProvider>
+    </Page>
   );
 }

@@ -22,10 +22,6 @@ export const useInputsStore = create<Partial<Record<string, ToolMemory>>>(() => 
 
 const memoryOf = (toolId: string): ToolMemory => useInputsStore.getState()[toolId] ?? UNREAD;
 
-export function useToolValues(toolId: string): ToolValues {
-  return useInputsStore((state) => (state[toolId] ?? UNREAD).values);
-}
-
 /** For a button's handler, which would otherwise have to be redrawn at every key press. */
 export function currentForm(tool: ToolDef): ToolForm {
   return buildForm(tool, memoryOf(tool.id).values, currentSettings());

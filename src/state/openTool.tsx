@@ -1,63 +1,69 @@
 import { useFocusEffect } from 'expo-router';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import isEqual from 'fast-deep-equal';
+import { createContext, useContext, useEffect, useRef, useSyncExternalStore, type ReactNode } from 'react';
 import { evaluateForm } from '@/calc';
 import { buildForm, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
-import type { ToolDef, ToolValues } from '@/domain/toolDef';
+import type { ToolDef } from '@/domain/toolDef';
 import { describeOutputs, type OutputText } from '@/format/outputText';
-import { editInputs, loadInputs, saveInputsNow, useToolValues } from './inputs';
-import { useSettings } from './settings';
+import { loadInputs, saveInputsNow, useInputsStore } from './inputs';
+import { currentSettings, useSettingsStore } from './settings';
 
 export interface OpenTool {
   form: ToolForm;
   result: ToolResult;
   outputs: readonly OutputText[];
-  edit: (edits: ToolValues) => void;
 }
 
-const LiveContext = createContext<OpenTool | null>(null);
-const DeferredContext = createContext<OpenTool | null>(null);
+const NO_VALUES = {};
+const latest = new Map<ToolDef, OpenTool>();
 
-/** Holds a tool's remembered inputs and live result. A key press redraws only the parts that read them. */
-export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: ReactNode }): ReactElement {
-  const values = useToolValues(tool.id);
-  const settings = useSettings();
+/** Worked out once for each change of the inputs or settings, however many parts read it. */
+export function currentResult(tool: ToolDef): OpenTool {
+  const values = useInputsStore.getState()[tool.id]?.values ?? NO_VALUES;
+  const settings = currentSettings();
+  const known = latest.get(tool);
+  if (known?.form.values === values && known.form.settings === settings) return known;
+  const form = buildForm(tool, values, settings);
+  const result = evaluateForm(form);
+  const open = { form, result, outputs: describeOutputs(form, result) };
+  latest.set(tool, open);
+  return open;
+}
 
+function subscribe(onChange: () => void): () => void {
+  const stops = [useInputsStore.subscribe(onChange), useSettingsStore.subscribe(onChange)];
+  return () => stops.forEach((stop) => stop());
+}
+
+const saveOnLeaving = (): (() => void) => saveInputsNow;
+
+const ToolContext = createContext<ToolDef | null>(null);
+
+/** Draws nothing until the stored inputs are read, so that the defaults and their result never pass for the user's. */
+export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: ReactNode }): ReactNode {
+  const isLoaded = useInputsStore((state) => state[tool.id]?.loaded);
   useEffect(() => void loadInputs(tool), [tool]);
-  useFocusEffect(useCallback(() => saveInputsNow, []));
+  useFocusEffect(saveOnLeaving);
+  return isLoaded && <ToolContext value={tool}>{children}</ToolContext>;
+}
 
-  const edit = useCallback((edits: ToolValues) => editInputs(tool, edits), [tool]);
-  const open = useMemo(() => {
-    const form = buildForm(tool, values, settings);
-    const result = evaluateForm(form);
-    return { form, result, outputs: describeOutputs(form, result), edit };
-  }, [tool, values, settings, edit]);
-  const deferred = useDeferredValue(open);
-
-  return (
-    <LiveContext value={open}>
-      <DeferredContext value={deferred}>{children}</DeferredContext>
-    </LiveContext>
-  );
+export function useTool(): ToolDef {
+  const tool = useContext(ToolContext);
+  if (!tool) throw new Error('An OpenToolProvider must be above this component');
+  return tool;
 }
 
 /**
- * A `deferred` part follows a key press by a frame. A main value and its flags must share one timing, so that the
- * value is never painted without them.
+ * One part of the open tool. The caller is redrawn only when that part's contents change. React commits every reader
+ * of an external store together, so the screen never holds parts of two results.
  */
-export type Timing = 'live' | 'deferred';
-
-export function useOpenTool(timing: Timing = 'live'): OpenTool {
-  const open = useContext(timing === 'live' ? LiveContext : DeferredContext);
-  if (!open) throw new Error('useOpenTool needs an OpenToolProvider above it');
-  return open;
+export function useOpenTool<Part>(select: (open: OpenTool) => Part): Part {
+  const tool = useTool();
+  const drawn = useRef<{ part: Part }>(undefined);
+  return useSyncExternalStore(subscribe, () => {
+    const part = select(currentResult(tool));
+    if (!drawn.current || !isEqual(drawn.current.part, part)) drawn.current = { part };
+    return drawn.current.part;
+  });
 }

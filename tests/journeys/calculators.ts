@@ -131,7 +131,7 @@ export const calculators: Journeys = {
   'a method’s name opens its page, in the units of the tool’s chips': async (app) => {
     await app.launch('/tool/expander');
     await app.tapId('unit-p1');
-    await app.tap('Method: Ideal-gas isentropic expansion');
+    await app.tapId('methods');
     await app.sees('Checked up to 1,415 psia');
     await app.sees('Checked up to 0.7 when outlet temperature is under −20 °F');
     await app.sees('No published range.');

@@ -8,7 +8,7 @@ const RADIUS = 55;
 
 /** The cross-section, with the wall to scale. */
 export function PipeDiagram(): ReactElement | null {
-  const { outputs } = useOpenTool().result;
+  const outputs = useOpenTool(({ result }) => result.outputs);
   const palette = usePalette();
   if (!outputs.id || !outputs.od) return null;
   return (

@@ -9,7 +9,7 @@ const [WIDTH, HEIGHT, MARGIN] = [280, 110, 2];
 
 /** The vessel to scale, with its liquid. */
 export function VesselDiagram(): ReactElement {
-  const { form, result } = useOpenTool('deferred');
+  const { form, result } = useOpenTool((open) => open);
   const palette = usePalette();
   const clipId = `vessel${useId().replace(/\W/g, '')}`;
   const { level } = result.inputs;

@@ -1,9 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { chosenOption, offeredOptions, pickOption } from '@/domain/form';
-import type { ChoiceDef, ChoiceOption, ToolDef } from '@/domain/toolDef';
+import type { ChoiceDef, ToolDef } from '@/domain/toolDef';
 import { currentForm, editInputs } from '@/state/inputs';
-import { useOpenTool } from '@/state/openTool';
+import { useOpenTool, useTool } from '@/state/openTool';
 import { showToast } from '@/state/toast';
+import { GAP } from '@/theme/metrics';
+import { AppText } from '../AppText';
 import { FieldMessage } from './FieldMessage';
 import { OptionGrid } from './OptionGrid';
 import { PickerField } from './PickerField';
@@ -19,42 +22,33 @@ function pick(tool: ToolDef, key: string, optionId: string): void {
   }
 }
 
-interface RowProps {
-  tool: ToolDef;
-  choice: ChoiceDef;
-  options: readonly ChoiceOption[];
-  selected: string | undefined;
-  error: string | undefined;
-}
-
-const ChoiceRow = memo(function ChoiceRow({
-  tool,
-  choice,
-  options,
-  selected,
-  error,
-}: RowProps): ReactElement {
+function ChoiceRow({ choice }: { choice: ChoiceDef }): ReactElement {
+  const tool = useTool();
   const { key, label, picker, hint } = choice;
+  const { options, selected, error } = useOpenTool(({ form, result }) => ({
+    options: offeredOptions(choice, form.chosen),
+    selected: form.chosen[key],
+    error: result.fieldErrors[key],
+  }));
   const props = { label, options, selected, onSelect: (optionId: string) => pick(tool, key, optionId) };
+  // A lone choice is plain from its options, and a picker shows its own label.
+  const needsLabel = !picker && tool.choices?.length !== 1;
   return (
     <>
+      {needsLabel && (
+        <AppText aria-hidden type="label" tone="inkQuiet" style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {picker ? <PickerField testID={`choice-${key}`} {...props} /> : <OptionGrid {...props} />}
       {error && <FieldMessage text={error} isError />}
       {hint && <FieldMessage text={hint} />}
     </>
   );
-});
-
-export function ChoiceRows(): ReactElement[] {
-  const { form, result } = useOpenTool();
-  return (form.tool.choices ?? []).map((choice) => (
-    <ChoiceRow
-      key={choice.key}
-      tool={form.tool}
-      choice={choice}
-      options={offeredOptions(choice, form.chosen)}
-      selected={form.chosen[choice.key]}
-      error={result.fieldErrors[choice.key]}
-    />
-  ));
 }
+
+export function ChoiceRows(): ReactElement[] | undefined {
+  return useTool().choices?.map((choice) => <ChoiceRow key={choice.key} choice={choice} />);
+}
+
+const styles = StyleSheet.create({ label: { marginHorizontal: GAP.tight, marginBottom: -GAP.hair } });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -13,7 +13,7 @@ interface Props {
   testID?: string;
 }
 
-export const FlagBanner = memo(function FlagBanner({ heading, text, compact, testID }: Props): ReactElement {
+export function FlagBanner({ heading, text, compact, testID }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View testID={testID} accessible style={[styles.banner, compact && styles.compact]}>
@@ -30,7 +30,7 @@ export const FlagBanner = memo(function FlagBanner({ heading, text, compact, tes
       )}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   banner: {
@@ -41,7 +41,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.cautionEdge,
     backgroundColor: palette.cautionFill,
   },
-  compact: { paddingVertical: GAP.hair },
+  compact: { marginTop: GAP.hair, paddingVertical: GAP.hair, paddingHorizontal: GAP.tight },
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight },
   heading: { flex: 1 },
 }));

@@ -1,81 +1,93 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { unitAfter } from '@/domain/form';
-import { chooseResultUnit } from '@/domain/resultUnits';
-import type { ToolValues } from '@/domain/toolDef';
-import { printOutput, type OutputText } from '@/format/outputText';
-import { currentSettings } from '@/state/settings';
+import { ownsUnitChip } from '@/domain/resultUnits';
+import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
-import type { TypeStep } from '@/theme/typography';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 import { AppText } from '../AppText';
-import { UnitChip } from '../inputs/UnitChip';
+import { Live, LiveLine } from './Live';
+import { ResultUnit } from './ResultUnit';
 
-interface Props extends OutputText {
-  isMain?: boolean;
-  /** Given to the rows that have a unit chip. */
-  onEdit?: (edits: ToolValues) => void;
+/** With less room than this, at normal text size, the number moves under its name. */
+const LEAST_NAME_WIDTH = 92;
+const LONG_NUMBER = 10;
+
+interface Props {
+  index: number;
+  /** The same on every row, which puts the numbers in one column. */
+  unitWidth: number;
 }
 
-/** With less room than this, at normal text size, the value moves under its name. */
-const LEAST_NAME_WIDTH = 104;
+/** An output after the first: its name, number and unit, and its likely range under them. */
+export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
+  const scale = useTextScale();
+  const row = useOpenTool(({ outputs, result }) => {
+    const shown = outputs[index];
+    if (!shown) return null;
+    const { output, unit, unitLabel, flagged, text } = shown;
+    return {
+      unit: { output, unit, unitLabel },
+      flagged,
+      isLong: text.length > LONG_NUMBER,
+      hasChip: ownsUnitChip(output, result.rows),
+      isFirstEstimate: outputs.find(({ likely }) => likely) === shown,
+    };
+  });
+  if (!row) return null;
 
-/** A long number is set smaller, since one broken over two lines reads as two numbers. */
-function typeOf({ text: { length }, isMain }: Props): TypeStep {
-  if (isMain) return length <= 7 ? 'result' : length <= 10 ? 'display' : 'title';
-  return length <= 10 ? 'heading' : 'row';
-}
-
-export const OutputRow = memo(function OutputRow(props: Props): ReactElement {
-  const { output, label, text, unit, unitLabel, flagged, isMain, onEdit } = props;
-  const nameWidth = LEAST_NAME_WIDTH * useTextScale();
-  const chip = onEdit && (
-    <UnitChip
-      testID={isMain ? 'result-unit' : `result-unit-${output.key}`}
-      of={label}
-      unitLabel={unitLabel}
-      onPress={() => onEdit(chooseResultUnit(output, unitAfter(output, unit), currentSettings()))}
-    />
-  );
-  const name = (
-    <AppText type="label" tone="inkQuiet" style={!isMain && [styles.name, { flexBasis: nameWidth }]}>
-      {label}
-    </AppText>
-  );
-  const digits = chip ? text : printOutput(props);
-  const value = (
-    <AppText
-      testID={isMain ? 'result-value' : `output-${output.key}`}
-      type={typeOf(props)}
-      tone={flagged && !isMain ? 'cautionText' : 'ink'}
-      style={[styles.value, isMain && styles.mainValue]}
-    >
-      {digits}
-    </AppText>
-  );
-
-  return isMain ? (
-    <View>
-      {name}
-      <View style={styles.row}>
-        {value}
-        {chip}
+  const { key, label } = row.unit.output;
+  const isStacked = scale > LARGE_TEXT_SCALE;
+  const unitCell = isStacked ? undefined : { minWidth: unitWidth * scale };
+  return (
+    <View style={isStacked ? undefined : styles.row}>
+      <AppText
+        type="label"
+        tone="inkQuiet"
+        style={!isStacked && [styles.name, { flexBasis: LEAST_NAME_WIDTH * scale }]}
+      >
+        {label}
+      </AppText>
+      <View
+        testID={row.hasChip ? undefined : `output-${key}`}
+        accessible={!row.hasChip}
+        style={styles.reading}
+      >
+        <AppText
+          testID={row.hasChip ? `output-${key}` : undefined}
+          type={row.isLong ? 'row' : 'heading'}
+          tone={row.flagged ? 'cautionText' : 'ink'}
+          style={styles.number}
+        >
+          <Live text={({ outputs }) => outputs[index]?.text} />
+        </AppText>
+        {row.hasChip ? (
+          <ResultUnit
+            testID={`result-unit-${key}`}
+            {...row.unit}
+            surface="bare"
+            style={[styles.chip, unitCell]}
+          />
+        ) : (
+          <AppText tone="inkQuiet" style={unitCell}>
+            <Live
+              text={({ outputs }) =>
+                outputs[index]?.hasValue ? ` ${outputs[index].unitLabel}`.trimEnd() : ''
+              }
+            />
+          </AppText>
+        )}
       </View>
-    </View>
-  ) : (
-    <View style={styles.row}>
-      {name}
-      {chip ? (
-        <View style={styles.reading}>
-          {value}
-          {chip}
-        </View>
-      ) : (
-        value
-      )}
+      <LiveLine
+        testID={row.isFirstEstimate ? 'result-likely' : `likely-${key}`}
+        type="label"
+        tone="inkQuiet"
+        style={[styles.likely, row.hasChip && styles.underChip]}
+        text={({ outputs }) => outputs[index]?.likely}
+      />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
@@ -91,9 +103,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: GAP.tight,
+    columnGap: GAP.hair,
   },
-  value: { flexShrink: 1, maxWidth: '100%' },
-  mainValue: { flexGrow: 1 },
+  number: { flexShrink: 1, maxWidth: '100%' },
+  chip: { minWidth: 56, justifyContent: 'flex-start', paddingLeft: GAP.hair, paddingRight: 0 },
+  likely: { width: '100%', pointerEvents: 'none' },
+  underChip: { marginTop: -GAP.snug },
 });

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MethodDef } from '@/domain/methodDef';
 import { openExternal } from '@/lib/openExternal';
@@ -11,7 +11,7 @@ import { Panel } from '../Panel';
 import { Sheet } from '../Sheet';
 import { Touch } from '../Touch';
 
-export const SourceRow = memo(function SourceRow({ method }: { method: MethodDef }): ReactElement {
+export function SourceRow({ method }: { method: MethodDef }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const close = (): void => setIsAsking(false);
   const open = (): void => {
@@ -50,7 +50,7 @@ export const SourceRow = memo(function SourceRow({ method }: { method: MethodDef
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: GAP.tight },

@@ -1,17 +1,21 @@
 import { useEffect, useRef } from 'react';
+import { hasFieldError } from '@/domain/result';
 import { announce } from '@/lib/announce';
 import { useOpenTool } from '@/state/openTool';
 
 /** Tells a screen reader of each flag once, when it is raised. */
 export function FlagAnnouncer(): null {
-  const { flags, fieldErrors } = useOpenTool().result;
+  const { flags, isHalfTyped } = useOpenTool(({ result }) => ({
+    flags: result.flags,
+    isHalfTyped: hasFieldError(result),
+  }));
   const heard = useRef<readonly string[]>([]);
   useEffect(() => {
     const raised = flags.filter(({ key }) => !heard.current.includes(key));
     if (raised.length > 0) announce(raised.map(({ heading, message }) => `${heading}. ${message}`).join(' '));
     // A half-typed number hides the flags without clearing them.
-    const kept = Object.keys(fieldErrors).length > 0 ? heard.current : [];
+    const kept = isHalfTyped ? heard.current : [];
     heard.current = [...new Set([...kept, ...flags.map(({ key }) => key)])];
-  }, [flags, fieldErrors]);
+  }, [flags, isHalfTyped]);
   return null;
 }

@@ -1,64 +1,75 @@
-import { memo, useState, type ReactElement } from 'react';
-import { totalsOneHundred } from '@/calc';
+import { useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/ActionButton';
-import { FieldMessage } from '@/components/inputs/FieldMessage';
-import { InputRow } from '@/components/inputs/InputRow';
-import { inputRowProps } from '@/components/inputs/inputRowProps';
+import { ToolInput } from '@/components/inputs/ToolInput';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
 import { isAtDefault } from '@/domain/form';
+import { isInputFlagged } from '@/domain/result';
 import type { InputDef } from '@/domain/toolDef';
-import { printTotal } from '@/format/statusText';
+import { guardTaps } from '@/lib/tapGuard';
 import { useOpenTool } from '@/state/openTool';
+import { AnalysisTotal } from './AnalysisTotal';
 
-const FoldButton = memo(function FoldButton({
-  isUnfolded,
-  onChange,
-}: {
-  isUnfolded: boolean;
-  onChange: (isUnfolded: boolean) => void;
-}): ReactElement {
-  return (
-    <ActionButton
-      label={isUnfolded ? 'Fewer inputs' : 'More inputs'}
-      icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
-      onPress={() => onChange(!isUnfolded)}
-    />
+/** An analysis comes first. Within it, and within the rest, folded fields come last. */
+export function fieldOrder(inputs: readonly InputDef[]): string[] {
+  const rankOf = ({ share, folded }: InputDef): number => (share ? 0 : 2) + (folded ? 1 : 0);
+  return [0, 1, 2, 3].flatMap((rank) =>
+    inputs.filter((input) => rankOf(input) === rank).map(({ key }) => key),
   );
-});
+}
 
-export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
-  // Text paints with the key. Errors and marks, which move every row under them, follow by a frame.
-  const open = { ...useOpenTool(), result: useOpenTool('deferred').result };
-  const { form, result } = open;
-  const folded = form.inputs.filter((input) => input.folded);
-  const mustUnfold = folded.some(
-    (input) =>
-      !isAtDefault(form, input) ||
-      input.key in result.fieldErrors ||
-      result.flags.some(({ inputKey }) => inputKey === input.key),
+interface GroupProps {
+  inputs: readonly InputDef[];
+  focus: FieldFocus;
+}
+
+/** The rare fields, which open by themselves when one of them is in use or at fault. */
+function FoldedInputs({ inputs, focus }: GroupProps): ReactElement {
+  const mustUnfold = useOpenTool(({ form, result }) =>
+    inputs.some(
+      (input) =>
+        !isAtDefault(form, input) || input.key in result.fieldErrors || isInputFlagged(result, input.key),
+    ),
   );
   // Once open it stays open, so that a field never vanishes while it is being typed in.
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isUnfolded, setIsUnfolded] = useState(mustUnfold);
   if (mustUnfold && !isUnfolded) setIsUnfolded(true);
-
-  const shares = form.inputs.filter(({ share }) => share);
-  const row = (input: InputDef): ReactElement => (
-    <InputRow key={input.key} {...inputRowProps(open, input)} focus={focus} />
-  );
+  const toggle = (): void => {
+    guardTaps();
+    setIsUnfolded(!isUnfolded);
+  };
 
   return (
     <>
-      {shares.map(row)}
-      {result.total !== null && (
-        <FieldMessage
-          testID="total"
-          text={printTotal(result.total)}
-          isError={!totalsOneHundred(result.total)}
+      {isUnfolded && inputs.map((input) => <ToolInput key={input.key} input={input} focus={focus} />)}
+      {!mustUnfold && (
+        <ActionButton
+          label={isUnfolded ? 'Fewer inputs' : 'More inputs'}
+          icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+          onPress={toggle}
         />
       )}
-      {form.inputs.filter((input) => !input.share && !input.folded).map(row)}
-      {isUnfolded && folded.map(row)}
-      {folded.length > 0 && !mustUnfold && <FoldButton isUnfolded={isUnfolded} onChange={setIsUnfolded} />}
+    </>
+  );
+}
+
+function InputGroup({ inputs, focus }: GroupProps): ReactElement {
+  const rare = inputs.filter(({ folded }) => folded);
+  return (
+    <>
+      {inputs.map((input) => !input.folded && <ToolInput key={input.key} input={input} focus={focus} />)}
+      {rare.length > 0 && <FoldedInputs inputs={rare} focus={focus} />}
+    </>
+  );
+}
+
+export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
+  const inputs = useOpenTool(({ form }) => form.inputs);
+  const shares = inputs.filter(({ share }) => share);
+  return (
+    <>
+      <InputGroup inputs={shares} focus={focus} />
+      {shares.length > 0 && <AnalysisTotal />}
+      <InputGroup inputs={inputs.filter(({ share }) => !share)} focus={focus} />
     </>
   );
 }

@@ -1,39 +1,19 @@
 import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
-import { FlagBanner } from '@/components/result/FlagBanner';
 import { Touch } from '@/components/Touch';
-import { ESTIMATE_ONLY } from '@/domain/disclaimer';
-import { printOutput } from '@/format/outputText';
-import { faultText, printTotal } from '@/format/statusText';
-import { useOpenTool } from '@/state/openTool';
+import { guardTaps } from '@/lib/tapGuard';
 import { COLUMN, GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
+import { BarSummary } from './BarSummary';
 
-/** A bare string, which React updates without redrawing the controls around it. */
-function Live({ part }: { part: 'label' | 'value' | 'method' }): string | null {
-  const {
-    result,
-    outputs: [main],
-  } = useOpenTool();
-  if (!main || !result.methods[0]) return null;
-  return { label: main.label, value: printOutput(main), method: result.methods[0].name }[part];
-}
+/** In a window lower than this, the full bar and a keyboard leave no room for the field being typed in. */
+const SHORT_WINDOW = 700;
 
-function FirstWarning(): ReactElement | null {
-  const { result } = useOpenTool();
-  const [flag, ...others] = result.flags;
-  if (flag) {
-    const heading = others.length > 0 ? `${flag.heading} (+${others.length} more)` : flag.heading;
-    return <FlagBanner compact heading={heading} text={flag.finding} />;
-  }
-  const fault = faultText(result);
-  return fault === null ? null : (
-    <AppText type="compactStrong" tone="faultInk">
-      {result.total === null ? fault : `${printTotal(result.total)}. ${fault}`}
-    </AppText>
-  );
+function putKeyboardAway(): void {
+  guardTaps();
+  Keyboard.dismiss();
 }
 
 interface Props {
@@ -46,45 +26,34 @@ interface Props {
 export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
   const showResult = (): void => {
-    Keyboard.dismiss();
+    putKeyboardAway();
     onShowResult();
   };
+  const key = !isShort && styles.filling;
 
   return (
-    <View testID="result-bar" style={[styles.bar, { paddingBottom: GAP.tight + (onNext ? 0 : bottom) }]}>
+    <View
+      testID="result-bar"
+      style={[styles.bar, isShort && styles.shortBar, { paddingBottom: GAP.tight + (onNext ? 0 : bottom) }]}
+    >
       <Touch
         surface="bare"
         accessibilityHint="Shows the whole result"
-        style={styles.summary}
+        style={[styles.summary, isShort && styles.filling]}
         onPress={showResult}
       >
-        <View style={styles.line}>
-          <AppText type="compact" tone="inkQuiet" style={styles.label}>
-            <Live part="label" />
-          </AppText>
-          <AppText type="compact" tone="inkQuiet">
-            {ESTIMATE_ONLY}
-          </AppText>
-        </View>
-        <View style={[styles.line, styles.wrapping]}>
-          <AppText type="title" style={styles.shrinking}>
-            <Live part="value" />
-          </AppText>
-          <AppText type="compactStrong" tone="brandInk" style={styles.shrinking}>
-            <Live part="method" />
-          </AppText>
-        </View>
+        <BarSummary isShort={isShort} />
       </Touch>
-      <FirstWarning />
       {onNext && (
-        <View style={styles.keys}>
-          <Touch surface="tonal" style={styles.key} onPress={onNext}>
+        <View style={[styles.keys, isShort && styles.closeKeys]}>
+          <Touch surface="tonal" style={key} onPress={onNext}>
             <AppText type="compactStrong" tone="brandInk">
               Next
             </AppText>
           </Touch>
-          <Touch surface="solid" style={styles.key} onPress={Keyboard.dismiss}>
+          <Touch surface="solid" style={key} onPress={putKeyboardAway}>
             <AppText type="compactStrong" tone="onBrand">
               Done
             </AppText>
@@ -108,16 +77,9 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.raised,
   },
+  shortBar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GAP.tight },
   summary: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: GAP.tight,
-  },
-  wrapping: { flexWrap: 'wrap' },
-  label: { flex: 1 },
-  shrinking: { flexShrink: 1 },
   keys: { flexDirection: 'row', gap: GAP.tight },
-  key: { flex: 1 },
+  closeKeys: { gap: GAP.hair },
+  filling: { flex: 1 },
 }));

@@ -1,12 +1,34 @@
-import { useMemo, useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent, ScrollView, ScrollViewProps, TextInput, View } from 'react-native';
+import { useRef, useState, type RefObject } from 'react';
+import {
+  Dimensions,
+  type LayoutChangeEvent,
+  type ScrollView,
+  type ScrollViewProps,
+  type TextInput,
+  type View,
+} from 'react-native';
 import { useFieldFocus, type FieldFocus } from '@/components/inputs/useFieldFocus';
-import { GAP } from '@/theme/metrics';
+import type { ToolDef } from '@/domain/toolDef';
+import { currentResult } from '@/state/openTool';
+import { GAP, TARGET } from '@/theme/metrics';
 
 type OnLayout = (event: LayoutChangeEvent) => void;
 
 /** Room under the active field for its error line. */
 const FIELD_MARGIN = 40;
+
+/** The page's header, the panel's padding and the headline, at their smallest. */
+const LEAST_SURROUNDINGS = 165;
+
+/** Known before any layout, so that a long form opens with its bar in the first frame. */
+function cannotFit(tool: ToolDef): boolean {
+  const { inputs } = currentResult(tool).form;
+  const fields = inputs.filter(({ folded }) => !folded).length;
+  const rows = fields + (fields < inputs.length ? 1 : 0);
+  const choices = tool.choices?.length ?? 0;
+  const least = rows * (TARGET.main + GAP.tight) + choices * (TARGET.least + GAP.tight) + LEAST_SURROUNDINGS;
+  return least > Dimensions.get('window').height;
+}
 
 interface ResultInView {
   /** The value or a flag is outside the screen. */
@@ -23,30 +45,26 @@ interface ResultInView {
  * Follows where the result is, and keeps the active field above the result bar. The frame holds the body and the bar
  * together, so the bar's coming and going cannot change the answer.
  */
-export function useResultInView(isKeyboardUp: boolean): ResultInView {
+export function useResultInView(tool: ToolDef, isKeyboardUp: boolean): ResultInView {
   const body = useRef<ScrollView>(null);
   const inputs = useRef<View>(null);
   const sizes = useRef({ frame: 0, body: 0, inputs: 0, summary: 0, scrolled: 0 });
-  const [isOffScreen, setIsOffScreen] = useState(false);
+  const [isOffScreen, setIsOffScreen] = useState(() => cannotFit(tool));
 
-  const { reveal, record } = useMemo(
-    () => ({
-      reveal: (field: TextInput | undefined): void => {
-        if (!inputs.current) return;
-        field?.measureLayout(inputs.current, (_x, y, _width, height) => {
-          const needed = y + height + FIELD_MARGIN - sizes.current.body;
-          if (needed > sizes.current.scrolled) body.current?.scrollTo({ y: Math.min(needed, y) });
-        });
-      },
-      record: (name: keyof typeof sizes.current, size: number): void => {
-        sizes.current[name] = size;
-        const { frame, inputs: above, summary, scrolled } = sizes.current;
-        const top = above + GAP.tight + GAP.gutter - scrolled;
-        setIsOffScreen(frame > 0 && (top < -GAP.gutter || top + summary > frame));
-      },
-    }),
-    [],
-  );
+  const reveal = (field: TextInput | undefined): void => {
+    if (!inputs.current) return;
+    field?.measureLayout(inputs.current, (_x, y, _width, height) => {
+      const needed = y + height + FIELD_MARGIN - sizes.current.body;
+      if (needed > sizes.current.scrolled) body.current?.scrollTo({ y: Math.min(needed, y) });
+    });
+  };
+  const record = (name: keyof typeof sizes.current, size: number): void => {
+    sizes.current[name] = size;
+    const { frame, inputs: above, summary, scrolled } = sizes.current;
+    if (frame === 0 || above === 0 || summary === 0) return;
+    const top = above + GAP.tight + GAP.gutter - scrolled;
+    setIsOffScreen(top < -GAP.gutter || top + summary > frame);
+  };
   const focus = useFieldFocus(reveal);
 
   return {
@@ -58,7 +76,8 @@ export function useResultInView(isKeyboardUp: boolean): ResultInView {
     inputsProps: { ref: inputs, onLayout: ({ nativeEvent }) => record('inputs', nativeEvent.layout.height) },
     bodyProps: {
       ref: body,
-      scrollEventThrottle: 32,
+      // From 17 up, Android drops events, and the last of a fling may be among them.
+      scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => record('scrolled', nativeEvent.contentOffset.y),
       onLayout: ({ nativeEvent: { layout } }) => {
         const hasShrunk = layout.height < sizes.current.body;

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ChoiceRows } from '@/components/inputs/ChoiceRows';
+import { ToolInput } from '@/components/inputs/ToolInput';
+import { PageBody } from '@/components/Page';
+import { ResultActions } from '@/components/result/ResultActions';
+import { ResultPanel } from '@/components/result/ResultPanel';
+import { Tile } from '@/components/Tile';
+import { printAtmosphere } from '@/format/statusText';
+import { useOpenTool } from '@/state/openTool';
+import { ConversionRows } from './ConversionRows';
+
+function CategoryInput(): ReactElement[] {
+  const inputs = useOpenTool(({ form }) => form.inputs);
+  return inputs.map((input) => <ToolInput key={input.key} input={input} picksUnit hasDoneKey />);
+}
+
+function AtmosphereTile(): ReactElement | null {
+  const atmosphere = useOpenTool(
+    ({ form }) => form.chosen.category === 'pressure' && printAtmosphere(form.settings),
+  );
+  if (!atmosphere) return null;
+  return (
+    <Tile
+      title={`Atmosphere: ${atmosphere}`}
+      subtitle="Change it in Settings"
+      onPress={() => router.navigate('/settings')}
+    />
+  );
+}
+
+export function Converter(): ReactElement {
+  return (
+    <PageBody>
+      <ChoiceRows />
+      <CategoryInput />
+      <AtmosphereTile />
+      <ResultPanel headline={<ConversionRows />} />
+      <ResultActions />
+    </PageBody>
+  );
+}
