@@ -5,6 +5,8 @@ const LONGEST_TEXT = 32;
 /** Nearly all input, read without the steps below. */
 const SIMPLE = /^-?\d{1,15}(\.\d{0,15})?$/;
 const SIGN = /^([+\-−–‑－])\s*/;
+/** What parts the cells of a spreadsheet. Unlike a space, it never groups thousands. */
+const CELL_BREAK = /[\t-\r\u2028\u2029]/;
 const EXPONENT = /e[+-]?\d+$/i;
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,200": a thousands comma to some people and a decimal comma to others. */
@@ -35,11 +37,14 @@ function decimalText(digits: string): string | undefined {
 }
 
 function causeOfRefusal(digits: string): string {
+  if (/^\d+\s*(['’′]|ft)[\s-]*\d/.test(digits))
+    return 'Type feet and inches as one decimal: 12.5 ft for 12 ft 6 in.';
   if (/\d[/⁄]\d|[½¼¾⅛⅜⅝⅞]/.test(digits)) return 'Type a fraction as a decimal: 0.75 for 3/4.';
   if (!/\d/.test(digits)) return 'Enter a number: this has no digits.';
-  if (/[^\d.,\s'’+\-−–]/.test(digits)) return 'Type only the number, with no letters, units or symbols.';
+  if (/[^\d.,\s+\-−–]/.test(digits)) return 'Type only the number, with no letters, units or symbols.';
+  if (/\d\s*[-−–]\s*\d/.test(digits)) return 'Enter one number, not a range.';
   if (/[+\-−–]/.test(digits)) return 'A number has one sign, at the front.';
-  if (/[\s'’]/.test(digits)) return 'Remove the gap inside the number.';
+  if (/\s/.test(digits)) return 'The gap makes this two numbers. Enter one.';
   return 'Too many dots or commas: use one decimal mark.';
 }
 
@@ -48,6 +53,7 @@ export function parseNumber(typed: string, commaIsDecimal: boolean): Parsed {
   if (SIMPLE.test(typed)) return { value: Number(typed) || 0 };
   const text = toWesternDigits(typed).trim();
   if (text === '') return { error: 'Enter a number.' };
+  if (CELL_BREAK.test(text)) return { error: 'A tab or line break makes this two numbers. Enter one.' };
   if (text.length > LONGEST_TEXT) return { error: `Too long: use at most ${LONGEST_TEXT} characters.` };
 
   const sign = SIGN.test(text) && !text.startsWith('+') ? '-' : '';

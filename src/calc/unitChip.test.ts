@@ -10,6 +10,7 @@ test.each([
   ['hydrate', 'temperature', ['', 'degF'], ['', 'degC']],
   ['hydrate', 'pressure', ['600', 'psig'], ['614.5', 'psia']],
   ['hydrate', 'pressure', ['1,200', 'psig'], ['1,200', 'psia']],
+  ['purge', 'cf', ['1,000', 'ppm'], ['1,000', 'ppm']],
   ['linefill', 'id', ['4,026', 'in'], ['102.26', 'mm']],
   ['vessel', 'level', ['914.4', 'mm'], ['50', '%']],
 ])('%s %s: %j becomes %j', (tool, key, [value, unit], next) => {

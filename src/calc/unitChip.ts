@@ -4,10 +4,15 @@ import { fromEngine, toEngine, type UnitContext } from '@/domain/units';
 import { EXACT_FIGURES, toFieldText } from '@/format/number';
 import { parseEntry } from './readEntry';
 
-/** The same quantity in another unit, or null if it cannot be worked out. Text that does not parse is kept. */
+/**
+ * The same quantity in another unit, or null if it cannot be worked out. Text that does not parse is kept, but never
+ * in a unit that would settle its comma question without asking.
+ */
 function restate(input: InputDef, entry: Entry, unit: string, context: UnitContext): Entry | null {
   const parsed = parseEntry(input, entry);
-  if (unit === entry.unit || 'error' in parsed) return { value: entry.value, unit };
+  const kept = { value: entry.value, unit };
+  if (unit === entry.unit) return kept;
+  if ('error' in parsed) return 'error' in parseEntry(input, kept) ? kept : null;
   const value = fromEngine(
     toEngine(parsed.value, input.dimension, entry.unit, context),
     input.dimension,

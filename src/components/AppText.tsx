@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { keepUnitsWhole } from '@/format/unbroken';
 import type { Tone } from '@/theme/palettes';
+import { useTextScale } from '@/theme/textScale';
 import { useTextTones } from '@/theme/theme';
-import { maxScaleOf, TEXT_TYPES, type TypeStep } from '@/theme/typography';
+import { textTypes, type TypeStep } from '@/theme/typography';
 
 interface Props extends TextProps {
   type?: TypeStep;
@@ -12,8 +13,9 @@ interface Props extends TextProps {
 
 export function AppText({ type = 'body', tone = 'ink', style, children, ...rest }: Props): ReactElement {
   const tones = useTextTones();
+  const types = textTypes(useTextScale());
   return (
-    <Text maxFontSizeMultiplier={maxScaleOf(type)} style={[TEXT_TYPES[type], tones[tone], style]} {...rest}>
+    <Text allowFontScaling={false} style={[types[type], tones[tone], style]} {...rest}>
       {typeof children === 'string' ? keepUnitsWhole(children) : children}
     </Text>
   );

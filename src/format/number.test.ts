@@ -24,3 +24,13 @@ test('exact values keep their digits and drop only trailing zeros', () => {
   ]);
   expect(toDecimals(0.28, 3)).toBe('0.280');
 });
+
+test.each([
+  [1e-40, '1e-40'],
+  [-6.894757e-40, '−6.89476e-40'],
+  [1.609344e18, '1.60934e18'],
+  [6.213712e-7, '0.000000621371'],
+  [1e12, '1,000,000,000,000'],
+])('the exact value %d is %s', (value, text) => {
+  expect(upToFigures(value, 6)).toBe(text);
+});

@@ -27,8 +27,14 @@ export function toFigures(value: number, figures: number): string {
     : assemble(value < 0, '0', '0'.repeat(-point) + digits);
 }
 
-/** At most this many significant figures, without trailing zeros. */
+/** Outside these sizes, plain digits are too many to count or to fit a phone's screen. */
+const PLAIN = { from: 1e-9, below: 1e13 };
+
+/** At most this many significant figures, without trailing zeros. An extreme value has an exponent: 1.5e-40. */
 export function upToFigures(value: number, figures: number): string {
+  const size = Math.abs(roundToFigures(value, figures));
+  if (size >= PLAIN.below || (size > 0 && size < PLAIN.from))
+    return (value < 0 ? MINUS : '') + size.toExponential().replace('+', '');
   const text = toFigures(value, figures);
   return text.includes('.') ? text.replace(/\.?0+$/, '') : text;
 }

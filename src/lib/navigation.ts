@@ -1,4 +1,24 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { Platform } from 'react-native';
+
+export interface ScreenRoute {
+  name: string;
+  params?: object;
+}
+
+/** Home lies under a linked screen, or Android's Back would leave the app. A browser has its own history. */
+export const ROUTER_SETTINGS = { anchor: Platform.OS === 'web' ? undefined : 'index' };
+
+/** The stack that a link to this screen opens. */
+export function stackFor(route: ScreenRoute): ScreenRoute[] {
+  const { anchor = route.name } = ROUTER_SETTINGS;
+  return anchor === route.name ? [route] : [{ name: anchor }, route];
+}
+
+export function useReplaceStack(): (routes: ScreenRoute[]) => void {
+  const navigation = useNavigation();
+  return (routes) => navigation.dispatch({ type: 'RESET', payload: { index: routes.length - 1, routes } });
+}
 
 export function openTool(toolId: string): void {
   router.navigate(`/tool/${toolId}`);
@@ -9,7 +29,7 @@ export function openMethod(methodId: string, toolId?: string): void {
   router.navigate(`/methods/${methodId}${toolId ? `?tool=${toolId}` : ''}`);
 }
 
-/** A screen opened by a deep link has nothing behind it, and leads Home. */
+/** In a browser, a screen opened by its address has nothing behind it, and leads Home. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');

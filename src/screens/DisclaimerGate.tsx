@@ -1,22 +1,23 @@
-import { Redirect, type UnknownInputParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import type { ReactElement } from 'react';
 import { hasAccepted } from '@/domain/disclaimer';
+import { useReplaceStack, type ScreenRoute } from '@/lib/navigation';
 import { usePendingLink } from '@/state/pendingLink';
 import { useSettingsStore } from '@/state/settings';
 
 export interface GatedScreen {
-  route: { name: string; params?: object };
+  route: ScreenRoute;
   children: ReactElement;
 }
 
-/** The address comes from the screen's own route: the router's current path lags behind a link that has just arrived. */
-function SendToDisclaimer({ name, params }: GatedScreen['route']): ReactElement {
-  useEffect(() => {
-    usePendingLink.setState({
-      href: { pathname: `/${name.replace(/\/?index$/, '')}`, params: params as UnknownInputParams },
-    });
-  }, [name, params]);
-  return <Redirect href="/disclaimer" />;
+/** Leaves the disclaimer alone on the stack, so that Back has nowhere to go but out of the app. */
+function SendToDisclaimer({ name, params }: ScreenRoute): null {
+  const replaceStack = useReplaceStack();
+  useFocusEffect(() => {
+    usePendingLink.setState({ route: { name, params } });
+    replaceStack([{ name: 'disclaimer' }]);
+  });
+  return null;
 }
 
 /** Wraps every route. Until the disclaimer is accepted, no screen but its own is ever rendered. */

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
@@ -11,23 +10,21 @@ import { Panel, Rule } from '@/components/Panel';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { DISCLAIMER_POINTS, DISCLAIMER_TITLE, hasAccepted } from '@/domain/disclaimer';
 import { RANGE_HEADINGS } from '@/format/flagText';
-import { goBack } from '@/lib/navigation';
+import { goBack, stackFor, useReplaceStack } from '@/lib/navigation';
 import { usePendingLink } from '@/state/pendingLink';
 import { acceptDisclaimer, currentSettings } from '@/state/settings';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
-function acceptAndContinue(): void {
-  acceptDisclaimer();
-  // A link that arrived while this screen was showing has stacked a second copy of it.
-  if (router.canDismiss()) router.dismissAll();
-  router.replace(usePendingLink.getState().href);
-}
-
 /** The button follows the text, so on a small screen it is reached only by scrolling through all of it. */
 export function DisclaimerPage(): ReactElement {
   const styles = useStyles();
   const [isRereading] = useState(() => hasAccepted(currentSettings()));
+  const replaceStack = useReplaceStack();
+  const acceptAndContinue = (): void => {
+    acceptDisclaimer();
+    replaceStack(stackFor(usePendingLink.getState().route));
+  };
   return (
     <Page>
       {isRereading && <PageHeader title="Disclaimer" />}

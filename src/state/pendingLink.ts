@@ -1,5 +1,5 @@
-import type { Href } from 'expo-router';
 import { create } from 'zustand';
+import type { ScreenRoute } from '@/lib/navigation';
 
-/** The address that was asked for before the disclaimer was accepted. */
-export const usePendingLink = create<{ href: Href }>(() => ({ href: '/' }));
+/** The screen that was asked for before the disclaimer was accepted. */
+export const usePendingLink = create<{ route: ScreenRoute }>(() => ({ route: { name: 'index' } }));

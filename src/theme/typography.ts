@@ -6,17 +6,17 @@ type Step = readonly [family: keyof typeof FONT_FILES, size: number, lineHeight:
 
 /** Text that is already large, or that must leave room for the keyboard, grows less with the user's text size. */
 const STEPS = {
-  result: ['Onest_700Bold', 48, 56, 1.2],
-  display: ['Onest_600SemiBold', 34, 40, 1.2],
-  title: ['Onest_600SemiBold', 24, 30, 1.3],
-  entry: ['Onest_600SemiBold', 24, 30, 1.6],
-  heading: ['Onest_600SemiBold', 20, 26, 1.7],
-  row: ['Onest_600SemiBold', 17, 22, 1.65],
-  body: ['Onest_400Regular', 16, 22, 2],
-  strong: ['Onest_600SemiBold', 16, 22, 1.75],
-  label: ['Onest_500Medium', 14, 19, 2],
-  compact: ['Onest_500Medium', 14, 18, 1.3],
-  compactStrong: ['Onest_700Bold', 15, 19, 1.3],
+  result: ['Onest-Bold', 48, 56, 1.2],
+  display: ['Onest-SemiBold', 34, 40, 1.2],
+  title: ['Onest-SemiBold', 24, 30, 1.3],
+  entry: ['Onest-SemiBold', 24, 30, 1.6],
+  heading: ['Onest-SemiBold', 20, 26, 1.7],
+  row: ['Onest-SemiBold', 17, 22, 1.65],
+  body: ['Onest-Regular', 16, 22, 2],
+  strong: ['Onest-SemiBold', 16, 22, 1.75],
+  label: ['Onest-Medium', 14, 19, 2],
+  compact: ['Onest-Medium', 14, 18, 1.3],
+  compactStrong: ['Onest-Bold', 15, 19, 1.3],
 } as const satisfies Record<string, Step>;
 
 export type TypeStep = keyof typeof STEPS;
@@ -35,16 +35,20 @@ export function inputType(step: TypeStep): TextStyle {
   return { fontFamily, fontSize };
 }
 
-function textType(step: TypeStep): TextStyle {
-  return {
-    ...inputType(step),
-    lineHeight: STEPS[step][2] * Math.min(UNAPPLIED_TEXT_SCALE, maxScaleOf(step)),
-  };
+/** Scaled here, since Android caps a font's growth but not that of its line height. */
+function textType(step: TypeStep, textScale: number): TextStyle {
+  const [fontFamily, size, lineHeight, maxScale] = STEPS[step];
+  const scale = Math.min(textScale, maxScale);
+  return { fontFamily, fontSize: size * scale, lineHeight: lineHeight * scale };
 }
 
-export const TEXT_TYPES = StyleSheet.create(
-  Object.fromEntries(Object.keys(STEPS).map((step) => [step, textType(step as TypeStep)])) as Record<
-    TypeStep,
-    TextStyle
-  >,
-);
+type TextTypes = Record<string, TextStyle>;
+
+const sheets: Record<number, TextTypes> = {};
+
+/** Every step at one text size. */
+export function textTypes(scale: number): TextTypes {
+  return (sheets[scale] ??= StyleSheet.create(
+    Object.fromEntries(Object.keys(STEPS).map((step) => [step, textType(step as TypeStep, scale)])),
+  ));
+}

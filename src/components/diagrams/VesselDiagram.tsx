@@ -4,10 +4,14 @@ import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { tankHeight, tankOf } from '@/calc';
 import { useOpenTool } from '@/state/openTool';
 import { usePalette } from '@/theme/theme';
+import { AppText } from '../AppText';
 
 const [WIDTH, HEIGHT, MARGIN] = [280, 110, 2];
 
-/** The vessel to scale, with its liquid. */
+/** A slender vessel is drawn this wide, so that its level shows. */
+const LEAST_DIAMETER = 32;
+
+/** The vessel with its liquid, to scale unless it is slender. */
 export function VesselDiagram(): ReactElement {
   const { form, result } = useOpenTool((open) => open);
   const palette = usePalette();
@@ -18,7 +22,11 @@ export function VesselDiagram(): ReactElement {
   const tank = tankOf({ ...form.chosen, ...result.inputs });
   const [height, width] = [tankHeight(tank), tankHeight({ ...tank, vertical: !tank.vertical })];
   const scale = Math.min((WIDTH - 2 * MARGIN) / width, (HEIGHT - 2 * MARGIN) / height);
-  const [w, h, depth] = [width * scale, height * scale, tank.headDepth * scale];
+  const widening = Math.max(1, LEAST_DIAMETER / (2 * tank.radius * scale));
+  const w = width * scale * (tank.vertical ? widening : 1);
+  const h = height * scale * (tank.vertical ? 1 : widening);
+  const depth = tank.headDepth * scale * widening;
+  const liquid = (h * level) / height;
   const [rx, ry] = tank.vertical ? [w / 2, depth] : [depth, h / 2];
   const [left, top] = [(WIDTH - w) / 2, (HEIGHT - h) / 2];
   const corner = (dx: number, dy: number): string => `a${rx} ${ry} 0 0 1 ${dx * rx} ${dy * ry}`;
@@ -44,15 +52,21 @@ export function VesselDiagram(): ReactElement {
         </Defs>
         <Path d={outline} fill={palette.volumesFlowWash} />
         <Rect
+          testID="liquid"
           x={left}
-          y={top + h - level * scale}
+          y={top + h - liquid}
           width={w}
-          height={level * scale}
+          height={liquid}
           fill={palette.volumesFlowInk}
           clipPath={`url(#${clipId})`}
         />
         <Path d={outline} fill="none" stroke={palette.ink} strokeWidth={2} />
       </Svg>
+      {widening > 1 && (
+        <AppText type="label" tone="inkQuiet" style={{ textAlign: 'center' }}>
+          Diameter not to scale
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { AppText } from '../AppText';
@@ -11,6 +11,9 @@ export interface OptionGridProps<Id extends string> {
   selected: string | undefined;
   onSelect: (id: Id) => void;
 }
+
+/** A phone flattens the group's view away, and its name with it. */
+const NAMES_GROUP = Platform.OS !== 'web';
 
 /** A generous width for one letter of a label, at normal text size. */
 const LETTER_WIDTH = 8.5;
@@ -32,6 +35,7 @@ export function OptionGrid<Id extends string>({
           <Touch
             key={option.id}
             role="radio"
+            aria-label={NAMES_GROUP ? `${label}: ${option.label}` : undefined}
             aria-checked={isSelected}
             surface={isSelected ? 'solid' : 'tonal'}
             style={[styles.option, { flexBasis }]}

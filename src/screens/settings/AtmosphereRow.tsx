@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { readEntry } from '@/calc';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { InputRow } from '@/components/inputs/InputRow';
@@ -7,6 +7,7 @@ import type { Entry, ToolValues } from '@/domain/toolDef';
 import { fieldUnitLabel, unitContext } from '@/domain/units';
 import { atmosphereEntry, printAtmosphere } from '@/format/statusText';
 import { changeSettings, useSettings } from '@/state/settings';
+import { showToast } from '@/state/toast';
 
 /** A valid number takes effect as it is typed. */
 export function AtmosphereRow(): ReactElement {
@@ -17,6 +18,11 @@ export function AtmosphereRow(): ReactElement {
 
   const entry = typed ?? atmosphereEntry(settings);
   const read = readEntry(ATMOSPHERE_INPUT, entry, context);
+
+  const leave = useEffectEvent(() => {
+    if ('error' in read) showToast({ text: `Atmosphere not saved. Still ${printAtmosphere(settings)}.` });
+  });
+  useEffect(() => () => leave(), []);
 
   const edit = ({ atmosphere: next = entry }: ToolValues): void => {
     setTyped(next);

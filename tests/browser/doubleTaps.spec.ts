@@ -1,0 +1,126 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { FRESH_INSTALL, type } from '@tests/journeys/operator';
+import { test } from './browserOperator';
+
+const BETWEEN_TAPS_MS = 140;
+
+async function boxOf(control: Locator): Promise<{ x: number; y: number; width: number; height: number }> {
+  await control.tap({ trial: true });
+  return (await control.boundingBox())!;
+}
+
+/** Two touches at one point of the screen. The page's clock is held, so a busy machine cannot stretch the gap. */
+async function doubleTap(page: Page, control: Locator, across = 0.5) {
+  const { x, y, width, height } = await boxOf(control);
+  const touch = () => page.touchscreen.tap(x + width * across, y + height / 2);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await touch();
+  await page.clock.runFor(BETWEEN_TAPS_MS);
+  await page.waitForTimeout(BETWEEN_TAPS_MS);
+  await touch();
+  await page.clock.resume();
+  await expect(page.getByTestId('tap-cover')).toHaveCount(0);
+}
+
+const atBottomEdge = (control: Locator) => control.evaluate((node) => node.scrollIntoView({ block: 'end' }));
+
+test.beforeEach(({ page }) => page.clock.install());
+
+test('"Clear all remembered inputs" at the bottom edge only asks', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  await app.launch('/settings');
+  const tile = page.getByRole('button', { name: 'Clear all remembered inputs' });
+  await atBottomEdge(tile);
+  await doubleTap(page, tile, 0.75);
+  await app.sees('Clear all inputs?');
+  await app.lacks('toast');
+});
+
+test('Source at the end of a method page only asks', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  await app.launch('/methods/kay');
+  await atBottomEdge(page.getByTestId('source'));
+  await doubleTap(page, page.getByTestId('source'), 0.75);
+  await app.sees('Open browser');
+  expect(await app.openedLinks()).toEqual([]);
+});
+
+test('the pipe size field opens its list and picks nothing', async ({ app, page }) => {
+  await app.launch('/tool/pipe');
+  const field = page.getByTestId(/^choice-/).first();
+  const size = await field.textContent();
+  await doubleTap(page, field, 0.15);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(field).toHaveText(size!);
+});
+
+test('no pick in the gas list falls through to the fields under it', async ({ app, page }) => {
+  await app.launch('/tool/gas');
+  const fields = () =>
+    page.locator('input').evaluateAll((all) => all.map((field) => (field as HTMLInputElement).value));
+  const before = await fields();
+  for (const across of [0.1, 0.9]) {
+    for (const name of ['Ethane', 'Propane']) {
+      await page.getByTestId(/^choice-/).tap();
+      await doubleTap(page, page.getByRole('radio', { name, exact: true }), across);
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await expect(page.locator('input:focus')).toHaveCount(0);
+      expect(await fields()).toEqual(before);
+    }
+  }
+});
+
+test('"I understand" opens Home and no tool', async ({ app, page }) => {
+  await app.launch('/', FRESH_INSTALL);
+  await doubleTap(page, page.getByRole('button', { name: 'I understand' }));
+  await app.sees('Calculators');
+  await app.lacks('result-panel');
+});
+
+test('a tile opens its tool and focuses no field', async ({ app, page }) => {
+  await app.launch('/');
+  await doubleTap(page, page.getByTestId('tile-hydrate'), 0.3);
+  await expect(page.getByTestId('input-pressure')).toBeVisible();
+  await expect(page.locator('input:focus')).toHaveCount(0);
+});
+
+test('Back goes back one screen', async ({ app, page }) => {
+  await app.launch('/');
+  await app.tap('Settings');
+  await app.tap('About and method list');
+  await doubleTap(page, page.getByRole('button', { name: 'Back' }));
+  await app.sees('Unit system');
+});
+
+test('Undo after a double tap on Reset restores the typed case', async ({ app, page }) => {
+  await app.launch('/tool/hydrate');
+  await type(app, { pressure: '777' });
+  await doubleTap(page, page.getByRole('button', { name: 'Reset inputs' }));
+  await app.tap('Undo');
+  await app.holds('input-pressure', '777');
+});
+
+test('quick taps on a chip or ± all count', async ({ app, page }) => {
+  await app.launch('/tool/hydrate');
+  await type(app, { temperature: '60' });
+  await doubleTap(page, page.getByTestId('sign-temperature'));
+  await app.holds('input-temperature', '60');
+  await doubleTap(page, page.getByTestId('unit-pressure'));
+  await app.reads('unit-pressure', /^kPag/);
+});
+
+test('two cells from the clipboard are refused, and a number grouped by a space is not', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/tool/hydrate');
+  const paste = async (text: string) => {
+    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await page.getByTestId('input-pressure').selectText();
+    await page.keyboard.press('ControlOrMeta+v');
+  };
+  await paste('1\r\n200\r\n');
+  await app.reads('error-pressure', /line break/);
+  await paste('1 200');
+  await app.lacks('error-pressure');
+});
