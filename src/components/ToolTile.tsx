@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { toolSubtitle } from '@/calc/tools';
 import type { ToolDef } from '@/domain/toolDef';
 import { Tile } from './Tile';
@@ -9,7 +9,7 @@ interface Props {
   testID?: string;
 }
 
-export const ToolTile = memo(function ToolTile({ tool, onOpen, testID }: Props): ReactElement {
+export function ToolTile({ tool, onOpen, testID }: Props): ReactElement {
   return (
     <Tile
       testID={testID}
@@ -20,4 +20,4 @@ export const ToolTile = memo(function ToolTile({ tool, onOpen, testID }: Props):
       onPress={() => onOpen(tool.id)}
     />
   );
-});
+}

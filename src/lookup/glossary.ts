@@ -11,7 +11,7 @@ export interface GlossaryTerm {
   keywords: readonly string[];
 }
 
-const TERMS: readonly GlossaryTerm[] = GLOSSARY_ENTRIES.map(
+export const GLOSSARY: readonly GlossaryTerm[] = GLOSSARY_ENTRIES.map(
   ([term, definition, relatedToolIds, keywords]) => ({
     id: term,
     term,
@@ -21,4 +21,9 @@ const TERMS: readonly GlossaryTerm[] = GLOSSARY_ENTRIES.map(
   }),
 );
 
-export const searchGlossary = searchOver(TERMS, ({ term, keywords }) => ({ name: term, keywords }));
+export const glossarySearch = searchOver(GLOSSARY, ({ term, keywords, definition }) => ({
+  name: term,
+  keywords,
+  details: [],
+  mentions: [definition],
+}));

@@ -1,51 +1,114 @@
-const wordsOf = (text: string): string[] => text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+import MiniSearch, { type QueryCombination } from 'minisearch';
+import { stem } from 'porter2';
+import { formsOf, joined, pairsOf, swapsOf, wordsOf } from './words';
 
-/** Every run of neighbouring words, joined, so that "freeze-off", "freeze off" and "freezeoff" are alike. */
-function runsOf(phrases: readonly string[]): string[] {
-  return phrases
-    .map(wordsOf)
-    .flatMap((words) =>
-      words.flatMap((_, start) =>
-        words.slice(start).map((__, more) => words.slice(start, start + more + 1).join('')),
-      ),
-    );
+export const LONGEST_QUERY = 80;
+
+/** The text that finds an item, from the most telling to the least. */
+export interface Description {
+  name: string;
+  keywords: readonly string[];
+  details: readonly string[];
+  mentions: readonly string[];
 }
 
-/** Shorter fragments would match inside nearly every word. */
-const SHORTEST_FRAGMENT = 3;
+export interface Search<Item> {
+  /** The matches, best first. A blank query finds every item, in its own order. */
+  find: (query: string) => readonly Item[];
+  /** Builds the index, so that the first query need not. */
+  prepare: () => void;
+}
 
-type Indexed = readonly [name: string[], keywords: string[]];
+/** Matches add up: a whole word of the name is also a beginning, and a one-word keyword is also a part. */
+const BOOSTS = { name: 1.3, keywords: 1.1, keyParts: 1.3, details: 0.8, mentions: 0.3, phrases: 1.5 };
+type Field = keyof typeof BOOSTS;
 
-/** Lower is better; −1 is no match. */
-function rankOf([name, keywords]: Indexed, words: readonly string[]): number {
-  const query = words.join('');
-  const begins = (runs: string[], start: string): boolean => runs.some((run) => run.startsWith(start));
+/** A match that scores under this share of the best one is left out. */
+const WEAKEST_SHARE = 0.06;
+
+const once = (terms: string[]): string => [...new Set(terms)].join(' ');
+
+const termsIn = (texts: readonly string[][]): string => once([...new Set(texts.flat())].flatMap(formsOf));
+
+function fieldsOf(description: Description): Record<Field, string> {
+  const split = (texts: readonly string[]): string[][] => [...new Set(texts)].map(wordsOf);
+  const name = wordsOf(description.name);
+  const unbracketed = wordsOf(description.name.replace(/\(.*\)/, ''));
+  const keywords = split(description.keywords);
+  const details = split(description.details);
+  return {
+    name: termsIn([name]),
+    keywords: once(keywords.flatMap((words) => (words.length > 1 ? joined(words) : words.flatMap(formsOf)))),
+    keyParts: termsIn(keywords),
+    details: termsIn(details),
+    mentions: termsIn(split(description.mentions)),
+    phrases: once([joined(unbracketed), ...[name, ...keywords, ...details].flatMap(pairsOf)]),
+  };
+}
+
+function buildIndex(descriptions: readonly Description[]): MiniSearch {
+  const index = new MiniSearch({
+    fields: Object.keys(BOOSTS),
+    tokenize: (terms) => terms.split(' '),
+    searchOptions: { boost: BOOSTS, bm25: { k: 1.2, b: 0.3, d: 0.5 }, weights: { prefix: 0.8, fuzzy: 0.6 } },
+  });
+  index.addAll(descriptions.map((description, id) => ({ id, ...fieldsOf(description) })));
+  return index;
+}
+
+/** The ways to read a word, from the strictest. Short words get no slip: "NGL" is not "gal", nor "well" "wall". */
+function readingsOf(word: string, isAlone: boolean): QueryCombination[] {
+  const begun = (...fields: Field[]): QueryCombination => ({ queries: [word], prefix: true, fields });
+  // Among mere mentions, nearly any word has a near neighbour.
+  const slipped = (queries: string[], fuzzy: number): QueryCombination => ({
+    queries,
+    fuzzy,
+    fields: ['name', 'keywords', 'keyParts', 'details', 'phrases'],
+    boost: { ...BOOSTS, name: 2 * BOOSTS.name },
+  });
   return [
-    () => name.includes(query),
-    () => keywords.includes(query),
-    () => begins(name, query),
-    () => begins(keywords, query),
-    () => words.every((word) => begins(name, word) || begins(keywords, word)),
-    () => query.length >= SHORTEST_FRAGMENT && [...name, ...keywords].some((run) => run.includes(query)),
-  ].findIndex((matches) => matches());
+    { queries: [stem(word), begun('name')] },
+    begun('keywords', 'keyParts', 'details', 'mentions'),
+    ...(word.length >= 4 ? [slipped(swapsOf(word), 0)] : []),
+    ...(word.length >= (isAlone ? 4 : 5) ? [slipped([word], 1)] : []),
+    begun('phrases'),
+    ...(word.length >= 7 ? [slipped([word], 2)] : []),
+  ];
 }
 
-/** Makes a search that ignores case and hyphens, and puts whole words first. An empty query finds everything. */
+/** The strictest reading that matches. A word that many items share counts for less. */
+function readWord(word: string, isAlone: boolean, index: MiniSearch): QueryCombination[] {
+  for (const reading of readingsOf(word, isAlone)) {
+    const items = index.search(reading).length;
+    if (items > 0) return [{ queries: [reading], boostTerm: () => 1 / Math.sqrt(items) }];
+  }
+  return [];
+}
+
+function readQuery(text: string, index: MiniSearch): QueryCombination {
+  const words = wordsOf(text.slice(0, LONGEST_QUERY));
+  return {
+    queries: [
+      ...words.flatMap((word) => readWord(word, words.length === 1, index)),
+      once(pairsOf(words)),
+      { queries: [joined(words)], fields: ['phrases'] },
+    ],
+  };
+}
+
+/** Makes a search that allows for word endings, half-typed words, typing slips and words that match nothing. */
 export function searchOver<Item>(
   items: readonly Item[],
-  describe: (item: Item) => { name: string; keywords: readonly string[] },
-): (query: string) => readonly Item[] {
-  let index: Indexed[] | undefined;
-  return (query) => {
+  describe: (item: Item) => Description,
+): Search<Item> {
+  let built: MiniSearch | undefined;
+  const prepare = (): MiniSearch => (built ??= buildIndex(items.map(describe)));
+  const find = (query: string): readonly Item[] => {
     if (query.trim() === '') return items;
-    const words = wordsOf(query);
-    if (words.length === 0) return [];
-    index ??= items.map(describe).map(({ name, keywords }) => [runsOf([name]), runsOf(keywords)]);
-    const ranks = index.map((entry) => rankOf(entry, words));
-    return items
-      .map((item, at) => ({ item, at, rank: ranks[at] ?? -1 }))
-      .filter(({ rank }) => rank >= 0)
-      .sort((a, b) => a.rank - b.rank || a.at - b.at)
-      .map(({ item }) => item);
+    const index = prepare();
+    const matches = index.search(readQuery(query, index));
+    const least = (matches[0]?.score ?? 0) * WEAKEST_SHARE;
+    return matches.filter(({ score }) => score >= least).flatMap(({ id }) => items[id] ?? []);
   };
+  return { find, prepare };
 }

@@ -1,46 +1,66 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
-import { Page, useBodyProps } from '@/components/Page';
+import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { Sheet } from '@/components/Sheet';
 import { Tile } from '@/components/Tile';
 import { ToolTile } from '@/components/ToolTile';
-import { searchGlossary, type GlossaryTerm } from '@/lookup/glossary';
+import { glossarySearch, type GlossaryTerm } from '@/lookup/glossary';
 import { TOOLS } from '@/calc/tools';
 import type { ToolDef } from '@/domain/toolDef';
 import { openTool } from '@/lib/navigation';
-import { COLUMN, GAP } from '@/theme/metrics';
+import { COLUMN, GAP, TARGET } from '@/theme/metrics';
 
-const TermTile = memo(function TermTile(props: {
-  term: GlossaryTerm;
-  onOpen: (term: GlossaryTerm) => void;
-}): ReactElement {
-  return <Tile title={props.term.term} onPress={() => props.onOpen(props.term)} />;
-});
+type OnOpen = (term: GlossaryTerm) => void;
 
-const TermList = memo(function TermList({
-  query,
-  onOpen,
-}: {
-  query: string;
-  onOpen: (term: GlossaryTerm) => void;
-}): ReactElement {
+function TermTile({ term, onOpen }: { term: GlossaryTerm; onOpen: OnOpen }): ReactElement {
+  return <Tile title={term.term} onPress={() => onOpen(term)} />;
+}
+
+/** Draws one screenful of terms, and keeps two more ahead once scrolled. A FlatList costs several times as much. */
+function TermFinder({ onOpen }: { onOpen: OnOpen }): ReactElement {
+  const [query, setQuery] = useState('');
+  const [screens, setScreens] = useState(1);
+  const body = useRef<ScrollView>(null);
+  const { height } = useWindowDimensions();
+  const terms = glossarySearch
+    .find(query)
+    .slice(0, Math.ceil((screens * height) / (TARGET.main + GAP.tight)));
+
+  const search = (text: string): void => {
+    body.current?.scrollTo({ y: 0, animated: false });
+    setScreens(1);
+    setQuery(text);
+  };
+  const drawAhead = (offset: number): void => {
+    if (offset > 0) setScreens((drawn) => Math.max(drawn, Math.ceil(offset / height) + 2));
+  };
+
   return (
-    <FlatList
-      {...useBodyProps()}
-      data={searchGlossary(query)}
-      renderItem={({ item }) => <TermTile term={item} onOpen={onOpen} />}
-      ListEmptyComponent={
-        <AppText tone="inkQuiet">No term matches. Try a shorter word, or its abbreviation.</AppText>
-      }
-    />
+    <>
+      <View style={styles.search}>
+        <SearchBox label="Search terms" query={query} onChange={search} onFocus={glossarySearch.prepare} />
+      </View>
+      <PageBody
+        ref={body}
+        testID="terms"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => drawAhead(nativeEvent.contentOffset.y)}
+      >
+        {terms.map((term) => (
+          <TermTile key={term.id} term={term} onOpen={onOpen} />
+        ))}
+        {terms.length === 0 && (
+          <AppText tone="inkQuiet">No term matches. Try another word, or its abbreviation.</AppText>
+        )}
+      </PageBody>
+    </>
   );
-});
+}
 
 export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
-  const [query, setQuery] = useState('');
   const [shown, setShown] = useState<GlossaryTerm | null>(null);
   const openRelated = (toolId: string): void => {
     setShown(null);
@@ -50,10 +70,7 @@ export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
   return (
     <Page>
       <PageHeader title={tool.name} group={tool.group} />
-      <View style={styles.search}>
-        <SearchBox label="Search terms" query={query} onChange={setQuery} />
-      </View>
-      <TermList query={useDeferredValue(query)} onOpen={setShown} />
+      <TermFinder onOpen={setShown} />
       {shown && (
         <Sheet title={shown.term} closeLabel="Close" onClose={() => setShown(null)}>
           <AppText>{shown.definition}</AppText>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { memo, useContext, useDeferredValue, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { RoundButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
@@ -8,13 +8,13 @@ import { Page, PageBody } from '@/components/Page';
 import { SectionHeading } from '@/components/SectionHeading';
 import { ToolTile } from '@/components/ToolTile';
 import { GROUP_NAMES } from '@/calc/tools';
-import { searchTools } from '@/lookup/toolSearch';
+import { toolSearch } from '@/lookup/toolSearch';
 import { openTool } from '@/lib/navigation';
 import { changeSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';
 import { ThemeContext } from '@/theme/theme';
 
-const HomeHeader = memo(function HomeHeader(): ReactElement {
+function HomeHeader(): ReactElement {
   const other = useContext(ThemeContext) === 'dark' ? 'light' : 'dark';
   return (
     <View style={styles.header}>
@@ -36,18 +36,19 @@ const HomeHeader = memo(function HomeHeader(): ReactElement {
       </View>
     </View>
   );
-});
+}
 
-/** At launch, the tiles below the first screenful follow by a frame. */
-const FIRST_SCREEN_TILES = 8;
+/** Enough for the largest group. Weaker matches are rarely wanted, and each costs time at every key. */
+const MOST_MATCHES = 5;
 
-export function HomePage(): ReactElement {
+function ToolFinder({ onSearch }: { onSearch: () => void }): ReactElement {
   const [query, setQuery] = useState('');
-  // The key paints first; tiles that come back into the list follow it.
-  const settled = useDeferredValue(query);
-  const shown = useDeferredValue(Infinity, FIRST_SCREEN_TILES);
-  const tools = searchTools(settled).slice(0, shown);
-  const isGrouped = settled.trim() === '';
+  const isGrouped = query.trim() === '';
+  const tools = toolSearch.find(query).slice(0, isGrouped ? undefined : MOST_MATCHES);
+  const search = (text: string): void => {
+    onSearch();
+    setQuery(text);
+  };
 
   // One flat list, so that a tile keeps its place in the tree as the groups give way to ranked matches.
   const rows = tools.flatMap((tool, index) => [
@@ -58,16 +59,23 @@ export function HomePage(): ReactElement {
   ]);
 
   return (
+    <>
+      <SearchBox label="Search tools" query={query} onChange={search} onFocus={toolSearch.prepare} />
+      {rows}
+      {tools.length === 0 && (
+        <AppText tone="inkQuiet">No tool matches. Try another word, such as hydrate, purge or pipe.</AppText>
+      )}
+    </>
+  );
+}
+
+export function HomePage(): ReactElement {
+  const body = useRef<ScrollView>(null);
+  return (
     <Page>
-      <PageBody>
+      <PageBody ref={body}>
         <HomeHeader />
-        <SearchBox label="Search tools" query={query} onChange={setQuery} />
-        {rows}
-        {tools.length === 0 && (
-          <AppText tone="inkQuiet">
-            No tool matches. Try another word, such as hydrate, purge or pipe.
-          </AppText>
-        )}
+        <ToolFinder onSearch={() => body.current?.scrollTo({ y: 0, animated: false })} />
       </PageBody>
     </Page>
   );

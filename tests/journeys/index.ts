@@ -4,6 +4,7 @@ import { disclaimer } from './disclaimer';
 import { entries } from './entries';
 import type { Journeys } from './operator';
 import { referenceTools } from './referenceTools';
+import { searching } from './searching';
 
 export const JOURNEYS: Journeys = {
   ...acceptance,
@@ -11,4 +12,5 @@ export const JOURNEYS: Journeys = {
   ...entries,
   ...calculators,
   ...referenceTools,
+  ...searching,
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { LONGEST_QUERY } from '@/lookup/search';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/theme';
 import { inputType, maxScaleOf } from '@/theme/typography';
@@ -10,9 +11,10 @@ interface Props {
   label: string;
   query: string;
   onChange: (query: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchBox({ label, query, onChange }: Props): ReactElement {
+export function SearchBox({ label, query, onChange, onFocus }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.box}>
@@ -25,6 +27,8 @@ export function SearchBox({ label, query, onChange }: Props): ReactElement {
         placeholderTextColor={usePalette().inkHint}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
+        maxLength={LONGEST_QUERY}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
