@@ -2,11 +2,17 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { FONT_SOURCES } from '../scripts/fontSources';
 
 const ROOT = join(__dirname, '..');
 const EXPO = join(ROOT, 'node_modules/expo/bin/cli');
 const scratch = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (...parts) => readFileSync(join(...parts), 'utf8');
+
+function iosFile(name) {
+  const paths = readdirSync(join(scratch, 'ios')).map((folder) => join(scratch, 'ios', folder, name));
+  return read(paths.find(existsSync));
+}
 
 /** The permissions that a manifest asks for, and those that it strikes from the merged manifest. */
 function permissionsOf(xml) {
@@ -57,10 +63,31 @@ test('Android backup and device transfer are off', () => {
 });
 
 test('iOS has no usage descriptions', () => {
-  const project = readdirSync(join(scratch, 'ios')).find((name) =>
-    existsSync(join(scratch, 'ios', name, 'Info.plist')),
-  );
-  const plist = read(scratch, 'ios', project, 'Info.plist');
+  const plist = iosFile('Info.plist');
   expect(plist).toContain('Gas Plant Calc');
   expect(plist).not.toMatch(/UsageDescription/);
+});
+
+test('neither phone lays the app out right to left', () => {
+  expect(read(scratch, 'android/app/src/main/AndroidManifest.xml')).toContain('android:supportsRtl="false"');
+  // iOS mirrors an app only when it declares a right-to-left language.
+  expect(iosFile('Info.plist')).not.toContain('CFBundleLocalizations');
+  expect(iosFile('project.pbxproj')).toMatch(/knownRegions = \(\s*en,\s*Base,\s*\)/);
+});
+
+test('a change of theme does not restart the Android activity', () => {
+  expect(read(scratch, 'android/app/src/main/AndroidManifest.xml')).toMatch(
+    /android:configChanges="[^"]*uiMode/,
+  );
+});
+
+test('both phones embed every font', () => {
+  const files = FONT_SOURCES.map(({ family }) => `${family}.ttf`).sort();
+  expect(readdirSync(join(scratch, 'android/app/src/main/assets/fonts')).sort()).toEqual(files);
+  expect(
+    iosFile('Info.plist')
+      .match(/[\w-]+\.ttf/g)
+      .sort(),
+  ).toEqual(files);
+  for (const file of files) expect(iosFile('project.pbxproj')).toContain(`${file} in Resources`);
 });

@@ -1,15 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { ICON_GLYPHS, type IconName } from '@/domain/icons';
+import type { FONT_FILES } from '@/theme/fonts';
 import type { Tone } from '@/theme/palettes';
 import { useTextTones } from '@/theme/theme';
 
-export const ICON_FONT_FILES = {
-  MaterialCommunityIcons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf'),
-};
-
 const sized = (fontSize: number): { fontFamily: string; fontSize: number } => ({
-  fontFamily: 'MaterialCommunityIcons',
+  fontFamily: 'MaterialDesignIcons' satisfies keyof typeof FONT_FILES,
   fontSize,
 });
 
@@ -22,11 +19,11 @@ interface Props {
 }
 
 /** Always decoration: the control that holds it carries the name. */
-export const Icon = memo(function Icon({ name, tone = 'brandInk', size = 'large' }: Props): ReactElement {
+export function Icon({ name, tone = 'brandInk', size = 'large' }: Props): ReactElement {
   const tones = useTextTones();
   return (
     <Text aria-hidden allowFontScaling={false} style={[SIZES[size], tones[tone]]}>
       {String.fromCodePoint(ICON_GLYPHS[name])}
     </Text>
   );
-});
+}

@@ -1,16 +1,15 @@
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { AppState, useColorScheme } from 'react-native';
-import { ICON_FONT_FILES } from '@/components/Icon';
 import { ToastHost } from '@/components/ToastHost';
 import { saveInputsNow } from '@/state/inputs';
 import { loadSettings, useSettingsStore } from '@/state/settings';
-import { FONT_FILES } from '@/theme/fonts';
+import { useFontsReady } from '@/theme/fonts';
 import { PALETTES } from '@/theme/palettes';
+import { setSystemTheme } from '@/theme/systemTheme';
 import { ThemeContext } from '@/theme/theme';
 import { DisclaimerGate, type GatedScreen } from './DisclaimerGate';
 
@@ -22,8 +21,8 @@ function gateScreen({ route, children }: GatedScreen): ReactElement {
 
 /** Holds the splash until the settings and fonts are read, then shows the themed stack. */
 export function AppShell(): ReactElement | null {
-  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
-  const isReady = useSettingsStore(({ loaded }) => loaded) && (hasFonts || fontError !== null);
+  const hasFonts = useFontsReady();
+  const isReady = useSettingsStore(({ loaded }) => loaded) && hasFonts;
   const preferred = useSettingsStore(({ settings }) => settings.theme);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = preferred === 'system' ? systemTheme : preferred;
@@ -35,6 +34,8 @@ export function AppShell(): ReactElement | null {
     const listener = AppState.addEventListener('change', (state) => state !== 'active' && saveInputsNow());
     return () => listener.remove();
   }, []);
+
+  useEffect(() => setSystemTheme(preferred), [preferred]);
 
   useEffect(() => {
     if (!isReady) return;

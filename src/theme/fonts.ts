@@ -1,12 +1,19 @@
-import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
-import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
-import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
-import { Onest_700Bold } from '@expo-google-fonts/onest/700Bold';
+import { useFonts } from 'expo-font';
 
-/** One family for each weight, since Android ignores `fontWeight` on a bundled font. */
+/**
+ * One family for each weight, since Android ignores `fontWeight` on a bundled font. Android names an embedded font
+ * by its file and iOS by its PostScript name, so each file has that name.
+ */
 export const FONT_FILES = {
-  'Onest-Regular': Onest_400Regular,
-  'Onest-Medium': Onest_500Medium,
-  'Onest-SemiBold': Onest_600SemiBold,
-  'Onest-Bold': Onest_700Bold,
+  'Onest-Regular': require('../../assets/fonts/Onest-Regular.ttf'),
+  'Onest-Medium': require('../../assets/fonts/Onest-Medium.ttf'),
+  'Onest-SemiBold': require('../../assets/fonts/Onest-SemiBold.ttf'),
+  'Onest-Bold': require('../../assets/fonts/Onest-Bold.ttf'),
+  MaterialDesignIcons: require('../../assets/fonts/MaterialDesignIcons.ttf'),
 };
+
+/** True at once in a build, which embeds the fonts. Expo Go has to load them. */
+export function useFontsReady(): boolean {
+  const [hasFonts, error] = useFonts(FONT_FILES);
+  return hasFonts || error !== null;
+}
