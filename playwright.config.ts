@@ -14,6 +14,8 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Only offline.spec.ts wants the worker, which copies the whole app at each first visit.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     launchOptions: { executablePath: CHROMIUM_PATH },
