@@ -1,6 +1,6 @@
 import { expectNear } from '@tests/support/expectNear';
 import { psia, run } from '@tests/support/run';
-import { kareemCompressibility } from './correlations/compressibility';
+import { kareemCompressibility } from './methods/kareemZ';
 
 test('hydrate: 500 psia at gravity 0.7', () => {
   const { outputs } = run('hydrate', { pressure: psia(500), sg: 0.7, temperature: 70 });

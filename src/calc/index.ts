@@ -1,7 +1,6 @@
-export { evaluateForm, evaluateTool } from './evaluate';
+export { evaluateForm, evaluateTool, readEntry } from './evaluate';
+export { deliveriesFrom, type Delivery } from './handOff';
+export { tankHeight, tankOf } from './methods/tankGeometry';
 export { flipSign } from './parseNumber';
-export { readEntry } from './readEntry';
 export { totalsOneHundred } from './readForm';
 export { stepUnit } from './unitChip';
-export { tankHeight } from './correlations/tank';
-export { tankOf } from './estimators/vessel';

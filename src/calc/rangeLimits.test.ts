@@ -1,4 +1,4 @@
-import { METHODS } from '@/domain/methods';
+import { METHOD_LIST } from '@/calc/methods';
 import { run } from '@tests/support/run';
 
 // Each limit is reached by an input worked out here, apart from the engine.
@@ -145,7 +145,7 @@ const LIMITS = [
   ['kareemZ.tpr.published', 'linefill', 'temperature', F, degFAt(3, 0.65), HIGH],
   ['kareemZ.ppr.published', 'linefill', 'pressure', P, 15 * ppc(0.65), HIGH],
   [
-    'virialZ.virialZ.checked',
+    'virialZ.z.checked',
     'linefill',
     'pressure',
     P,
@@ -154,7 +154,7 @@ const LIMITS = [
     { temperature: degFAt(1, 0.65) },
   ],
   [
-    'virialZ.noZTpr.checked',
+    'virialZ.liquidTpr.checked',
     'linefill',
     'pressure',
     P,
@@ -173,17 +173,8 @@ const LIMITS = [
     { pressure: 1000, temperature: 250 },
   ],
   // Propane's vapour pressure at 60 °F is 107.7 psia.
-  [
-    'virialZ.saturation.checked',
-    'gas',
-    'pressure',
-    P,
-    0.95 * 107.7,
-    HIGH,
-    { gas: 'C3', temperature: 60 },
-    0.01,
-  ],
-  ['virialZ.co2Temperature.checked', 'gas', 'temperature', F, -69.8, LOW, { gas: 'CO2', pressure: 0 }],
+  ['kay.saturation.checked', 'gas', 'pressure', P, 0.95 * 107.7, HIGH, { gas: 'C3', temperature: 60 }, 0.01],
+  ['kay.co2Temperature.checked', 'gas', 'temperature', F, -69.8, LOW, { gas: 'CO2', pressure: 0 }],
   [
     'kay.mixtureCO2.published.ppr',
     'gas',
@@ -221,7 +212,7 @@ const LIMITS = [
     { pressure: 1000, temperature: 30 },
   ],
   [
-    'kareemZ.liquidShare.checked',
+    'kay.liquidShare.checked',
     'gas',
     withMethane('nC5'),
     N,
@@ -231,7 +222,7 @@ const LIMITS = [
     1e-4,
   ],
   [
-    'virialZ.coldLiquidShare.checked.tpr',
+    'kay.coldLiquidShare.checked.tpr',
     'gas',
     withMethane('nC5'),
     N,
@@ -278,7 +269,7 @@ test('every range has a case above', () => {
       .split('.')
       .slice(0, 3)
       .join('.');
-  const ranges = Object.values(METHODS).flatMap(({ id, validity }) =>
+  const ranges = METHOD_LIST.flatMap(({ id, validity }) =>
     validity.map(({ key, kind }) => `${id}.${key}.${kind}`),
   );
   expect(new Set(LIMITS.map(([flag]) => name(flag)))).toEqual(new Set(ranges.map(name)));

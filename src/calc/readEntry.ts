@@ -1,22 +1,27 @@
-import type { Entry, InputDef } from '@/domain/toolDef';
-import { toEngine, type UnitContext } from '@/domain/units';
-import { printShown, showIn } from '@/format/display';
-import { EXACT_FIGURES, roundToFigures } from '@/format/number';
 import { RANKINE_OFFSET } from '@/domain/constants';
+import type { FieldFault } from '@/domain/findings';
+import type { Entry, InputDef } from '@/domain/toolDef';
+import { fromEngine, toEngine, type UnitContext } from '@/domain/units';
+import { EXACT_FIGURES, roundToFigures } from '@/format/number';
 import { parseNumber, type Parsed } from './parseNumber';
 import { exceeds, fallsShort, sameButForRounding } from './tolerance';
+
+export type Checked = { value: number } | FieldFault;
 
 export function parseEntry(input: InputDef, { value, unit }: Entry): Parsed {
   return parseNumber(value, input.commaIsDecimalIn?.includes(unit) ?? false);
 }
 
-function nameOfMinimum({ dimension, min }: InputDef): string {
-  if (dimension === 'pressure' && min === 0) return ' (a perfect vacuum)';
-  return dimension === 'temperature' && min === -RANKINE_OFFSET ? ' (absolute zero)' : '';
+function underMinimum({ dimension, min, excludesMin }: InputDef): FieldFault {
+  const fault = { mustBe: excludesMin ? 'above' : 'at least', limit: min } as const;
+  if (dimension === 'pressure' && min === 0) return { ...fault, limitIs: 'vacuum' };
+  return dimension === 'temperature' && min === -RANKINE_OFFSET
+    ? { ...fault, limitIs: 'absoluteZero' }
+    : fault;
 }
 
 /** One field's value in engine units, or why it cannot be used. */
-export function readEntry(input: InputDef, entry: Entry, context: UnitContext): Parsed {
+export function checkEntry(input: InputDef, entry: Entry, context: UnitContext): Checked {
   if (!input.units.includes(entry.unit)) return { error: 'This field does not have that unit.' };
   const parsed = parseEntry(input, entry);
   if ('error' in parsed) return parsed;
@@ -24,21 +29,17 @@ export function readEntry(input: InputDef, entry: Entry, context: UnitContext): 
   const value = toEngine(parsed.value, input.dimension, entry.unit, context);
   if (Number.isNaN(value)) return { error: 'A level in % needs the vessel’s size above.' };
 
-  const show = (limit: number): ReturnType<typeof showIn> =>
-    showIn(limit, input.dimension, entry.unit, context);
-  const print = (limit: number): string => printShown(show(limit), EXACT_FIGURES);
   // A limit typed just as its message prints it is accepted.
-  const isAt = (limit: number): boolean => parsed.value === roundToFigures(show(limit).value, EXACT_FIGURES);
+  const isAt = (limit: number): boolean =>
+    parsed.value === roundToFigures(fromEngine(limit, input.dimension, entry.unit, context), EXACT_FIGURES);
 
   const { min, max } = input;
   const span = input.withinSpan ? context.span : undefined;
-  if (input.excludesMin && !exceeds(value, min))
-    return { error: `Must be above ${print(min)}${nameOfMinimum(input)}.` };
-  if (fallsShort(value, min) && !isAt(min))
-    return { error: `Must be at least ${print(min)}${nameOfMinimum(input)}.` };
+  if (input.excludesMin ? !exceeds(value, min) : fallsShort(value, min) && !isAt(min))
+    return underMinimum(input);
   if (span !== undefined && value > span && !sameButForRounding(value, span)) {
-    return { error: `Must be at most ${print(span)}, the inside height.` };
+    return { mustBe: 'at most', limit: span, limitIs: 'height' };
   }
-  if (exceeds(value, max) && !isAt(max)) return { error: `Must be at most ${print(max)}.` };
+  if (exceeds(value, max) && !isAt(max)) return { mustBe: 'at most', limit: max };
   return { value: Math.min(Math.max(value, min), span ?? max) };
 }

@@ -1,13 +1,11 @@
 import { chosenOption, entryOf, isFilled, type ToolForm } from '@/domain/form';
-import type { ToolResult } from '@/domain/result';
+import type { Assessment } from '@/domain/findings';
 import type { InputDef, InputRule } from '@/domain/toolDef';
 import { unitContext } from '@/domain/units';
-import { insideHeightOf } from './estimators/vessel';
-import type { Parsed } from './parseNumber';
-import { readEntry } from './readEntry';
+import { checkEntry, type Checked } from './readEntry';
 import { exceeds, fallsShort, sameButForRounding } from './tolerance';
 
-export type FormReading = Pick<ToolResult, 'inputs' | 'fieldErrors' | 'alternatives' | 'total' | 'context'>;
+export type FormReading = Pick<Assessment, 'inputs' | 'faults' | 'total' | 'context'>;
 
 /** The value to use under a rule, or null if it breaks the rule. */
 function obeying(value: number, is: InputRule['is'], other: number): number | null {
@@ -17,9 +15,9 @@ function obeying(value: number, is: InputRule['is'], other: number): number | nu
   return value > other === (is === 'atLeast') ? value : null;
 }
 
-function readInput(input: InputDef, form: ToolForm, { inputs, context }: FormReading): Parsed {
-  const read = readEntry(input, entryOf(form, input), context);
-  if ('error' in read) return read;
+function readInput(input: InputDef, form: ToolForm, { inputs, context }: FormReading): Checked {
+  const read = checkEntry(input, entryOf(form, input), context);
+  if (!('value' in read)) return read;
   let { value } = read;
   for (const { is, other, message } of input.rules ?? []) {
     const otherValue = other === 'atmosphere' ? context.atmosphere : inputs[other];
@@ -33,26 +31,23 @@ function readInput(input: InputDef, form: ToolForm, { inputs, context }: FormRea
 /** Reads a tool's fields in order, so that each rule can look at the fields before it. */
 export function readForm(form: ToolForm): FormReading {
   const context = unitContext(form.settings.atmPressureKpa);
-  const reading: FormReading = { inputs: {}, fieldErrors: {}, alternatives: {}, total: null, context };
+  const reading: FormReading = { inputs: {}, faults: {}, total: null, context };
 
   for (const choice of form.tool.choices ?? []) {
     if (!chosenOption(choice, form.chosen))
-      reading.fieldErrors[choice.key] = 'Choose one of the listed options.';
+      reading.faults[choice.key] = { error: 'Choose one of the listed options.' };
   }
   for (const input of form.inputs) {
     if (input.share) reading.total ??= 0;
-    if (input.withinSpan) context.span = insideHeightOf(form.chosen, reading.inputs);
+    if (input.withinSpan) Object.assign(context, form.tool.frame?.(form.chosen, reading.inputs));
     if (!input.required && !isFilled(form, input.key)) continue;
     if (input.replacedBy && isFilled(form, input.replacedBy)) continue;
 
     const read = readInput(input, form, reading);
-    if ('error' in read) {
-      reading.fieldErrors[input.key] = read.error;
-      if (read.alternatives) reading.alternatives[input.key] = read.alternatives;
-    } else {
+    if ('value' in read) {
       reading.inputs[input.key] = read.value;
       if (input.share) reading.total = (reading.total ?? 0) + read.value;
-    }
+    } else reading.faults[input.key] = read;
   }
   return reading;
 }

@@ -11,7 +11,7 @@ export interface GasComponent {
 }
 
 /** Constants from CoolProp 7.1.0. Hexanes-plus is taken as n-hexane. */
-export const GAS_COMPONENTS: readonly GasComponent[] = [
+export const GAS_COMPONENTS = [
   { id: 'C1', name: 'Methane (C1)', molarMass: 16.0428, tcR: 343.02, pcPsia: 667.06, omega: 0.0114 },
   { id: 'C2', name: 'Ethane (C2)', molarMass: 30.069, tcR: 549.58, pcPsia: 706.65, omega: 0.099 },
   { id: 'C3', name: 'Propane (C3)', molarMass: 44.0956, tcR: 665.8, pcPsia: 616.58, omega: 0.1521 },
@@ -38,4 +38,4 @@ export const GAS_COMPONENTS: readonly GasComponent[] = [
     omega: 0.1005,
   },
   { id: 'air', name: 'Air', molarMass: AIR_MOLAR_MASS, tcR: 238.56, pcPsia: 549.11, omega: 0.0335 },
-];
+] as const satisfies readonly GasComponent[];

@@ -55,12 +55,16 @@ export const MEASURES = {
 export type MeasureId = keyof typeof MEASURES;
 
 /** A named value that a tool reads, reports or checks. */
-export interface Quantity extends Measure {
-  key: string;
+export interface Quantity<Key extends string = string> extends Measure {
+  key: Key;
   label: string;
 }
 
-export function quantity(key: string, label: string, measure: MeasureId): Quantity {
+export function quantity<Key extends string>(
+  key: Key,
+  label: string,
+  measure: MeasureId,
+): Quantity<NoInfer<Key>> {
   return { ...MEASURES[measure], key, label };
 }
 

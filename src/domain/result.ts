@@ -1,7 +1,5 @@
-import type { MethodId, RangeKind } from './methods/types';
-import type { MethodDef } from './methodDef';
+import type { MethodDef, RangeKind } from './methodDef';
 import type { OutputDef } from './toolDef';
-import type { StudyId } from './studies';
 import type { UnitContext } from './units';
 
 export type FlagKind = RangeKind | 'limit';
@@ -51,9 +49,9 @@ export interface ToolResult {
   /** The methods of `methodIds`. */
   methods: readonly MethodDef[];
   /** The main method; null for the glossary, which has none. */
-  methodId: MethodId | null;
+  methodId: string | null;
   /** Every method that contributed, the main one first. */
-  methodIds: MethodId[];
+  methodIds: string[];
   /** Plant limits first, since the result bar has room for only one. */
   flags: ResultFlag[];
   /** The keys of the published and checked flags. */
@@ -68,8 +66,8 @@ export interface ToolResult {
   inputs: Record<string, number>;
   /** The sum of a mixture's mole percents. */
   total: number | null;
-  /** The study that measured this result's error, where it is not the main method's first. */
-  studyId: StudyId | null;
+  /** Why other tools may not suit this gas. */
+  handOffWarning: string | null;
   context: UnitContext;
 }
 

@@ -1,7 +1,7 @@
 import type { IconName } from './icons';
 import type { Quantity } from './measures';
-import type { MethodId } from './methods/types';
-import type { UnitSystem } from './settings';
+import type { MethodDef, MethodWork } from './methodDef';
+import type { UnitContext } from './units';
 
 export type GroupId = 'hydrates' | 'pressureTemp' | 'volumesFlow' | 'reference';
 
@@ -10,7 +10,7 @@ export interface Entry {
   value: string;
   unit: string;
   /** The unit of an empty field holds only under this system. */
-  system?: UnitSystem;
+  system?: 'field' | 'si';
 }
 
 export type ToolValues = Readonly<Record<string, Entry>>;
@@ -18,52 +18,51 @@ export type ToolValues = Readonly<Record<string, Entry>>;
 /** The chosen option of each choice. */
 export type Chosen = Readonly<Record<string, string>>;
 
-interface Conditional {
-  /** Shown only while these options are chosen. */
-  shownFor?: Chosen;
-}
+/** Options and numbers in engine units, by key. Null is an input left empty, or an output that does not apply. */
+export type Values = Readonly<Record<string, string | number | null>>;
 
 /** A rule against an earlier input, or against `atmosphere`. */
-export interface InputRule {
+export interface InputRule<Key extends string = string> {
   is: 'below' | 'above' | 'atLeast' | 'atMost';
-  other: string;
+  other: Key | 'atmosphere';
   message: string;
 }
 
-export interface InputDef extends Quantity, Conditional {
+export interface InputField<Key extends string = string> extends Quantity<Key> {
   /** Hard limits, in engine units. They block only the impossible or the absurd. */
   min: number;
   max: number;
   excludesMin?: boolean;
-  /** The maximum is the vessel's inside height. */
+  /** A height in the tool's `frame`, whose `span` is its maximum. */
   withinSpan?: boolean;
   required: boolean;
   /** The default text in each system's default unit; empty if absent. */
-  defaults?: Record<UnitSystem, string>;
+  defaults?: { field: string; si: string };
   /** What an empty optional field means. */
   whenEmpty?: string;
-  /** The method that stands in for it while it is empty. */
-  estimatedBy?: MethodId;
   hint?: string;
   /** Has a ± key. */
   signed?: boolean;
   /** Sits under "More inputs". */
   folded?: boolean;
-  /** Ignored while this other input is filled in. */
-  replacedBy?: string;
   /** One of a set of percentages that must total 100. */
   share?: boolean;
-  rules?: readonly InputRule[];
 }
+
+/** The parts of an input that name the tool's other inputs and choices. */
+export interface InputLinks<Key extends string = string, Options = Chosen> {
+  /** Shown only while these options are chosen. */
+  shownFor?: Options;
+  /** Ignored while this other input is filled in. */
+  replacedBy?: Key;
+  rules?: readonly InputRule<Key>[];
+}
+
+export type InputDef = InputField & InputLinks;
 
 export interface ChoiceOption {
   id: string;
   label: string;
-  /** Replaces the tool's method. */
-  methodId?: MethodId;
-  alsoUses?: MethodId;
-  /** Shown with the methods' own constraints. */
-  constraint?: string;
 }
 
 export interface ChoiceDef {
@@ -78,47 +77,96 @@ export interface ChoiceDef {
   narrowing?: { offers: (optionId: string, chosen: Chosen) => boolean; fallback: string };
 }
 
-export interface OutputDef extends Quantity, Conditional {
+export interface OutputDef<Input extends string = string, Options = Chosen> extends Quantity {
+  shownFor?: Options;
+  /** Its row shows only while these optional inputs are filled in. */
+  onlyWith?: readonly Input[];
   /** An estimate has three significant figures. An exact value has six, or these decimals in each unit. */
   digits?: 'whole' | 'six' | Readonly<Record<string, number>>;
-  /** The optional input without which it reads "not checked". */
-  needs?: string;
+  /** It can be negative. A temperature need not say so. */
+  anySign?: boolean;
+  /** It keeps its value when the tool has no answer. */
+  standsAlone?: boolean;
   /** Shown in the result bar too, where the first output is not the whole answer. */
   inBar?: boolean;
 }
 
 /** A limit of the plant, not of the method: the estimate stands, and crosses it. */
-export interface PlantLimit {
-  subject: Quantity;
-  /** An input, an output, or `atmosphere`. */
-  against: { key: string; label: string };
+export interface PlantLimit<Input extends string = string, Key extends string = string> {
+  subject: Quantity<Key>;
+  /** It is not checked while this is null. */
+  against: { key: Key | 'atmosphere'; label: string };
   flagsWhen: 'below' | 'atOrBelow' | 'above';
   heading: string;
   consequence: string;
   /** The heading when the subject clears the limit by less than the method's error. */
   nearHeading?: string;
   /** The input to mark. */
-  input: string;
+  input: Input;
   /** What reads "not checked" while that input is empty. */
   name?: string;
 }
 
-export interface ToolDef {
-  id: string;
+/** One of the sender's inputs or outputs, nothing at all, or one of the receiver's options. */
+export interface Sent<Key extends string = string> {
+  from?: Key | null;
+  option?: string;
+}
+
+/** "Use in…": fills in another tool from this one. */
+export interface HandOff<Key extends string = string> {
+  /** Without one, it goes to every tool that has these inputs. */
+  to?: ToolDef;
+  /** By the receiver's keys. */
+  sends: Readonly<Record<string, Sent<Key>>>;
+}
+
+/** What a tool's computation may do besides return its outputs. */
+export interface ToolWork<
+  Input extends string = string,
+  Output extends string = string,
+> extends MethodWork<Input> {
+  /** Makes a method that ran the main one, in place of the first of the tool's `methods`. */
+  lead: (method: MethodDef) => void;
+  /** An error on a field, found only by working the case out. It returns NaN. */
+  reject: (input: Input, message: string) => number;
+  relabel: (output: Output, label: string) => void;
+  /** A sentence about this result. */
+  note: (text: string) => void;
+  /** Why other tools may not suit this gas, for the "Use in…" sheet. */
+  warnOnHandOff: (text: string) => void;
+}
+
+export interface ToolFacts {
   group: GroupId;
   name: string;
   icon: IconName;
   keywords: readonly string[];
-  methodId: MethodId | null;
-  /** A second method, whose flags and constraints apply too. */
-  alsoUses?: MethodId;
+  diagram?: 'vessel' | 'pipe';
+  /** The formula takes the local atmosphere even when no gauge pressure is typed. */
+  usesAtmosphere?: boolean;
+}
+
+/** What a tool works out, as functions of its own keys. */
+export interface ToolLogic<Input extends string, Options, Given, Work, Outputs> {
+  /** The methods that the choices call for, the main one first. They are named while the tool cannot run. */
+  methods(chosen: Options, isFilled: (input: Input) => boolean): readonly MethodDef[];
+  /** Shown after the methods' own. */
+  constraints?(chosen: Options, isFilled: (input: Input) => boolean): readonly string[];
+  /** The heights that a level is measured in, from the inputs read so far. */
+  frame?(chosen: Options, read: Partial<Record<Input, number>>): Omit<UnitContext, 'atmosphere'>;
+  compute(given: Given, work: Work): Outputs;
+}
+
+/** Any tool. `defineTool` checks each one against its own keys. */
+export interface ToolDef
+  extends ToolFacts, ToolLogic<string, Chosen, Values, ToolWork, Readonly<Record<string, number | null>>> {
+  id: string;
+  /** The main method as the tool first opens. The glossary has none. */
+  methodId: string | null;
   choices?: readonly ChoiceDef[];
   inputs: readonly InputDef[];
   outputs: readonly OutputDef[];
   limits?: readonly PlantLimit[];
-  diagram?: 'vessel' | 'pipe';
-  /** The formula takes the local atmosphere even when no gauge pressure is typed. */
-  usesAtmosphere?: boolean;
-  /** Sends an output to the input of the same key in other tools. */
-  handOff?: { key: string; to: readonly string[] };
+  handOffs?: readonly HandOff[];
 }

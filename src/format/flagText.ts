@@ -1,6 +1,6 @@
 import { isFilled } from '@/domain/form';
 import type { Quantity } from '@/domain/measures';
-import type { RangeKind, ValidityRange } from '@/domain/methods/types';
+import type { RangeKind, ValidityRange } from '@/domain/methodDef';
 import { printShown, showQuantity, withUnit, type Display, type Shown } from './display';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, roundToFigures, toFigures } from './number';
 

@@ -1,4 +1,4 @@
-import { METHODS } from '@/domain/methods';
+import { METHOD_LIST } from '@/calc/methods';
 import { INITIAL_SETTINGS } from '@/domain/settings';
 import { unitContext } from '@/domain/units';
 import { describeAccuracy, describeRange } from './methodText';
@@ -10,19 +10,16 @@ const display = {
   context: unitContext(101.325),
 };
 
-test.each(Object.values(METHODS))(
-  '$id says what goes wrong beyond each limit, and how wrong it is',
-  (method) => {
-    for (const range of method.validity) {
-      expect([range.below, range.above].map(Boolean)).toEqual(
-        [range.min, range.max].map((limit) => limit !== undefined),
-      );
-      const { limits, details } = describeRange(range, display);
-      expect([limits, ...details].join()).not.toMatch(/undefined|NaN|[{}]|°F|psi/);
-      expect(limits.toLowerCase().startsWith(range.kind)).toBe(true);
-    }
-    expect(describeAccuracy(method, display).join()).toMatch(
-      /\d+ points.*mean error is \d|exact|not measured/i,
+test.each(METHOD_LIST)('$id says what goes wrong beyond each limit, and how wrong it is', (method) => {
+  for (const range of method.validity) {
+    expect([range.below, range.above].map(Boolean)).toEqual(
+      [range.min, range.max].map((limit) => limit !== undefined),
     );
-  },
-);
+    const { limits, details } = describeRange(range, display);
+    expect([limits, ...details].join()).not.toMatch(/undefined|NaN|[{}]|°F|psi/);
+    expect(limits.toLowerCase().startsWith(range.kind)).toBe(true);
+  }
+  expect(describeAccuracy(method, display).join()).toMatch(
+    /\d+ points.*mean error is \d|exact|not measured/i,
+  );
+});

@@ -1,4 +1,4 @@
-import type { Method, RangeKind, ValidityRange } from '@/domain/methods/types';
+import type { MethodDef, RangeKind, ValidityRange } from '@/domain/methodDef';
 import { inUserUnits, type Display } from './display';
 import { conditionText, printLimit } from './flagText';
 import { studyDetail } from './studyText';
@@ -8,13 +8,17 @@ const RANGE_MEANINGS: Record<RangeKind, string> = {
   checked: 'Checked: this app’s own limit, from comparison with a reference or from engineering judgement.',
 };
 
-export const NO_PUBLISHED_RANGE = 'No published range.';
+const NO_PUBLISHED_RANGE = 'No published range.';
 
-export function hasPublishedRange(method: Method): boolean {
+function hasPublishedRange(method: MethodDef): boolean {
   return method.validity.some(({ kind }) => kind === 'published');
 }
 
-export function rangeLegend(method: Method): string[] {
+export function methodTitle({ name, variant }: MethodDef): string {
+  return variant ? `${name} (${variant})` : name;
+}
+
+export function rangeLegend(method: MethodDef): string[] {
   const meanings = [...new Set(method.validity.map(({ kind }) => RANGE_MEANINGS[kind]))];
   return hasPublishedRange(method) ? meanings : [NO_PUBLISHED_RANGE, ...meanings];
 }
@@ -42,7 +46,7 @@ export function describeRange(range: ValidityRange, display: Display): RangeText
   };
 }
 
-export function describeAccuracy({ accuracy }: Method, display: Display): string[] {
+export function describeAccuracy({ accuracy }: MethodDef, display: Display): string[] {
   if (accuracy.kind !== 'measured') return [accuracy.statement];
   return accuracy.studies.flatMap(studyDetail).map((line) => inUserUnits(line, display));
 }

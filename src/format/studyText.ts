@@ -7,14 +7,6 @@ function size(error: number, { measure }: Study): string {
   return measure === 'difference' ? amount(Math.abs(error), measure) : `${upToFigures(Math.abs(error), 2)} %`;
 }
 
-/** The one line on a result. */
-export function studyLine(id: StudyId): string {
-  const study = findStudy(id);
-  const worst = Math.max(-study.lowest, study.highest);
-  const opening = study.lead ? `${study.lead} is typically` : 'Typically';
-  return `${opening} within ${size(study.mean, study)} of reference; worst seen ${size(worst, study)}.`;
-}
-
 /** The paragraphs on a method's page. */
 export function studyDetail(id: StudyId): string[] {
   const study = findStudy(id);

@@ -3,7 +3,8 @@ import { AppText } from '@/components/AppText';
 import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { Tile } from '@/components/Tile';
-import { METHODS } from '@/domain/methods';
+import { METHOD_LIST } from '@/calc/methods';
+import { methodTitle } from '@/format/methodText';
 import { openMethod } from '@/lib/navigation';
 
 export function MethodListPage(): ReactElement {
@@ -15,13 +16,13 @@ export function MethodListPage(): ReactElement {
           Every number in this app is an estimate from one of these methods. Each page says where the method
           holds and how wrong it can be. The app needs no signal, and nothing you type leaves this device.
         </AppText>
-        {Object.values(METHODS).map(({ id, name, estimates }) => (
+        {METHOD_LIST.map((method) => (
           <Tile
-            key={id}
-            testID={`method-${id}`}
-            title={name}
-            subtitle={estimates}
-            onPress={() => openMethod(id)}
+            key={method.id}
+            testID={`method-${method.id}`}
+            title={methodTitle(method)}
+            subtitle={method.estimates}
+            onPress={() => openMethod(method.id)}
           />
         ))}
         <AppText type="label" tone="inkQuiet">

@@ -5,9 +5,9 @@ import { PageHeader } from '@/components/PageHeader';
 import { Panel, Rule } from '@/components/Panel';
 import { SourceRow } from '@/components/result/SourceRow';
 import { SectionHeading } from '@/components/SectionHeading';
-import { findMethod, METHODS } from '@/domain/methods';
+import { findMethod } from '@/calc/methods';
 import { inUserUnits } from '@/format/display';
-import { describeAccuracy, describeRange, rangeLegend } from '@/format/methodText';
+import { describeAccuracy, describeRange, methodTitle, rangeLegend } from '@/format/methodText';
 import { useDisplay } from '@/state/useDisplay';
 import type { Tone } from '@/theme/palettes';
 import type { TypeStep } from '@/theme/typography';
@@ -43,17 +43,14 @@ export function MethodPage({ methodId, toolId }: { methodId: string; toolId?: st
   const method = findMethod(methodId);
   if (!method) return <NotFoundPage />;
 
-  const { constraints, notes = [], builtFrom = [] } = method;
+  const { constraints, notes = [] } = method;
   const localised = (lines: readonly string[]): string[] => lines.map((line) => inUserUnits(line, display));
   return (
     <Page>
-      <PageHeader title={method.name} />
+      <PageHeader title={methodTitle(method)} />
       <PageBody>
         <Section title="What it estimates">
           <AppText>{method.estimates}</AppText>
-          {builtFrom.length > 0 && (
-            <AppText tone="inkQuiet">Uses {builtFrom.map((id) => METHODS[id].name).join(' and ')}.</AppText>
-          )}
         </Section>
         <Section title="Equation">
           <Lines lines={method.equations} type="strong" />

@@ -1,4 +1,4 @@
-import { METHODS } from '@/domain/methods';
+import { METHOD_LIST } from '@/calc/methods';
 import { TOOL_LIST } from '@/calc/tools';
 import { accepted, FRESH_INSTALL, type, type Operator } from '@tests/journeys/operator';
 
@@ -16,7 +16,7 @@ const SI = accepted({ unitSystem: 'si', stdCondition: 'si' });
 /** Every screen, and every kind of flag, error and sheet, by topic. */
 export const SCENES: Record<string, Record<string, Scene>> = {
   tools: Object.fromEntries(TOOL_LIST.map(({ id }) => [id, at(`/tool/${id}`)])),
-  methods: Object.fromEntries(Object.keys(METHODS).map((id) => [id, at(`/methods/${id}`, undefined, SI)])),
+  methods: Object.fromEntries(METHOD_LIST.map(({ id }) => [id, at(`/methods/${id}`, undefined, SI)])),
   pages: {
     disclaimer: at('/', undefined, FRESH_INSTALL),
     rereading: at('/disclaimer'),

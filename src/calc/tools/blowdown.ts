@@ -1,8 +1,10 @@
-import { quantity } from '@/domain/measures';
-import { gravityInput, heatRatioInput, input, zInput } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { zFromGravity } from '../chooseZ';
+import { defineTool } from '../declare/defineTool';
+import { gravityInput, heatRatioInput, input, optional, output, Z_INPUT } from '../declare/inputs';
+import { orificeDischarge } from '../methods/orificeDischarge';
+import { sutton } from '../methods/sutton';
 
-export const blowdown: ToolDef = {
+export const blowdown = defineTool({
   id: 'blowdown',
   group: 'pressureTemp',
   name: 'Blowdown time',
@@ -20,7 +22,6 @@ export const blowdown: ToolDef = {
     'orifice',
     'API 521',
   ],
-  methodId: 'orificeDischarge',
   choices: [
     {
       key: 'mode',
@@ -48,15 +49,30 @@ export const blowdown: ToolDef = {
         { is: 'atMost', other: 'target', message: 'Back pressure cannot be above the target pressure.' },
       ],
     }),
-    heatRatioInput(1.28, { folded: true }),
+    { ...heatRatioInput(1.28), folded: true },
     input('cd', 'Discharge coefficient Cd', 'unitless', 0.85, { max: 1, folded: true }),
-    zInput({ label: 'Z factor at the start', folded: true }),
-    input('design', 'Design pressure', 'pressure', null, { folded: true }),
+    { ...Z_INPUT, label: 'Z factor at the start', folded: true },
+    optional('design', 'Design pressure', 'pressure', null, { folded: true }),
   ],
   outputs: [
-    quantity('time', 'Time to target', 'time'),
-    { ...quantity('otherTime', 'If adiabatic', 'time'), shownFor: { mode: 'isothermal' } },
-    { ...quantity('otherTime', 'If isothermal', 'time'), shownFor: { mode: 'adiabatic' } },
-    { ...quantity('guidelineTime', 'Time to 50 % of design pressure', 'time'), needs: 'design' },
+    output('time', 'Time to target', 'time'),
+    output('otherTime', 'If adiabatic', 'time', { shownFor: { mode: 'isothermal' } }),
+    output('otherTime', 'If isothermal', 'time', { shownFor: { mode: 'adiabatic' } }),
+    output('guidelineTime', 'Time to 50 % of design pressure', 'time', { onlyWith: ['design'] }),
   ],
-};
+  methods: (_, isFilled) => [orificeDischarge, ...(isFilled('z') ? [] : [sutton])],
+  compute: (given, work) => {
+    const { p1, t1, sg, target, back, design, atmosphere } = given;
+    const z =
+      given.z ??
+      zFromGravity(work, { sg, pressure: p1, temperature: t1 }, { pressure: 'p1', temperature: 't1' });
+    const { timeTo } = work.apply(orificeDischarge, { ...given, z, typedZ: given.z }, { typedZ: 'z' });
+    const adiabatic = given.mode === 'adiabatic';
+    const halfDesign = ((design ?? NaN) + atmosphere) / 2;
+    return {
+      time: timeTo(target, adiabatic),
+      otherTime: timeTo(target, !adiabatic),
+      guidelineTime: halfDesign >= back && halfDesign < p1 ? timeTo(halfDesign, adiabatic) : null,
+    };
+  },
+});

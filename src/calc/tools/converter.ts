@@ -1,8 +1,10 @@
 import { RANKINE_OFFSET } from '@/domain/constants';
 import { MEASURES, offering, type Measure } from '@/domain/measures';
+import type { InputDef, OutputDef } from '@/domain/toolDef';
 import { unitDef, unitIds } from '@/domain/units';
-import { LARGEST_INPUT } from './inputs';
-import type { InputDef, OutputDef, ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { LARGEST_INPUT } from '../declare/inputs';
+import { nistFactors } from '../methods/nistFactors';
 
 interface Category {
   id: string;
@@ -73,11 +75,13 @@ function outputsOf({ id, measure: { dimension, units } }: Category): OutputDef[]
     key: unit,
     label: unitDef(dimension, unit).label,
     digits: 'six',
+    anySign: true,
     shownFor: { category: id },
   }));
 }
 
-export const converter: ToolDef = {
+/** Its keys come from the table of categories. */
+export const converter = defineTool({
   id: 'converter',
   group: 'reference',
   name: 'Unit converter',
@@ -100,15 +104,21 @@ export const converter: ToolDef = {
     'barrels',
     'density',
   ],
-  methodId: 'nistFactors',
   choices: [
     {
       key: 'category',
       label: 'Category',
       defaultOption: 'pressure',
-      options: CATEGORIES.map(({ id, label, constraint }) => ({ id, label, constraint })),
+      options: CATEGORIES.map(({ id, label }) => ({ id, label })),
     },
   ],
   inputs: CATEGORIES.map(inputOf),
   outputs: CATEGORIES.flatMap(outputsOf),
-};
+  methods: () => [nistFactors],
+  constraints: ({ category }) =>
+    CATEGORIES.flatMap(({ id, constraint }) => (id === category && constraint) || []),
+  compute: (given, { apply }) => {
+    const { id = '', measure } = CATEGORIES.find((category) => category.id === given.category) ?? {};
+    return apply(nistFactors, { value: given[id] ?? NaN, units: measure?.units ?? [] }, {}).byUnit;
+  },
+});

@@ -1,24 +1,25 @@
-import { quantity } from '@/domain/measures';
-import { BELOW_INLET, gravityInput, heatRatioInput, input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { BELOW_INLET, gravityInput, heatRatioInput, input, output } from '../declare/inputs';
+import { isentropic } from '../methods/isentropic';
 
-export const expander: ToolDef = {
+export const expander = defineTool({
   id: 'expander',
   group: 'pressureTemp',
   name: 'Turboexpander',
   icon: 'fan',
   keywords: ['expander', 'turbo', 'turbine', 'cryo', 'cryogenic', 'isentropic', 'efficiency'],
-  methodId: 'isentropic',
   inputs: [
     input('p1', 'Inlet pressure', 'pressure', [900, 6200]),
     input('t1', 'Inlet temperature', 'temperature', [-30, -35]),
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     input('efficiency', 'Isentropic efficiency', 'percent', 80),
     heatRatioInput(1.3),
-    gravityInput(0.62, { hint: 'At the expander inlet. Used only for the flags.' }),
+    { ...gravityInput(0.62), hint: 'At the expander inlet. Used only for the flags.' },
   ],
   outputs: [
-    quantity('t2', 'Outlet temperature', 'temperature'),
-    quantity('t2s', 'Outlet at 100 % efficiency', 'temperature'),
+    output('t2', 'Outlet temperature', 'temperature'),
+    output('t2s', 'Outlet at 100 % efficiency', 'temperature'),
   ],
-};
+  methods: () => [isentropic],
+  compute: (given, { apply }) => apply(isentropic, given, { pressureRatio: 'p2', inletTpr: 't1', t2: null }),
+});

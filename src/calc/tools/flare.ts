@@ -1,16 +1,16 @@
 import { quantity } from '@/domain/measures';
-import { gravityInput, heatRatioInput, input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { gravityInput, heatRatioInput, input, output } from '../declare/inputs';
+import { tipMach } from '../methods/tipMach';
 
 const MACH = quantity('mach', 'Tip Mach number', 'unitless');
 
-export const flare: ToolDef = {
+export const flare = defineTool({
   id: 'flare',
   group: 'volumesFlow',
   name: 'Flare tip check',
   icon: 'fire',
   keywords: ['flare rate', 'flaring', 'Mach', 'stack', 'relief', 'sonic', 'exit velocity', 'API 521'],
-  methodId: 'tipMach',
   usesAtmosphere: true,
   inputs: [
     input('flow', 'Flare rate', 'standardFlow', [20, 560]),
@@ -25,9 +25,9 @@ export const flare: ToolDef = {
   ],
   outputs: [
     MACH,
-    quantity('velocity', 'Tip velocity', 'speed'),
-    quantity('massRate', 'Mass rate', 'hourlyMass'),
-    quantity('maxFlow', 'Flow at the limit', 'standardFlow'),
+    output('velocity', 'Tip velocity', 'speed'),
+    output('massRate', 'Mass rate', 'hourlyMass'),
+    output('maxFlow', 'Flow at the limit', 'standardFlow'),
   ],
   limits: [
     {
@@ -39,4 +39,6 @@ export const flare: ToolDef = {
       input: 'flow',
     },
   ],
-};
+  methods: () => [tipMach],
+  compute: (given, { apply }) => apply(tipMach, given, { mach: 'flow' }),
+});

@@ -1,11 +1,16 @@
 import { GAS_COMPONENTS } from '@/domain/gasComponents';
-import { quantity } from '@/domain/measures';
-import { input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { chooseZ } from '../chooseZ';
+import { defineTool } from '../declare/defineTool';
+import { input, optional, output } from '../declare/inputs';
+import { kareemZ } from '../methods/kareemZ';
+import { kay } from '../methods/kay';
 
 const DEFAULT_ANALYSIS: Record<string, number> = { C1: 87, C2: 6, C3: 3, nC4: 1.2, N2: 1.5, CO2: 1.3 };
 
-export const gas: ToolDef = {
+/** These hold for a liquid too, which has no Z. */
+const OF_THE_GAS = { standsAlone: true };
+
+export const gas = defineTool({
   id: 'gas',
   group: 'reference',
   name: 'Gas properties',
@@ -23,8 +28,6 @@ export const gas: ToolDef = {
     'mixture',
     'critical',
   ],
-  methodId: 'kareemZ',
-  alsoUses: 'kay',
   choices: [
     {
       key: 'gas',
@@ -39,8 +42,7 @@ export const gas: ToolDef = {
   ],
   inputs: [
     ...GAS_COMPONENTS.map(({ id, name }) =>
-      input(id, name, 'molePercent', DEFAULT_ANALYSIS[id] ?? null, {
-        required: false,
+      optional(id, name, 'molePercent', DEFAULT_ANALYSIS[id] ?? null, {
         whenEmpty: '0',
         share: true,
         shownFor: { gas: 'mixture' },
@@ -48,12 +50,36 @@ export const gas: ToolDef = {
     ),
     input('pressure', 'Pressure', 'pressure', [500, 3500], { signed: true }),
     input('temperature', 'Temperature', 'temperature', [60, 15]),
-  ],
+  ] as const,
   outputs: [
-    quantity('z', 'Z factor', 'unitless'),
-    quantity('molarMass', 'Molar mass', 'molarMass'),
-    quantity('sg', 'Specific gravity (air = 1)', 'unitless'),
-    quantity('tpc', 'Pseudo-critical temperature', 'absoluteTemperature'),
-    quantity('ppc', 'Pseudo-critical pressure', 'absolutePressure'),
+    output('z', 'Z factor', 'unitless'),
+    output('molarMass', 'Molar mass', 'molarMass', OF_THE_GAS),
+    output('sg', 'Specific gravity (air = 1)', 'unitless', OF_THE_GAS),
+    output('tpc', 'Pseudo-critical temperature', 'absoluteTemperature', OF_THE_GAS),
+    output('ppc', 'Pseudo-critical pressure', 'absolutePressure', OF_THE_GAS),
   ],
-};
+  methods: () => [kareemZ, kay],
+  compute: (given, work) => {
+    const parts = GAS_COMPONENTS.map((part) => ({
+      ...part,
+      y: given.gas === 'mixture' ? (given[part.id] ?? 0) : Number(given.gas === part.id),
+    })).filter(({ y }) => y > 0);
+    const total = parts.reduce((sum, { y }) => sum + y, 0);
+    const mixture = parts.map((part) => ({ ...part, y: part.y / total }));
+    const fluid = work.apply(
+      kay,
+      { ...given, mixture },
+      {
+        saturation: 'pressure',
+        co2Temperature: 'temperature',
+        liquidShare: 'temperature',
+        coldLiquidShare: 'temperature',
+        mixtureCO2: 'CO2',
+        mixtureH2S: 'H2S',
+      },
+    );
+    const { z, method } = chooseZ(work, fluid, { pressure: 'pressure', temperature: 'temperature' });
+    work.lead(method);
+    return { ...fluid, z };
+  },
+});

@@ -1,12 +1,16 @@
-import type { ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
 
-export const glossary: ToolDef = {
+export const glossary = defineTool({
   id: 'glossary',
   group: 'reference',
   name: 'Glossary',
   icon: 'book-open-variant',
   keywords: ['terms', 'definitions', 'dictionary', 'abbreviations', 'acronyms', 'meaning'],
-  methodId: null,
   inputs: [],
   outputs: [],
-};
+  methods: () => [],
+  compute: (_, { refuse }) => {
+    refuse('The glossary has nothing to work out.');
+    return {};
+  },
+});

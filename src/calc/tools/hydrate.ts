@@ -1,22 +1,25 @@
 import { quantity } from '@/domain/measures';
-import { gravityInput, input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { gravityInput, input, optional, output } from '../declare/inputs';
+import { towlerMokhatab } from '../methods/towlerMokhatab';
 
-export const hydrate: ToolDef = {
+export const hydrate = defineTool({
   id: 'hydrate',
   group: 'hydrates',
   name: 'Hydrate temperature',
   icon: 'snowflake-thermometer',
   keywords: ['freeze-off', 'freeze-up', 'freezing', 'ice', 'plug', 'formation', 'hydrate point', 'Katz'],
-  methodId: 'towlerMokhatab',
   inputs: [
     input('pressure', 'Pressure', 'pressure', [600, 4000]),
     gravityInput(0.65),
-    input('temperature', 'Coldest point of the line', 'temperature', null),
+    optional('temperature', 'Coldest point of the line', 'temperature', null),
   ],
   outputs: [
-    quantity('hydrateTemp', 'Hydrate temperature', 'temperature'),
-    { ...quantity('margin', 'Margin above hydrate temperature', 'difference'), needs: 'temperature' },
+    output('hydrateTemp', 'Hydrate temperature', 'temperature'),
+    output('margin', 'Margin above hydrate temperature', 'difference', {
+      onlyWith: ['temperature'],
+      anySign: true,
+    }),
   ],
   limits: [
     {
@@ -27,6 +30,12 @@ export const hydrate: ToolDef = {
       consequence: 'With free water, the line can plug.',
       nearHeading: 'Close to hydrate temperature',
       input: 'temperature',
+      name: 'Hydrate risk',
     },
   ],
-};
+  methods: () => [towlerMokhatab],
+  compute: ({ pressure, sg, temperature }, { apply }) => {
+    const { hydrateTemp } = apply(towlerMokhatab, { pressure, sg }, { hydrateTemp: 'pressure' });
+    return { hydrateTemp, margin: temperature === null ? null : temperature - hydrateTemp };
+  },
+});

@@ -1,18 +1,19 @@
-import { METHODS } from '@/domain/methods';
+import type { GroupId, ToolDef } from '@/domain/toolDef';
+import { findMethod } from '../methods';
 import { blowdown } from './blowdown';
 import { converter } from './converter';
 import { expander } from './expander';
 import { flare } from './flare';
 import { gas } from './gas';
 import { glossary } from './glossary';
+import { glycol } from './glycol';
 import { hydrate } from './hydrate';
-import { glycol, methanol } from './inhibitors';
 import { letdown } from './letdown';
 import { linefill } from './linefill';
+import { methanol } from './methanol';
 import { pipe } from './pipe';
 import { propane } from './propane';
 import { purge } from './purge';
-import type { GroupId, ToolDef } from '@/domain/toolDef';
 import { velocity } from './velocity';
 import { vessel } from './vessel';
 
@@ -23,7 +24,7 @@ export const GROUP_NAMES: Record<GroupId, string> = {
   reference: 'Reference',
 };
 
-export const TOOLS = {
+const REGISTRY = [
   hydrate,
   methanol,
   glycol,
@@ -40,18 +41,25 @@ export const TOOLS = {
   gas,
   converter,
   glossary,
-};
+] as const;
 
-export type ToolId = keyof typeof TOOLS;
+export type ToolId = (typeof REGISTRY)[number]['id'];
+
+type Registered = ToolDef & { id: ToolId };
 
 /** In the order of the Home screen. */
-export const TOOL_LIST = Object.values(TOOLS) as readonly (ToolDef & { id: ToolId })[];
+export const TOOL_LIST: readonly Registered[] = REGISTRY;
+
+export const TOOLS = Object.fromEntries(TOOL_LIST.map((tool) => [tool.id, tool])) as Record<
+  ToolId,
+  Registered
+>;
 
 export function findTool(id: string): ToolDef | undefined {
   return TOOL_LIST.find((tool) => tool.id === id);
 }
 
-/** A tile's second line: the tool's method. */
+/** A tile's second line. */
 export function toolSubtitle({ methodId }: ToolDef): string {
-  return methodId ? METHODS[methodId].name : 'Plant terms, A to Z';
+  return findMethod(methodId ?? '')?.name ?? 'Plant terms, A to Z';
 }

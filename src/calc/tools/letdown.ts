@@ -1,10 +1,14 @@
 import { quantity } from '@/domain/measures';
-import { BELOW_INLET, gravityInput, input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { BELOW_INLET, gravityInput, input, optional, output } from '../declare/inputs';
+import { jouleThomson } from '../methods/jouleThomson';
+import { kareemHeat } from '../methods/kareemHeat';
+import { kareemZ } from '../methods/kareemZ';
+import { sutton } from '../methods/sutton';
 
 const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
 
-export const letdown: ToolDef = {
+export const letdown = defineTool({
   id: 'letdown',
   group: 'pressureTemp',
   name: 'Joule–Thomson letdown',
@@ -20,20 +24,18 @@ export const letdown: ToolDef = {
     'cooling',
     'MDMT',
   ],
-  methodId: 'jouleThomson',
-  alsoUses: 'kareemZ',
   inputs: [
     input('p1', 'Inlet pressure', 'pressure', [800, 5500]),
     input('t1', 'Inlet temperature', 'temperature', [80, 27]),
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     gravityInput(0.65),
-    input('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null),
-    input('mdmt', 'MDMT (coldest metal rating)', 'temperature', null),
+    optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null),
+    optional('mdmt', 'MDMT (coldest metal rating)', 'temperature', null),
   ],
   outputs: [
     OUTLET,
-    quantity('drop', 'Temperature drop', 'difference'),
-    quantity('mu', 'Mean JT coefficient', 'jtCoefficient'),
+    output('drop', 'Temperature drop', 'difference', { anySign: true }),
+    output('mu', 'Mean JT coefficient', 'jtCoefficient', { anySign: true }),
   ],
   limits: [
     {
@@ -57,4 +59,10 @@ export const letdown: ToolDef = {
       name: 'Hydrate temperature',
     },
   ],
-};
+  methods: () => [jouleThomson, sutton, kareemHeat, kareemZ],
+  compute: (given, { apply }) => {
+    const { t2 } = apply(jouleThomson, given, { inletTpr: 't1', outletTpr: 'p2' });
+    const drop = given.t1 - t2;
+    return { t2, drop, mu: drop / (given.p1 - given.p2) };
+  },
+});

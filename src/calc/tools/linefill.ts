@@ -1,25 +1,37 @@
-import { quantity } from '@/domain/measures';
-import { gravityInput, input, zInput } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { zFromGravity } from '../chooseZ';
+import { defineTool } from '../declare/defineTool';
+import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
+import { linePack } from '../methods/linePack';
+import { sutton } from '../methods/sutton';
 
-export const linefill: ToolDef = {
+export const linefill = defineTool({
   id: 'linefill',
   group: 'volumesFlow',
   name: 'Line fill',
   icon: 'pipe',
   keywords: ['line pack', 'pipeline', 'pipe volume', 'inventory', 'gas loss'],
-  methodId: 'linePack',
   inputs: [
     input('id', 'Inside diameter', 'diameter', [4.026, 102]),
     input('length', 'Length', 'lineLength', [1000, 300]),
     input('pressure', 'Pressure', 'pressure', [500, 3500], { signed: true }),
     input('temperature', 'Temperature', 'temperature', [60, 15]),
-    zInput(),
-    gravityInput(0.65, { replacedBy: 'z', hint: 'Used only while Z is empty.' }),
+    Z_INPUT,
+    { ...gravityInput(0.65), replacedBy: 'z', hint: 'Used only while Z is empty.' },
   ],
   outputs: [
-    quantity('actual', 'Actual volume', 'volume'),
-    quantity('standard', 'Standard volume', 'standardVolume'),
-    quantity('z', 'Z used', 'unitless'),
+    output('actual', 'Actual volume', 'volume'),
+    output('standard', 'Standard volume', 'standardVolume', { inBar: true }),
+    output('z', 'Z used', 'unitless'),
   ],
-};
+  methods: (_, isFilled) => [linePack, ...(isFilled('z') ? [] : [sutton])],
+  compute: (given, work) => {
+    const z =
+      given.z ??
+      zFromGravity(
+        work,
+        { ...given, sg: given.sg ?? NaN },
+        { pressure: 'pressure', temperature: 'temperature' },
+      );
+    return { ...work.apply(linePack, { ...given, z, typedZ: given.z }, { typedZ: 'z' }), z };
+  },
+});

@@ -1,18 +1,23 @@
-import { quantity } from '@/domain/measures';
 import { findPipe, PIPE_SCHEDULES, PIPE_SIZES } from '@/domain/pipeTable';
-import type { ToolDef } from '@/domain/toolDef';
+import type { Chosen } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { output } from '../declare/inputs';
+import { sendTo } from '../declare/sendTo';
+import { asmePipe } from '../methods/asmePipe';
+import { linefill } from './linefill';
+import { velocity } from './velocity';
 
 const EXACT = { digits: { in: 3, mm: 2, in2: 3, cm2: 2, 'lb/ft': 2, 'kg/m': 2 } };
 
-export const pipe: ToolDef = {
+const BORE = { id: { from: 'id' } } as const;
+
+export const pipe = defineTool({
   id: 'pipe',
   group: 'reference',
   name: 'Pipe schedule',
   icon: 'circle-double',
   keywords: ['NPS', 'Sch', 'ID', 'OD', 'wall thickness', 'pipe size', 'dimensions', 'bore', 'weight'],
-  methodId: 'asmePipe',
   diagram: 'pipe',
-  handOff: { key: 'id', to: ['linefill', 'velocity'] },
   choices: [
     {
       key: 'nps',
@@ -27,15 +32,21 @@ export const pipe: ToolDef = {
       picker: true,
       defaultOption: '40',
       options: PIPE_SCHEDULES.map((id) => ({ id, label: /^\d/.test(id) ? `Sch ${id}` : id })),
-      narrowing: { offers: (id, { nps = '' }) => findPipe(nps, id) !== undefined, fallback: 'STD' },
+      narrowing: {
+        offers: (id: string, { nps = '' }: Chosen) => findPipe(nps, id) !== undefined,
+        fallback: 'STD',
+      },
     },
   ],
   inputs: [],
   outputs: [
-    quantity('id', 'Inside diameter (ID)', 'diameter'),
-    quantity('od', 'Outside diameter (OD)', 'diameter'),
-    quantity('wall', 'Wall', 'diameter'),
-    quantity('area', 'Flow area', 'area'),
-    quantity('weight', 'Weight per length', 'linearMass'),
-  ].map((output) => ({ ...output, ...EXACT })),
-};
+    output('id', 'Inside diameter (ID)', 'diameter', EXACT),
+    output('od', 'Outside diameter (OD)', 'diameter', EXACT),
+    output('wall', 'Wall', 'diameter', EXACT),
+    output('area', 'Flow area', 'area', EXACT),
+    output('weight', 'Weight per length', 'linearMass', EXACT),
+  ],
+  handOffs: [sendTo(linefill, BORE), sendTo(velocity, BORE)],
+  methods: () => [asmePipe],
+  compute: (given, { apply }) => apply(asmePipe, given, {}),
+});

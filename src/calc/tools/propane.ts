@@ -1,22 +1,26 @@
-import { MEASURES, quantity, type Quantity } from '@/domain/measures';
-import { gravityInput, input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { R_HEAT } from '@/domain/constants';
+import { MEASURES, quantity } from '@/domain/measures';
+import { defineTool } from '../declare/defineTool';
+import { gravityInput, input, output } from '../declare/inputs';
+import { kareemHeat } from '../methods/kareemHeat';
+import { latentHeat } from '../methods/latentHeat';
+import { sutton } from '../methods/sutton';
+import { lbmolPerHour } from '../physics';
 
-const FROM_GAS = { shownFor: { mode: 'gas' } };
+const FROM_GAS = { shownFor: { mode: 'gas' } } as const;
 const LIQUID_PROPANE = { min: -100, excludesMin: false, max: 200 };
 
-const CHILLER_PRESSURE: Quantity = {
+const CHILLER_PRESSURE = {
   ...quantity('chillerPressure', 'Propane pressure in the chiller', 'absolutePressure'),
   units: MEASURES.pressure.units,
 };
 
-export const propane: ToolDef = {
+export const propane = defineTool({
   id: 'propane',
   group: 'pressureTemp',
   name: 'Propane refrigeration',
   icon: 'snowflake',
   keywords: ['chiller', 'refrig', 'fridge', 'refrigerant', 'C3', 'duty', 'evaporator', 'tons', 'circulation'],
-  methodId: 'latentHeat',
   usesAtmosphere: true,
   choices: [
     {
@@ -25,7 +29,7 @@ export const propane: ToolDef = {
       defaultOption: 'duty',
       options: [
         { id: 'duty', label: 'Known duty' },
-        { id: 'gas', label: 'Gas flow', alsoUses: 'kareemHeat' },
+        { id: 'gas', label: 'Gas flow' },
       ],
     },
   ],
@@ -40,7 +44,7 @@ export const propane: ToolDef = {
     input('duty', 'Chiller duty', 'duty', [1, 300], { shownFor: { mode: 'duty' } }),
     input('flow', 'Gas flow', 'standardFlow', [10, 280], FROM_GAS),
     input('pressure', 'Gas pressure', 'pressure', [800, 5500], FROM_GAS),
-    gravityInput(0.6, FROM_GAS),
+    { ...gravityInput(0.6), ...FROM_GAS },
     input('gasIn', 'Gas inlet temperature', 'temperature', [60, 15], FROM_GAS),
     input('gasOut', 'Gas outlet temperature', 'temperature', [0, -18], {
       ...FROM_GAS,
@@ -51,9 +55,9 @@ export const propane: ToolDef = {
     }),
   ],
   outputs: [
-    quantity('boiloff', 'Propane boiled in the chiller', 'hourlyMass'),
-    quantity('circulation', 'Propane circulated, with flash', 'hourlyMass'),
-    quantity('duty', 'Duty', 'duty'),
+    output('boiloff', 'Propane boiled in the chiller', 'hourlyMass'),
+    output('circulation', 'Propane circulated, with flash', 'hourlyMass', { inBar: true }),
+    output('duty', 'Duty', 'duty'),
     CHILLER_PRESSURE,
   ],
   limits: [
@@ -66,4 +70,20 @@ export const propane: ToolDef = {
       input: 'evaporator',
     },
   ],
-};
+  methods: ({ mode }) => (mode === 'gas' ? [latentHeat, kareemHeat, sutton] : [latentHeat]),
+  constraints: ({ mode }) =>
+    mode === 'gas' ? ['Duty covers cooling the gas only, not condensing any of it.'] : [],
+  compute: (given, { apply, reject }) => {
+    const duty =
+      given.mode === 'duty'
+        ? given.duty
+        : lbmolPerHour(given.flow) *
+          R_HEAT *
+          (given.gasIn - given.gasOut) *
+          apply(kareemHeat, { ...given, isChiller: true }, { outletTpr: 'gasOut' }).meanCpOverR;
+    const { netCooling, ...rates } = apply(latentHeat, { ...given, duty }, {});
+    if (netCooling <= 0)
+      reject('liquid', 'Too warm: all of it would flash across the valve and cool nothing.');
+    return { ...rates, duty };
+  },
+});

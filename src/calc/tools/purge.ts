@@ -1,11 +1,12 @@
-import { quantity } from '@/domain/measures';
-import { input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { input, output } from '../declare/inputs';
+import { cyclePurge } from '../methods/cyclePurge';
+import { dilutionPurge } from '../methods/dilutionPurge';
 
-const DILUTION = { shownFor: { mode: 'dilution' } };
-const CYCLES = { shownFor: { mode: 'cycles' } };
+const DILUTION = { shownFor: { mode: 'dilution' } } as const;
+const CYCLES = { shownFor: { mode: 'cycles' } } as const;
 
-export const purge: ToolDef = {
+export const purge = defineTool({
   id: 'purge',
   group: 'pressureTemp',
   name: 'Nitrogen purge',
@@ -23,7 +24,6 @@ export const purge: ToolDef = {
     'LEL',
     'cycles',
   ],
-  methodId: 'dilutionPurge',
   usesAtmosphere: true,
   choices: [
     {
@@ -32,7 +32,7 @@ export const purge: ToolDef = {
       defaultOption: 'dilution',
       options: [
         { id: 'dilution', label: 'Dilution' },
-        { id: 'cycles', label: 'Pressure cycles', methodId: 'cyclePurge' },
+        { id: 'cycles', label: 'Pressure cycles' },
       ],
     },
   ],
@@ -51,10 +51,13 @@ export const purge: ToolDef = {
     }),
   ],
   outputs: [
-    { ...quantity('purgeVolume', 'Purge volume at atmospheric pressure', 'volume'), ...DILUTION },
-    { ...quantity('changes', 'Volume changes', 'unitless'), ...DILUTION },
-    { ...quantity('cycles', 'Pressure cycles', 'unitless'), digits: 'whole', ...CYCLES },
-    { ...quantity('residual', 'Left after the last cycle', 'concentration'), ...CYCLES },
-    quantity('nitrogen', 'Nitrogen', 'standardVolume'),
+    output('purgeVolume', 'Purge volume at atmospheric pressure', 'volume', DILUTION),
+    output('changes', 'Volume changes', 'unitless', DILUTION),
+    output('cycles', 'Pressure cycles', 'unitless', { digits: 'whole', ...CYCLES }),
+    output('residual', 'Left after the last cycle', 'concentration', CYCLES),
+    output('nitrogen', 'Nitrogen', 'standardVolume'),
   ],
-};
+  methods: ({ mode }) => [mode === 'cycles' ? cyclePurge : dilutionPurge],
+  compute: (given, { apply }) =>
+    given.mode === 'cycles' ? apply(cyclePurge, given, {}) : apply(dilutionPurge, given, {}),
+});

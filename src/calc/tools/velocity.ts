@@ -1,32 +1,34 @@
 import { quantity } from '@/domain/measures';
-import { gravityInput, input, zInput } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { zFromGravity } from '../chooseZ';
+import { defineTool } from '../declare/defineTool';
+import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
+import { erosional } from '../methods/erosional';
+import { sutton } from '../methods/sutton';
 
 const VELOCITY = quantity('velocity', 'Gas velocity', 'speed');
 
-export const velocity: ToolDef = {
+export const velocity = defineTool({
   id: 'velocity',
   group: 'volumesFlow',
   name: 'Gas velocity',
   icon: 'speedometer',
   keywords: ['erosion', 'erosional', 'speed', 'API 14E', 'line size', 'max flow', 'C factor'],
-  methodId: 'erosional',
   inputs: [
     input('flow', 'Gas flow', 'standardFlow', [20, 560]),
     input('id', 'Inside diameter', 'diameter', [6.065, 154]),
     input('pressure', 'Pressure', 'pressure', [800, 5500], { signed: true }),
     input('temperature', 'Temperature', 'temperature', [80, 27]),
     gravityInput(0.65),
-    zInput(),
+    Z_INPUT,
     input('c', 'Erosional constant C', 'unitless', 100, {
       hint: 'In field units: 100 for continuous service, 125 for intermittent.',
     }),
   ],
   outputs: [
     VELOCITY,
-    quantity('erosional', 'Erosional limit', 'speed'),
-    quantity('maxFlow', 'Flow at the limit', 'standardFlow'),
-    quantity('z', 'Z used', 'unitless'),
+    output('erosional', 'Erosional limit', 'speed'),
+    output('maxFlow', 'Flow at the limit', 'standardFlow'),
+    output('z', 'Z used', 'unitless'),
   ],
   limits: [
     {
@@ -38,4 +40,9 @@ export const velocity: ToolDef = {
       input: 'flow',
     },
   ],
-};
+  methods: (_, isFilled) => [erosional, ...(isFilled('z') ? [] : [sutton])],
+  compute: (given, work) => {
+    const z = given.z ?? zFromGravity(work, given, { pressure: 'pressure', temperature: 'temperature' });
+    return { ...work.apply(erosional, { ...given, z, typedZ: given.z }, { typedZ: 'z' }), z };
+  },
+});

@@ -1,8 +1,8 @@
-import { quantity } from '@/domain/measures';
-import { input } from './inputs';
-import type { ToolDef } from '@/domain/toolDef';
+import { defineTool } from '../declare/defineTool';
+import { input, output } from '../declare/inputs';
+import { tankGeometry, tankHeight, tankOf } from '../methods/tankGeometry';
 
-export const vessel: ToolDef = {
+export const vessel = defineTool({
   id: 'vessel',
   group: 'volumesFlow',
   name: 'Vessel volume',
@@ -18,7 +18,6 @@ export const vessel: ToolDef = {
     'level',
     'inventory',
   ],
-  methodId: 'tankGeometry',
   diagram: 'vessel',
   choices: [
     {
@@ -49,9 +48,12 @@ export const vessel: ToolDef = {
     }),
   ],
   outputs: [
-    quantity('liquid', 'Liquid volume', 'volume'),
-    quantity('total', 'Total volume', 'volume'),
-    quantity('vapour', 'Vapour space', 'volume'),
-    quantity('percentFull', 'Full, by volume', 'percent'),
+    output('liquid', 'Liquid volume', 'volume'),
+    output('total', 'Total volume', 'volume'),
+    output('vapour', 'Vapour space', 'volume'),
+    output('percentFull', 'Full, by volume', 'percent'),
   ],
-};
+  methods: () => [tankGeometry],
+  frame: (chosen, sizes) => ({ span: tankHeight(tankOf({ ...chosen, ...sizes })) || undefined }),
+  compute: (given, { apply }) => apply(tankGeometry, given, {}),
+});

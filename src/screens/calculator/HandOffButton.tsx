@@ -1,49 +1,81 @@
 import { useState, type ReactElement } from 'react';
+import { deliveriesFrom, evaluateForm, type Delivery } from '@/calc';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { FlagBanner } from '@/components/result/FlagBanner';
 import { Sheet } from '@/components/Sheet';
-import { ToolTile } from '@/components/ToolTile';
-import { findTool, TOOL_LIST } from '@/calc/tools';
+import { Tile } from '@/components/Tile';
+import type { ToolForm } from '@/domain/form';
 import type { ToolDef } from '@/domain/toolDef';
-import { fromEngine } from '@/domain/units';
-import { toFieldText, TYPED_FIGURES } from '@/format/number';
+import { faultText } from '@/format/statusText';
 import { openTool } from '@/lib/navigation';
-import { currentForm, editInputs } from '@/state/inputs';
-import { evaluateForm } from '@/calc';
-import { describeOutputs } from '@/format/outputText';
+import { currentForm, editInputs, loadInputs } from '@/state/inputs';
+import { showToast } from '@/state/toast';
 
-/** Sends an output, with all its digits, to the same input of another tool. */
-export function HandOffButton({ tool }: { tool: ToolDef }): ReactElement | null {
-  'use no memo';
-  const { handOff = { key: '', to: [] } } = tool;
-  const form = currentForm(tool);
+function send({ to, edits }: Delivery): void {
+  for (const tool of to) {
+    editInputs(tool, edits);
+    // An edit is stored only once the tool's row has been read.
+    void loadInputs(tool);
+  }
+  if (to.length === 1 && to[0]) openTool(to[0].id);
+  else showToast({ text: `Sent to ${to.length} tools` });
+}
+
+function DeliveryTile({ delivery, onSent }: { delivery: Delivery; onSent: () => void }): ReactElement {
+  const { to, lines } = delivery;
+  const only = to.length === 1 ? to[0] : undefined;
+  return (
+    <Tile
+      testID={`send-${only?.id ?? 'all'}`}
+      title={only?.name ?? 'Every tool that takes it'}
+      subtitle={[...lines, ...(only ? [] : [to.map(({ name }) => name).join(', ')])].join('\n')}
+      icon={only?.icon}
+      tint={only?.group}
+      onPress={() => {
+        onSent();
+        send(delivery);
+      }}
+    />
+  );
+}
+
+/** Lists what will be sent, under every flag of the result that it comes from. */
+function HandOffSheet({ form, onClose }: { form: ToolForm; onClose: () => void }): ReactElement {
   const result = evaluateForm(form);
-  const outputs = describeOutputs(form, result);
-  const [isAsking, setIsAsking] = useState(false);
-  const sent = outputs.find(({ output }) => output.key === handOff.key);
-  const value = sent && result.outputs[sent.output.key];
-  if (!sent || !value) return null;
+  const deliveries = deliveriesFrom(form, result);
+  return (
+    <Sheet title="Use in another tool" onClose={onClose}>
+      {result.handOffWarning && (
+        <FlagBanner
+          testID="send-warning"
+          heading="Other tools assume sweet gas"
+          text={result.handOffWarning}
+        />
+      )}
+      {result.flags.map(({ key, heading, finding }) => (
+        <FlagBanner key={key} compact testID="send-flag" heading={heading} text={finding} />
+      ))}
+      {deliveries.length === 0 && <AppText tone="faultInk">Nothing to send. {faultText(result)}</AppText>}
+      {deliveries.map((delivery) => (
+        <DeliveryTile key={delivery.to[0]?.id} delivery={delivery} onSent={onClose} />
+      ))}
+    </Sheet>
+  );
+}
 
-  const send = (toolId: string): void => {
-    const target = findTool(toolId);
-    if (!target) return;
-    const exact = fromEngine(value, sent.output.dimension, sent.unit, result.context);
-    editInputs(target, {
-      [handOff.key]: { value: toFieldText(exact, TYPED_FIGURES), unit: sent.unit },
-    });
-    setIsAsking(false);
-    openTool(toolId);
-  };
-
+export function HandOffButton({ tool }: { tool: ToolDef }): ReactElement | null {
+  const [offered, setOffered] = useState<ToolForm | null>(null);
+  if (!tool.handOffs) return null;
   return (
     <ButtonRow>
-      <ActionButton label="Use in…" icon="arrow-right" surface="tonal" onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <Sheet title={`Use ${sent.text} ${sent.unitLabel} in`} onClose={() => setIsAsking(false)}>
-          {TOOL_LIST.filter(({ id }) => handOff.to.includes(id)).map((tool) => (
-            <ToolTile key={tool.id} tool={tool} onOpen={send} />
-          ))}
-        </Sheet>
-      )}
+      <ActionButton
+        label="Use in…"
+        icon="arrow-right"
+        surface="tonal"
+        onPress={() => setOffered(currentForm(tool))}
+      />
+      {offered && <HandOffSheet form={offered} onClose={() => setOffered(null)} />}
     </ButtonRow>
   );
 }

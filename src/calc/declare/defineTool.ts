@@ -1,0 +1,79 @@
+import type {
+  ChoiceDef,
+  HandOff,
+  InputDef,
+  InputField,
+  InputLinks,
+  OutputDef,
+  PlantLimit,
+  ToolFacts,
+  ToolLogic,
+  ToolWork,
+} from '@/domain/toolDef';
+
+type ChosenFrom<Choice extends ChoiceDef> = { [C in Choice as C['key']]: C['options'][number]['id'] };
+
+/** The choice, if any, that shows and hides these inputs or outputs. */
+type Governing<Item> = Item extends { shownFor: infer Options } ? keyof Options : never;
+
+/** One member for each option of the governing choice, so that testing the option narrows the keys. */
+type Modes<Options, Key> = [Key] extends [never]
+  ? Options
+  : Key extends keyof Options
+    ? { [Id in Options[Key] & string]: Omit<Options, Key> & Record<Key, Id> }[Options[Key] & string]
+    : never;
+
+type KeyIn<Mode, Item extends { key: string }> = Item extends { shownFor: infer Options }
+  ? Mode extends Options
+    ? Item['key']
+    : never
+  : Item['key'];
+
+type ValueOf<Input> = Input extends { required: false } | { replacedBy: string } ? number | null : number;
+
+type GivenIn<Mode, Input extends InputDef> = Mode extends unknown
+  ? Mode & { atmosphere: number } & { [I in Input as KeyIn<Mode, I>]: ValueOf<I> }
+  : never;
+
+type OutputsIn<Mode, Output extends OutputDef> = Mode extends unknown
+  ? { [O in Output as KeyIn<Mode, O>]: number | null }
+  : never;
+
+/** All that names a key, held to the keys that the tool declares. */
+type Linked<Options, Input extends InputDef, Output extends OutputDef> = ToolLogic<
+  Input['key'],
+  Options,
+  GivenIn<Modes<Options, Governing<Input>>, Input>,
+  ToolWork<Input['key'], Output['key']>,
+  OutputsIn<Modes<Options, Governing<Output>>, Output>
+> & {
+  inputs: readonly (InputField & InputLinks<Input['key'], Partial<Options>>)[];
+  outputs: readonly OutputDef<Input['key'], Partial<Options>>[];
+  limits?: readonly PlantLimit<Input['key'], Input['key'] | Output['key']>[];
+  handOffs?: readonly HandOff<Input['key'] | Output['key']>[];
+};
+
+type Tool<Id, Choice extends ChoiceDef, Input extends InputDef, Output extends OutputDef> = ToolFacts & {
+  id: Id;
+  methodId: string | null;
+  choices?: readonly Choice[];
+  inputs: readonly Input[];
+  outputs: readonly Output[];
+} & Omit<Linked<ChosenFrom<Choice>, Input, Output>, 'inputs' | 'outputs'>;
+
+/** Takes the types of a tool's computation, limits and hand-offs from its own inputs and outputs. */
+export function defineTool<
+  const Id extends string,
+  const Inputs extends readonly InputDef[],
+  const Outputs extends readonly OutputDef[],
+  const Choices extends readonly ChoiceDef[] = [],
+>(
+  spec: ToolFacts & { id: Id; choices?: Choices; inputs: Inputs; outputs: Outputs } & NoInfer<
+      Linked<ChosenFrom<Choices[number]>, Inputs[number], Outputs[number]>
+    >,
+): Tool<Id, Choices[number], Inputs[number], Outputs[number]> {
+  const { choices = [] } = spec;
+  const opening = Object.fromEntries(choices.map(({ key, defaultOption }) => [key, defaultOption]));
+  const [main] = spec.methods(opening as ChosenFrom<Choices[number]>, () => false);
+  return { ...spec, methodId: main?.id ?? null };
+}

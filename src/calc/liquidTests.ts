@@ -1,0 +1,78 @@
+import type { GasComponent } from '@/domain/gasComponents';
+import { rankine } from './physics';
+
+export interface Constituent extends GasComponent {
+  /** Mole fraction. */
+  y: number;
+}
+
+/** Lee and Kesler (1975): vapour pressure in psia, below the critical temperature. */
+function leeKeslerVapourPressure({ tcR, pcPsia, omega }: GasComponent, degF: number): number {
+  const tr = rankine(degF) / tcR;
+  const simple = 5.92714 - 6.09648 / tr - 1.28862 * Math.log(tr) + 0.169347 * tr ** 6;
+  const correction = 15.2518 - 15.6875 / tr - 13.4721 * Math.log(tr) + 0.43577 * tr ** 6;
+  return pcPsia * Math.exp(simple + omega * correction);
+}
+
+const HALVINGS = 32;
+
+/** The mole fraction that is liquid, by Wilson's K-values and bisection of the Rachford–Rice sum. */
+function wilsonLiquidFraction(mixture: readonly Constituent[], psia: number, degF: number): number {
+  const terms = mixture.map(({ y, tcR, pcPsia, omega }) => ({
+    y,
+    k: (pcPsia / psia) * Math.exp(5.37 * (1 + omega) * (1 - tcR / rankine(degF))),
+  }));
+  let low = 0;
+  let high = 1;
+  for (let step = 0; step < HALVINGS; step += 1) {
+    const f = (low + high) / 2;
+    let sum = 0;
+    for (const { y, k } of terms) sum += (y * (k - 1)) / (f + (1 - f) * k);
+    if (sum < 0) low = f;
+    else high = f;
+  }
+  return low;
+}
+
+/** Each is null where its test does not apply. */
+export interface LiquidTests {
+  isLiquid: boolean;
+  /** One gas: its pressure as a percentage of its vapour pressure. */
+  saturation: number | null;
+  co2Temperature: number | null;
+  /** A mixture: the mol% that is liquid, above and below Tpr 1.15. */
+  liquidShare: number | null;
+  coldLiquidShare: number | null;
+}
+
+const UNTESTED = {
+  isLiquid: false,
+  saturation: null,
+  co2Temperature: null,
+  liquidShare: null,
+  coldLiquidShare: null,
+};
+
+/** Above this, Wilson's K-values find liquid in gases that have none. */
+const WILSON_MAX_PSIA = 500;
+
+export function testForLiquid(
+  mixture: readonly Constituent[],
+  psia: number,
+  degF: number,
+  tpr: number,
+): LiquidTests {
+  const [gas] = mixture;
+  if (gas && mixture.length === 1) {
+    const share = rankine(degF) < gas.tcR ? psia / leeKeslerVapourPressure(gas, degF) : 0;
+    return {
+      ...UNTESTED,
+      isLiquid: share >= 1,
+      saturation: 100 * share,
+      co2Temperature: gas.id === 'CO2' ? degF : null,
+    };
+  }
+  if (tpr < 1 && wilsonLiquidFraction(mixture, psia, degF) > 0.5) return { ...UNTESTED, isLiquid: true };
+  const share = 100 * wilsonLiquidFraction(mixture, Math.min(psia, WILSON_MAX_PSIA), degF);
+  return tpr < 1.15 ? { ...UNTESTED, coldLiquidShare: share } : { ...UNTESTED, liquidShare: share };
+}

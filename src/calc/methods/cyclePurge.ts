@@ -1,0 +1,31 @@
+import { STANDARD_PSIA } from '@/domain/constants';
+import { quantity } from '@/domain/measures';
+import { defineMethod } from '../declare/defineMethod';
+import { checked } from '../declare/ranges';
+import { PURGE, type Purging } from './purging';
+
+export const cyclePurge = defineMethod({
+  ...PURGE,
+  id: 'cyclePurge',
+  name: 'Pressure-cycle purge',
+  estimates: 'How many times to charge a system with nitrogen and vent it, to dilute a gas to a target.',
+  equations: [
+    'n = ln(Cf/C0) / ln(Patm/Pc), rounded up',
+    'Left after n cycles = C0 × (Patm/Pc)^n',
+    'Nitrogen = n × V × (Pc − Patm)/14.696',
+  ],
+  symbols: ['n: cycles', 'Pc: charge pressure, psia', ...PURGE.symbols],
+  compute: ({ volume, c0, cf, charge, atmosphere }: Purging & { charge: number }) => {
+    const leftPerCycle = atmosphere / charge;
+    // The slack keeps an exact whole number of cycles from rounding up to the next.
+    const cycles = Math.max(1, Math.ceil(Math.log(cf / c0) / Math.log(leftPerCycle) - 1e-9));
+    const nitrogen = (cycles * volume * (charge - atmosphere)) / STANDARD_PSIA;
+    return { cycles, residual: c0 * leftPerCycle ** cycles, nitrogen };
+  },
+  validity: [
+    checked(quantity('charge', 'Charge pressure', 'pressure'), {
+      max: 2015,
+      above: 'Nitrogen is no longer close to an ideal gas, so each cycle dilutes less than shown.',
+    }),
+  ],
+});

@@ -1,0 +1,17 @@
+import { STANDARD_PSIA } from '@/domain/constants';
+import { defineMethod } from '../declare/defineMethod';
+import { PURGE, type Purging } from './purging';
+
+export const dilutionPurge = defineMethod({
+  ...PURGE,
+  id: 'dilutionPurge',
+  name: 'Dilution purge (perfect mixing)',
+  estimates: 'The nitrogen that must flow through a system to dilute a gas to a target.',
+  equations: ['Purge volume = V × ln(C0/Cf)', 'Nitrogen = purge volume × Patm/14.696'],
+  compute: ({ volume, c0, cf, atmosphere }: Purging) => {
+    const changes = Math.log(c0 / cf);
+    const purgeVolume = volume * changes;
+    return { purgeVolume, changes, nitrogen: (purgeVolume * atmosphere) / STANDARD_PSIA };
+  },
+  validity: [],
+});

@@ -1,0 +1,140 @@
+import { amount, quantity } from '@/domain/measures';
+import type { Method, MethodDef } from '@/domain/methodDef';
+import { unitDef, WATER_LB_PER_GAL } from '@/domain/units';
+import { defineMethod } from '../declare/defineMethod';
+import { checked, published } from '../declare/ranges';
+import { fallsShort } from '../tolerance';
+
+interface Injection {
+  /** °F */
+  depression: number;
+  /** gal/d */
+  water: number;
+  /** wt%, as injected. */
+  lean: number;
+  /** wt% to hold in the water phase, if that is more than the depression needs. */
+  rich: number | null;
+}
+
+export interface Dose {
+  wtPct: number;
+  /** lb/d of solution. */
+  massRate: number;
+  /** gal/d of solution. NaN where it is too weak to reach `wtPct`. */
+  rate: number;
+  lbPerGal: number;
+  leanMargin: number;
+}
+
+type Particulars<Id> = Pick<MethodDef, 'constraints' | 'notes' | 'accuracy'> & {
+  id: Id;
+  variant: string;
+  molarMass: number;
+  maxWtPct: number;
+  /** kg/m³ at 68 °F, at each of `STRENGTHS`. */
+  densities: readonly number[];
+};
+
+/** wt%. The densities are from the CRC Handbook, 102nd ed.; glycol at 50 and above 60 wt% is interpolated. */
+const STRENGTHS = [0, 20, 40, 50, 60, 70, 80, 90, 100];
+
+const LB_PER_GAL_IN_KG_PER_M3 = unitDef('density', 'kg/m3').factor / unitDef('density', 'lb/gal').factor;
+
+/** lb/gal of an aqueous solution. */
+function solutionDensity(densities: readonly number[], wtPct: number): number {
+  const start = Math.max(0, STRENGTHS.findIndex((strength) => strength >= wtPct) - 1);
+  const [w0 = NaN, w1 = NaN] = STRENGTHS.slice(start);
+  const [d0 = NaN, d1 = NaN] = densities.slice(start);
+  return (d0 + ((d1 - d0) * (wtPct - w0)) / (w1 - w0)) * LB_PER_GAL_IN_KG_PER_M3;
+}
+
+/** The lb/d of solution, at `lean` wt%, that brings gal/d of water to `held` wt%. */
+export function solutionMass(water: number, held: number, lean: number): number {
+  return fallsShort(held, lean) ? (water * WATER_LB_PER_GAL * held) / (lean - held) : NaN;
+}
+
+function hammerschmidt<Id extends string>({
+  molarMass,
+  maxWtPct,
+  densities,
+  ...particulars
+}: Particulars<Id>): Method<Injection, Dose, 'wtPct' | 'leanMargin'> & { id: Id } {
+  const inhibitor = particulars.variant;
+  return defineMethod({
+    name: 'Hammerschmidt',
+    estimates: `The ${inhibitor} strength and injection rate that lower the hydrate temperature by a given amount.`,
+    equations: [
+      'W = 100 × M × dT / (2335 + M × dT)',
+      'Mass rate = water mass rate × W / (C − W)',
+      'Pump rate = mass rate / density of the injected solution',
+    ],
+    symbols: [
+      `W: ${inhibitor} in the water phase, wt%`,
+      'dT: depression, °F',
+      `M: molar mass, ${molarMass}`,
+      'C: strength as injected, wt%',
+      'Water is 8.337 lb/gal. Solution densities are at 68 °F, from the CRC Handbook, 102nd ed.',
+    ],
+    compute: ({ depression, water, lean, rich }: Injection): Dose => {
+      const wtPct = (100 * molarMass * depression) / (2335 + molarMass * depression);
+      const held = Math.max(wtPct, rich ?? 0);
+      const massRate = solutionMass(water, held, lean);
+      const lbPerGal = solutionDensity(densities, lean);
+      return {
+        wtPct,
+        massRate,
+        rate: massRate / lbPerGal,
+        lbPerGal,
+        leanMargin: Number.isNaN(massRate) ? NaN : lean - held,
+      };
+    },
+    validity: [
+      published(quantity('wtPct', 'Strength in the water phase', 'weightPercent'), {
+        max: maxWtPct,
+        lead: 'Needs',
+        above: 'Above that it under-doses.',
+      }),
+      checked(quantity('leanMargin', 'Gap between injected and held strength', 'weightPercent'), {
+        min: 5,
+        below: 'This close, a small error in either strength changes the rate a great deal.',
+      }),
+    ],
+    citation: 'Hammerschmidt (1939), Gas 15(5), 30, as given in the GPSA Engineering Data Book, section 20.',
+    shortCitation: 'Hammerschmidt, 1939',
+    sourceUrl:
+      'https://www.cheresources.com/invision/blog/4/entry-313-gas-hydrate-inhibitor-injection-calculations',
+    linkNote: 'The link is an explanatory article, not the original paper.',
+    ...particulars,
+  });
+}
+
+export const hammerschmidtMethanol = hammerschmidt({
+  id: 'hammerschmidtMethanol',
+  variant: 'methanol',
+  molarMass: 32,
+  maxWtPct: 25,
+  densities: [998.2, 966.6, 934.7, 915.6, 894.4, 871.5, 846.8, 820.4, 791.7],
+  constraints: ['Vapour-phase losses are not included, and are often the larger part.'],
+  notes: [
+    'The gas carries methanol away as vapour: about 4 more gal per MMscf (0.5 L per e3m3) at ' +
+      `${amount(900, 'absolutePressure')} and ${amount(40, 'temperature')}, and more when warmer or at lower pressure.`,
+  ],
+  accuracy: { kind: 'measured', studies: ['methanol'] },
+});
+
+export const hammerschmidtGlycol = hammerschmidt({
+  id: 'hammerschmidtGlycol',
+  variant: 'glycol',
+  molarMass: 62,
+  maxWtPct: 60,
+  densities: [998.2, 1024.1, 1051.4, 1064.5, 1076.5, 1088, 1098, 1107, 1113.3],
+  constraints: [
+    'Plants circulate more than the minimum, to hold a rich strength.',
+    `Very strong glycol can freeze: pure EG at ${amount(9, 'temperature')}.`,
+  ],
+  notes: [
+    'If you enter a rich strength above W, the rate holds that strength instead.',
+    'Glycol densities at 50 wt% and above 60 wt% are interpolated.',
+  ],
+  accuracy: { kind: 'measured', studies: ['glycol'] },
+});

@@ -1,0 +1,48 @@
+import type { MethodDef } from '@/domain/methodDef';
+import { asmePipe } from './asmePipe';
+import { cyclePurge } from './cyclePurge';
+import { dilutionPurge } from './dilutionPurge';
+import { erosional } from './erosional';
+import { hammerschmidtGlycol, hammerschmidtMethanol } from './hammerschmidt';
+import { isentropic } from './isentropic';
+import { jouleThomson } from './jouleThomson';
+import { kareemHeat } from './kareemHeat';
+import { kareemZ } from './kareemZ';
+import { kay } from './kay';
+import { latentHeat } from './latentHeat';
+import { linePack } from './linePack';
+import { nistFactors } from './nistFactors';
+import { orificeDischarge } from './orificeDischarge';
+import { sutton } from './sutton';
+import { tankGeometry } from './tankGeometry';
+import { tipMach } from './tipMach';
+import { towlerMokhatab } from './towlerMokhatab';
+import { virialZ } from './virialZ';
+
+/** In the order of the method list. */
+export const METHOD_LIST: readonly MethodDef[] = [
+  towlerMokhatab,
+  hammerschmidtMethanol,
+  hammerschmidtGlycol,
+  jouleThomson,
+  isentropic,
+  orificeDischarge,
+  dilutionPurge,
+  cyclePurge,
+  latentHeat,
+  kareemHeat,
+  linePack,
+  tankGeometry,
+  erosional,
+  tipMach,
+  kareemZ,
+  virialZ,
+  sutton,
+  kay,
+  asmePipe,
+  nistFactors,
+];
+
+export function findMethod(id: string): MethodDef | undefined {
+  return METHOD_LIST.find((method) => method.id === id);
+}

@@ -1,0 +1,100 @@
+import { amount, quantity } from '@/domain/measures';
+import { defineMethod } from '../declare/defineMethod';
+import {
+  checked,
+  gasTemperature,
+  GRAVITY,
+  HEAT_RATIO,
+  INLET_PRESSURE,
+  naturalGasGravity,
+  reducedTemperature,
+  under,
+} from '../declare/ranges';
+import { fahrenheit, rankine } from '../physics';
+import { suttonCriticals } from './sutton';
+
+interface Expansion {
+  /** psia */
+  p1: number;
+  p2: number;
+  /** °F */
+  t1: number;
+  /** % */
+  efficiency: number;
+  k: number;
+  sg: number;
+}
+
+const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
+
+export const isentropic = defineMethod({
+  id: 'isentropic',
+  name: 'Ideal-gas isentropic expansion',
+  estimates: 'The outlet temperature of a turboexpander, from its pressures and efficiency.',
+  equations: ['T2s = T1 × (P2/P1)^((k − 1)/k)', 'T2 = T1 − E × (T1 − T2s)'],
+  symbols: [
+    'T1, T2: inlet and outlet temperature, °R',
+    'T2s: outlet temperature at 100 % efficiency, °R',
+    'P1, P2: inlet and outlet pressure, psia',
+    'k: ideal-gas heat capacity ratio',
+    'E: isentropic efficiency, as a fraction',
+  ],
+  compute: ({ p1, t1, p2, efficiency, k, sg }: Expansion) => {
+    const t2s = fahrenheit(rankine(t1) * (p2 / p1) ** ((k - 1) / k));
+    return {
+      t2: t1 - (efficiency / 100) * (t1 - t2s),
+      t2s,
+      pressureRatio: p1 / p2,
+      inletTpr: rankine(t1) / suttonCriticals(sg).tpc,
+    };
+  },
+  validity: [
+    checked(quantity('pressureRatio', 'Pressure ratio (inlet ÷ outlet)', 'unitless'), {
+      max: 5,
+      above: 'The error grows with the ratio.',
+    }),
+    checked(quantity('efficiency', 'Efficiency', 'percent'), {
+      min: 70,
+      max: 92,
+      below: 'A poor expander cools partly like a JT valve, which is left out, so the result reads warm.',
+      above: 'That is more than expanders usually reach; check the number.',
+    }),
+    checked(INLET_PRESSURE, { max: 1415, above: 'Gas this dense is far from ideal, so the error grows.' }),
+    naturalGasGravity('The outlet may be far off.'),
+    checked(reducedTemperature('inletTpr', 'Inlet Tpr'), {
+      min: 1.05,
+      below: 'The inlet is likely to be liquid or close to it, and the result is for gas only.',
+    }),
+    checked(HEAT_RATIO, {
+      min: 1.25,
+      max: 1.35,
+      below: 'For natural gas the result then reads warm.',
+      above: 'The result reads far too cold. Use the ideal-gas value, about 1.3, not a simulator’s Cp/Cv.',
+    }),
+    gasTemperature('t1', 'Inlet temperature'),
+    checked(OUTLET, { min: -160, below: 'Methane itself may condense, which holds the real outlet warmer.' }),
+    checked(GRAVITY, {
+      min: 0.58,
+      when: [under(OUTLET, -40)],
+      below: `For very lean, cold gas the result can read ${amount(40, 'difference')} warm.`,
+    }),
+    checked(GRAVITY, {
+      max: 0.7,
+      when: [under(OUTLET, -20)],
+      above: 'Rich gas condenses at this temperature, which the method leaves out.',
+    }),
+  ],
+  constraints: [
+    'Ideal gas; liquid is not calculated.',
+    `The real outlet can be ${amount(25, 'difference')} colder.`,
+    'Not for checking metal-temperature or freezing limits.',
+  ],
+  notes: [
+    'Gas gravity does not enter the formula. It only sets the flags, through Sutton’s pseudo-criticals.',
+  ],
+  accuracy: { kind: 'measured', studies: ['expander'] },
+  citation: 'NASA Glenn Research Center, “Power Turbine Thermodynamics”.',
+  shortCitation: 'NASA Glenn',
+  sourceUrl: 'https://www.grc.nasa.gov/www/k-12/airplane/powtrbth.html',
+  linkNote: 'The link is the cited page, which explains this textbook relation.',
+});

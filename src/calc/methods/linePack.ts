@@ -1,0 +1,43 @@
+import { defineMethod } from '../declare/defineMethod';
+import { gasTemperature, TYPED_Z } from '../declare/ranges';
+import { circleArea, scfPerCubicFoot } from '../physics';
+
+interface Line {
+  /** ft */
+  id: number;
+  length: number;
+  /** psia */
+  pressure: number;
+  /** °F */
+  temperature: number;
+  z: number;
+  typedZ: number | null;
+}
+
+export const linePack = defineMethod({
+  id: 'linePack',
+  name: 'Line pack (real-gas law)',
+  estimates: 'The volume inside a line, and the gas that it holds at standard conditions.',
+  equations: ['V = pi/4 × ID² × L', 'Standard volume = V × (P/14.696) × (519.67/T) / Z'],
+  symbols: [
+    'V: actual volume, ft³',
+    'ID, L: inside diameter and length, ft',
+    'P: pressure, psia',
+    'T: temperature, °R',
+    'Z: compressibility factor, typed or estimated from gravity',
+  ],
+  compute: ({ id, length, pressure, temperature, z }: Line) => {
+    const actual = circleArea(id) * length;
+    return { actual, standard: actual * scfPerCubicFoot(pressure, temperature, z) };
+  },
+  validity: [gasTemperature('temperature', 'Temperature'), TYPED_Z],
+  constraints: [
+    'Gas only, at one pressure and temperature along the line.',
+    'Total inventory, including the gas left at zero gauge pressure.',
+  ],
+  accuracy: { kind: 'exact', statement: 'The formula is exact for the Z used.' },
+  citation: 'Menon, Gas Pipeline Hydraulics (2005).',
+  shortCitation: 'Menon, 2005',
+  sourceUrl: 'https://midstreamcalculator.com/engineering/pipe-volume-fundamentals.html',
+  linkNote: 'The link is an explanatory page, not the book.',
+});

@@ -1,0 +1,128 @@
+import { quantity } from '@/domain/measures';
+import { defineMethod } from '../declare/defineMethod';
+import { checked, gasTemperature, GRAVITY, HEAT_RATIO, TYPED_Z } from '../declare/ranges';
+import { circleArea, speedOfSound } from '../physics';
+
+interface Discharge {
+  /** Vessel volume ÷ (Cd × orifice area × speed of sound at the start), in s. */
+  timeScale: number;
+  k: number;
+  /** psia */
+  start: number;
+  back: number;
+}
+
+const INTERVALS = 8;
+
+function simpson(f: (x: number) => number, from: number, to: number): number {
+  const step = (to - from) / INTERVALS;
+  let sum = f(from) + f(to);
+  for (let i = 1; i < INTERVALS; i += 1) sum += (i % 2 === 1 ? 4 : 2) * f(from + i * step);
+  return (sum * step) / 3;
+}
+
+/** Seconds to fall to a target in psia, choked at first and then subsonic. */
+function botrosTime({ timeScale, k, start, back }: Discharge, target: number, adiabatic: boolean): number {
+  const e = (k - 1) / (2 * k);
+  const tau = timeScale / (2 / (k + 1)) ** ((k + 1) / (2 * (k - 1)));
+  const unchokes = Math.min(start, Math.max(target, back * ((k + 1) / 2) ** (k / (k - 1))));
+  const choked = adiabatic
+    ? ((2 * tau) / (k - 1)) * ((start / unchokes) ** e - 1)
+    : tau * Math.log(start / unchokes);
+  if (target >= unchokes) return choked;
+
+  const machAt = (psia: number): number => Math.sqrt((2 / (k - 1)) * ((psia / back) ** (2 * e) - 1));
+  const [scale, power] = adiabatic ? [(start / back) ** e, (2 - k) / (k - 1)] : [k, (3 - k) / (2 * (k - 1))];
+  const tail = simpson(
+    (mach) => (1 + ((k - 1) * mach * mach) / 2) ** power,
+    machAt(target),
+    machAt(unchokes),
+  );
+  return choked + timeScale * scale * tail;
+}
+
+interface Vessel {
+  /** ft³ */
+  volume: number;
+  /** ft */
+  orifice: number;
+  cd: number;
+  /** psia */
+  p1: number;
+  back: number;
+  /** °F */
+  t1: number;
+  sg: number;
+  k: number;
+  z: number;
+  typedZ: number | null;
+}
+
+export const orificeDischarge = defineMethod({
+  id: 'orificeDischarge',
+  name: 'Orifice discharge from a vessel',
+  estimates: 'The time for a vessel of gas to fall to a target pressure through an orifice.',
+  equations: [
+    'G = (2/(k + 1))^((k + 1)/(2(k − 1)))',
+    'tau = V / (Cd × A × G × sqrt(k × Z × 49720.07 × T1/M))',
+    'Pm = the larger of Pt and Pb × ((k + 1)/2)^(k/(k − 1)), at most P1',
+    'Choked, isothermal: t = tau × ln(P1/Pm)',
+    'Choked, adiabatic: t = 2 tau/(k − 1) × ((P1/Pm)^e − 1)',
+    'Below Pm, add tau × G × s × the integral of (1 + (k − 1) Ma²/2)^n over Ma, from Ma(Pt) to Ma(Pm)',
+    'Ma(P) = sqrt(2/(k − 1) × ((P/Pb)^(2e) − 1))',
+  ],
+  symbols: [
+    't, tau: time and time constant, s',
+    'V: volume, ft³; A: orifice area, ft²; Cd: discharge coefficient',
+    'P1, Pt, Pb: start, target and back pressure, psia',
+    'Pm: the pressure at which the flow stops being choked',
+    'T1: start temperature, °R; M: molar mass; k: heat capacity ratio',
+    'e = (k − 1)/(2k)',
+    'Isothermal: s = k, n = (3 − k)/(2(k − 1))',
+    'Adiabatic: s = (P1/Pb)^e, n = (2 − k)/(k − 1)',
+  ],
+  compute: ({ volume, orifice, cd, p1, back, t1, sg, k, z }: Vessel) => {
+    const timeScale = volume / (cd * circleArea(orifice) * speedOfSound(k, z, t1, sg));
+    return {
+      timeTo: (target: number, adiabatic: boolean): number =>
+        botrosTime({ timeScale, k, start: p1, back }, target, adiabatic),
+    };
+  },
+  validity: [
+    checked(quantity('p1', 'Start pressure', 'pressure'), {
+      max: 1515,
+      above: 'Z changes a great deal on the way down, and the method holds it fixed.',
+    }),
+    checked(quantity('z', 'Z at the start', 'unitless'), {
+      min: 0.7,
+      below: 'Gas this dense may drop liquid as it cools, so the time is less certain.',
+    }),
+    { ...TYPED_Z, min: undefined, below: undefined },
+    checked(GRAVITY, { max: 1, above: 'Gas this heavy may hold liquid, which takes longer to blow down.' }),
+    checked(HEAT_RATIO, {
+      min: 1.1,
+      max: 1.41,
+      below: 'That is lower than for plant gases; check the number.',
+      above: 'That is higher than for plant gases, and shortens the time; use the ideal-gas value.',
+    }),
+    checked(quantity('cd', 'Discharge coefficient', 'unitless'), {
+      min: 0.6,
+      below: 'That is lower than for a plain orifice, so something else may be limiting the flow.',
+    }),
+    gasTemperature('t1', 'Start temperature'),
+  ],
+  constraints: [
+    'Gas only, inflow shut off, no fire.',
+    'The orifice is the only restriction: long pipelines and vent piping take longer.',
+    'Cold metal is not checked.',
+    'For reference, not a pass mark: API 521’s guideline is about 15 minutes to 50 % of design pressure (pool fire) or to 100 psig (690 kPag).',
+  ],
+  notes: [
+    'Isothermal means the steel keeps the gas warm; adiabatic means the gas gets no heat. Isothermal is the default because it tends to read long.',
+  ],
+  accuracy: { kind: 'measured', studies: ['blowdownIsothermal', 'blowdownAdiabatic'] },
+  citation: 'Botros, Jungowski & Weiss (1989), Can. J. Chem. Eng. 67(4), 529–539.',
+  shortCitation: 'Botros et al., 1989',
+  sourceUrl: 'https://doi.org/10.1002/cjce.5450670402',
+  linkNote: 'The link is the original paper.',
+});

@@ -1,0 +1,32 @@
+import { amount } from '@/domain/measures';
+import type { MethodDef } from '@/domain/methodDef';
+
+export interface Purging {
+  /** ft³ */
+  volume: number;
+  /** vol% of the gas being removed, at the start and at the target. */
+  c0: number;
+  cf: number;
+  /** psia */
+  atmosphere: number;
+}
+
+/** What the two ways of purging share. */
+export const PURGE: Omit<MethodDef, 'id' | 'name' | 'estimates' | 'equations' | 'validity'> = {
+  symbols: [
+    'V: system volume, ft³',
+    'C0, Cf: start and target concentration of the gas being removed',
+    'Patm: local atmosphere, psia',
+    'Nitrogen is in scf.',
+  ],
+  constraints: [
+    `Pure nitrogen at about ${amount(60, 'temperature')}, vented to atmosphere.`,
+    'Poor mixing and dead legs can need four times more.',
+    'Confirm with a gas test.',
+  ],
+  accuracy: { kind: 'unmeasured', statement: 'Error not measured: there is no reference for real mixing.' },
+  citation: 'Crowl & Louvar, Chemical Process Safety, 3rd ed. (2011), chapter 7.',
+  shortCitation: 'Crowl & Louvar, 2011',
+  sourceUrl: 'https://studylib.net/doc/5835378/inerting-purging-operations',
+  linkNote: 'The link is a set of course notes based on the book, not the book.',
+};

@@ -1,0 +1,45 @@
+import { amount, quantity } from '@/domain/measures';
+import { defineMethod } from '../declare/defineMethod';
+import { checked, GRAVITY, published } from '../declare/ranges';
+
+export const towlerMokhatab = defineMethod({
+  id: 'towlerMokhatab',
+  name: 'Katz chart (Towler–Mokhatab fit)',
+  estimates: 'The temperature below which hydrates can form in a gas with free water.',
+  equations: ['T = 13.47 ln P + 34.27 ln SG − 1.675 ln P × ln SG − 20.35'],
+  symbols: ['T: hydrate temperature, °F', 'P: pressure, psia', 'SG: gas gravity (air = 1)'],
+  compute: ({ pressure, sg }: { pressure: number; sg: number }) => {
+    const [lnP, lnG] = [Math.log(pressure), Math.log(sg)];
+    return { hydrateTemp: 13.47 * lnP + 34.27 * lnG - 1.675 * lnP * lnG - 20.35 };
+  },
+  validity: [
+    published(GRAVITY, {
+      min: 0.55,
+      max: 1,
+      below: 'The chart has no line for a gas this light.',
+      above: 'The chart has no line for a gas this heavy.',
+    }),
+    checked(GRAVITY, {
+      min: 0.59,
+      below: `For very lean gas the result can read ${amount(15, 'difference')} high.`,
+    }),
+    checked(quantity('hydrateTemp', 'Hydrate temperature', 'temperature'), {
+      min: 32,
+      max: 65,
+      below: 'Free water freezes first, so ice can plug the line before hydrate does.',
+      above: `Up here the result can read ${amount(11, 'difference')} high.`,
+    }),
+  ],
+  constraints: [
+    'Assumes sweet natural gas; no free water chemistry effects.',
+    'H2S raises the real hydrate temperature.',
+    `Can read ${amount(4, 'difference')} low.`,
+  ],
+  notes: ['No published pressure range could be confirmed, so the limits are set on the result instead.'],
+  accuracy: { kind: 'measured', studies: ['hydrate'] },
+  citation:
+    'Towler & Mokhatab (2005), Hydrocarbon Processing 84(4), 61–62. Chart: Katz (1945), Trans. AIME 160, 140–149.',
+  shortCitation: 'Towler & Mokhatab, 2005',
+  sourceUrl: 'https://doi.org/10.22108/gpj.2018.112052.1036',
+  linkNote: 'The link is a review of these chart fits, not the original paper.',
+});

@@ -1,0 +1,58 @@
+import { quantity } from '@/domain/measures';
+import type { MethodWork } from '@/domain/methodDef';
+import { defineMethod } from '../declare/defineMethod';
+import { checked, TPR } from '../declare/ranges';
+import { REDUCED_SYMBOLS, Z_NOTES } from './zText';
+
+interface Vapour {
+  tpr: number;
+  ppr: number;
+  omega: number;
+  /** A test of the analysis has already found it liquid. */
+  isLiquid: boolean;
+  /** Given where that test was the vapour pressure, whose own range then raises the flag. */
+  saturation: number | null;
+}
+
+/** Pitzer's second virial coefficient, in Abbott's form. */
+export function pitzerAbbottCompressibility(tpr: number, ppr: number, omega: number): number {
+  return 1 + ((0.083 - 0.422 / tpr ** 1.6 + omega * (0.139 - 0.172 / tpr ** 4.2)) * ppr) / tpr;
+}
+
+export const virialZ = defineMethod({
+  id: 'virialZ',
+  name: 'Pitzer–Abbott virial Z',
+  shortName: 'Pitzer–Abbott',
+  estimates: 'The compressibility factor Z of a gas or vapour at low pressure.',
+  equations: ['Z = 1 + (B0 + w × B1) × Ppr/Tpr', 'B0 = 0.083 − 0.422/Tpr^1.6', 'B1 = 0.139 − 0.172/Tpr^4.2'],
+  symbols: ['w: acentric factor, taken as 0 when only gravity is known', ...REDUCED_SYMBOLS],
+  compute: ({ tpr, ppr, omega, isLiquid, saturation }: Vapour, { refuse }: MethodWork<keyof Vapour>) => {
+    const z = pitzerAbbottCompressibility(tpr, ppr, omega);
+    if (!isLiquid && (tpr >= 1.05 || z >= 0.7)) return { z, liquidTpr: null };
+    return {
+      z: refuse(
+        'No result: at this pressure and temperature the fluid is liquid or close to it, and has no Z.',
+      ),
+      liquidTpr: isLiquid && saturation !== null ? null : tpr,
+    };
+  },
+  validity: [
+    checked(quantity('z', 'Z by this method', 'unitless'), {
+      min: 0.8,
+      below: 'The vapour is dense or close to turning liquid, and Z reads high.',
+    }),
+    checked(quantity('liquidTpr', TPR.label, 'unitless'), {
+      min: 1.05,
+      below: 'At this pressure the fluid is liquid or close to it.',
+      scope: 'Where the equation gives under 0.70, or over half of a mixture is liquid. There is then no Z.',
+    }),
+  ],
+  constraints: [],
+  notes: Z_NOTES,
+  accuracy: { kind: 'measured', studies: ['zVirial'] },
+  citation: 'Smith & Van Ness, Introduction to Chemical Engineering Thermodynamics, 4th ed. (1987).',
+  shortCitation: 'Smith & Van Ness, 1987',
+  sourceUrl:
+    'https://www.calculatoratoz.com/en/compressibility-factor-using-b(0)-and-b(1)-of-pitzer-correlations-for-second-virial-coefficient-calculator/Calc-8684',
+  linkNote: 'The link is an explanatory page, not the book.',
+});

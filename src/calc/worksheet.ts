@@ -1,0 +1,74 @@
+import type { FieldFault, RangeFinding } from '@/domain/findings';
+import type { MethodDef, Apply } from '@/domain/methodDef';
+import type { ToolWork } from '@/domain/toolDef';
+import { checkRange } from './checkRanges';
+
+/** What happened while a tool's computation ran. */
+export interface Worksheet {
+  /** In the order in which they started. */
+  ran: Set<MethodDef>;
+  main?: MethodDef;
+  outside: RangeFinding[];
+  refusal?: string;
+  faults: Record<string, FieldFault>;
+  labels: Record<string, string>;
+  notes: string[];
+  handOffWarning: string | null;
+}
+
+export function blankWorksheet(): Worksheet {
+  return {
+    ran: new Set(),
+
+    outside: [],
+    faults: {},
+    labels: {},
+    notes: [],
+    handOffWarning: null,
+  };
+}
+
+/** The tool's input behind one of the caller's keys. */
+type InputBehind = (key: string) => string | undefined;
+
+/** The calls that a computation may make, each of which writes on the sheet. */
+export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): ToolWork {
+  const refuse = (reason: string): number => {
+    sheet.refusal ??= reason;
+    return NaN;
+  };
+
+  const applier =
+    (callersInput: InputBehind): Apply<string> =>
+    (method, args, blame) => {
+      const blamed: Partial<Record<string, string | null>> = blame;
+      const inputBehind: InputBehind = (key) =>
+        blamed[key] === null ? undefined : callersInput(blamed[key] ?? key);
+      sheet.ran.add(method);
+
+      const out = method.compute(args, { apply: applier(inputBehind), refuse });
+      const readings: Record<string, unknown> = {};
+      Object.assign(readings, args, out);
+      for (const range of method.validity) {
+        const crossing = checkRange(range, readings);
+        // A method that runs twice reports a range once.
+        if (crossing && !sheet.outside.some((found) => found.range === range && found.method === method)) {
+          sheet.outside.push({ method, range, ...crossing, inputKey: inputBehind(range.key) });
+        }
+      }
+      return out;
+    };
+
+  return {
+    apply: applier((key) => (isInput(key) ? key : undefined)),
+    refuse,
+    lead: (method) => void (sheet.main = method),
+    reject: (input, error) => {
+      sheet.faults[input] = { error };
+      return NaN;
+    },
+    relabel: (output, label) => void (sheet.labels[output] = label),
+    note: (text) => void sheet.notes.push(text),
+    warnOnHandOff: (text) => void (sheet.handOffWarning = text),
+  };
+}

@@ -1,0 +1,54 @@
+import type { MethodDef, ValidityRange } from './methodDef';
+import type { ToolResult } from './result';
+import type { PlantLimit } from './toolDef';
+
+/** Why a field cannot be used: a sentence, or a hard limit in engine units. */
+export type FieldFault =
+  | { error: string; alternatives?: readonly string[] }
+  | {
+      mustBe: 'above' | 'at least' | 'at most';
+      limit: number;
+      limitIs?: 'vacuum' | 'absoluteZero' | 'height';
+    };
+
+/** A value outside one of a method's ranges. */
+export interface RangeFinding {
+  method: MethodDef;
+  range: ValidityRange;
+  side: 'below' | 'above';
+  value: number;
+  limit: number;
+  inputKey: string | undefined;
+}
+
+/** A value that crosses or nears one of the plant's limits. */
+export interface LimitFinding {
+  rule: PlantLimit;
+  isNear: boolean;
+  value: number;
+  limit: number;
+}
+
+/** °F: a temperature that clears its limit by no more than this may not really clear it. */
+export const NEAR_MARGIN = 5;
+
+/** A result in numbers. Its sentences still hold `amount()` figures. */
+export interface Assessment extends Pick<
+  ToolResult,
+  | 'outputs'
+  | 'rows'
+  | 'likely'
+  | 'marks'
+  | 'methods'
+  | 'constraints'
+  | 'notes'
+  | 'error'
+  | 'inputs'
+  | 'total'
+  | 'context'
+  | 'handOffWarning'
+> {
+  faults: Record<string, FieldFault>;
+  outside: readonly RangeFinding[];
+  crossed: readonly LimitFinding[];
+}

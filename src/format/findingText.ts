@@ -1,0 +1,52 @@
+import { NEAR_MARGIN, type LimitFinding, type RangeFinding } from '@/domain/findings';
+import { amount } from '@/domain/measures';
+import type { ResultFlag } from '@/domain/result';
+import { inUserUnits, type Display } from './display';
+import { conditionText, originOf, printPair, RANGE_HEADINGS } from './flagText';
+
+const NEAR_CONSEQUENCE = `A margin of ${amount(NEAR_MARGIN, 'difference')} or less is inside the method’s error.`;
+
+export function rangeFlag(found: RangeFinding, display: Display): ResultFlag {
+  const { method, range, side, value, limit, inputKey } = found;
+  const [valueText, limitText] = printPair(
+    range,
+    [
+      { value, origin: originOf(range.key, display) },
+      { value: limit, origin: 'limit' },
+    ],
+    display,
+  );
+  const reach = side === 'below' ? 'down to' : 'up to';
+  const finding = `${range.lead ?? `${range.label} is`} ${valueText}; ${range.kind} ${reach} ${limitText}${conditionText(range, display)}.`;
+  return {
+    key: [method.id, range.key, range.kind, ...(range.when ?? []).map(({ key }) => key)].join('.'),
+    kind: range.kind,
+    heading: RANGE_HEADINGS[range.kind],
+    finding,
+    message: `${finding} ${inUserUnits(range[side] ?? '', display)}`,
+    quantityKey: range.key,
+    inputKey,
+  };
+}
+
+export function limitFlag({ rule, isNear, value, limit }: LimitFinding, display: Display): ResultFlag {
+  const { subject, against } = rule;
+  const [valueText, limitText] = printPair(
+    subject,
+    [
+      { value, origin: originOf(subject.key, display) },
+      { value: limit, origin: originOf(against.key, display) },
+    ],
+    display,
+  );
+  const finding = `${subject.label} is ${valueText}; ${against.label} is ${limitText}.`;
+  return {
+    key: `${isNear ? 'near' : 'limit'}.${against.key}`,
+    kind: 'limit',
+    heading: (isNear && rule.nearHeading) || rule.heading,
+    finding,
+    message: `${finding} ${inUserUnits(isNear ? NEAR_CONSEQUENCE : rule.consequence, display)}`,
+    quantityKey: subject.key,
+    inputKey: rule.input,
+  };
+}
