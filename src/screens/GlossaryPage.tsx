@@ -49,8 +49,9 @@ function TermFinder({ onOpen }: { onOpen: OnOpen }): ReactElement {
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => drawAhead(nativeEvent.contentOffset.y)}
       >
-        {terms.map((term) => (
-          <TermTile key={term.id} term={term} onOpen={onOpen} />
+        {/* Keyed by place, since rewording a row is cheaper than making one. */}
+        {terms.map((term, row) => (
+          <TermTile key={row} term={term} onOpen={onOpen} />
         ))}
         {terms.length === 0 && (
           <AppText tone="inkQuiet">No term matches. Try another word, or its abbreviation.</AppText>
