@@ -60,7 +60,7 @@ test('no pick in the gas list falls through to the fields under it', async ({ ap
     page.locator('input').evaluateAll((all) => all.map((field) => (field as HTMLInputElement).value));
   const before = await fields();
   for (const across of [0.1, 0.9]) {
-    for (const name of ['Ethane', 'Propane']) {
+    for (const name of ['Ethane (C2)', 'Propane (C3)']) {
       await page.getByTestId(/^choice-/).tap();
       await doubleTap(page, page.getByRole('radio', { name, exact: true }), across);
       await expect(page.getByRole('dialog')).toHaveCount(0);

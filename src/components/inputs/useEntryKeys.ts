@@ -26,7 +26,7 @@ export interface EntryKeys {
 /** What the keypad, the ± key and the chip do to one field. No handler changes as its text does. */
 export function useEntryKeys(
   { input, value, unit, onEdit, getContext }: EditedEntry,
-  field: RefObject<TextInput | null>,
+  fieldRef: RefObject<TextInput | null>,
 ): EntryKeys {
   const shown = useRef<Entry>({ value, unit });
   /** The text that the operator typed on this visit. */
@@ -41,14 +41,14 @@ export function useEntryKeys(
     const text = shown.current.value;
     // A minus that the ± key has just set survives the digits typed after it.
     const start = text === '-' || (isSignNew.current && text.startsWith('-')) ? 1 : 0;
-    if (field.current) selectText(field.current, start, text.length);
+    if (fieldRef.current) selectText(fieldRef.current, start, text.length);
   };
 
   useLayoutEffect(() => {
     const isChanged = value !== shown.current.value;
     shown.current = { value, unit };
     // Each platform leaves the caret somewhere else when the app sets the text.
-    if (isChanged && value !== unfinished.current && field.current?.isFocused()) select();
+    if (isChanged && value !== unfinished.current && fieldRef.current?.isFocused()) select();
   });
 
   const setText = (text: string): void => {
