@@ -21,19 +21,19 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** The props of a page's scrolling body, whether it is a ScrollView or a list. */
-export function useBodyProps(): ScrollViewProps {
-  const { bottom } = useSafeAreaInsets();
-  return {
-    keyboardShouldPersistTaps: 'handled',
-    // A browser counts any scroll as a drag, even the one that brings a focused field into view.
-    keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
-    contentContainerStyle: [useStyles().body, { paddingBottom: bottom + GAP.gutter }],
-  };
-}
+/** A browser counts any scroll as a drag, even the one that brings a focused field into view. */
+const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 export function PageBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
-  return <ScrollView {...useBodyProps()} {...props} />;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_MODE}
+      contentContainerStyle={[useStyles().body, { paddingBottom: bottom + GAP.gutter }]}
+      {...props}
+    />
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

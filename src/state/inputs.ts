@@ -42,7 +42,7 @@ export function saveInputsNow(): void {
   saveSoon.flush();
 }
 
-export function replaceInputs(toolId: string, values: ToolValues): void {
+function replaceInputs(toolId: string, values: ToolValues): void {
   useInputsStore.setState({ [toolId]: { values, loaded: true } });
   unsaved.add(toolId);
   saveSoon();

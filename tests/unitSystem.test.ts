@@ -1,0 +1,34 @@
+import * as fc from 'fast-check';
+import { TOOL_LIST } from '@/calc/tools';
+import { applyEdits, entryOf } from '@/domain/form';
+import { INITIAL_SETTINGS } from '@/domain/settings';
+
+const CASES = TOOL_LIST.filter(({ id, inputs }) => inputs.length > 0 && id !== 'converter');
+
+test.each(CASES)('once $id is edited, a change of system moves its empty fields and nothing else', (tool) => {
+  const edits = fc.array(fc.tuple(fc.constantFrom(...tool.inputs), fc.constantFrom('', '7')), {
+    minLength: 1,
+  });
+  fc.assert(
+    fc.property(edits, (typed) => {
+      let values = {};
+      for (const [{ key, defaultUnit }, value] of typed)
+        values = applyEdits(tool, values, { [key]: { value, unit: defaultUnit } }, 'field');
+      const under = (unitSystem) => ({
+        values,
+        inputs: tool.inputs,
+        settings: { ...INITIAL_SETTINGS, unitSystem },
+      });
+      for (const input of tool.inputs) {
+        const before = entryOf(under('field'), input);
+        expect(entryOf(under('si'), input)).toEqual(
+          before.value ? before : { value: '', unit: input.siUnit },
+        );
+      }
+    }),
+  );
+});
+
+test.each(CASES)('no two inputs of $id share a key, which would share a default', ({ inputs }) => {
+  expect(new Set(inputs.map(({ key }) => key)).size).toBe(inputs.length);
+});
