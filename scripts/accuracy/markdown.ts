@@ -10,7 +10,8 @@ export interface Scored {
 }
 
 const signed = (error: number): string => (error > 0 ? '+' : '') + upToFigures(error, 2);
-const unitOf = ({ measure }: Scored): string => (measure === 'percent' ? '%' : '°F');
+const unitOf = ({ measure }: Scored): string =>
+  ({ percent: '%', difference: '°F', waterContent: 'lb/MMscf' })[measure];
 
 function table(header: string[], rows: (string | number)[][]): string {
   return [header, header.map(() => '---'), ...rows].map((cells) => `| ${cells.join(' | ')} |`).join('\n');

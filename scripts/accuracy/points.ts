@@ -5,7 +5,9 @@ import type { Row } from '../../reference/table';
 
 /** The engine's answer beside a reference answer. */
 export interface Point {
-  result: ToolResult;
+  /** It raises a range flag. */
+  isFlagged: boolean;
+  methodId?: string | null;
   estimate: number | null;
   /** NaN where the reference has no value, as for the Z of a two-phase fluid. */
   reference: number;
@@ -14,8 +16,14 @@ export interface Point {
   mustFlag?: boolean;
 }
 
-function point(result: ToolResult, reference: number, more?: Partial<Point>): Point {
-  return { result, estimate: result.value, reference, ...more };
+export function point(result: ToolResult, reference: number, more?: Partial<Point>): Point {
+  return {
+    isFlagged: result.outOfRange.length > 0,
+    methodId: result.methodId,
+    estimate: result.value,
+    reference,
+    ...more,
+  };
 }
 
 export const sumOf = (row: Row, ...columns: string[]): number =>
@@ -25,19 +33,6 @@ export function hydratePoint(row: Row): Point {
   const pressure = row.number('p_psia');
   const result = run('hydrate', { pressure: psia(pressure), sg: row.number('sg') });
   return point(result, row.number('t_f'), { ruleOfThumb: 8.9 * pressure ** 0.285 });
-}
-
-/** The depression for which the app prescribes the row's strength, beside the one that the strength delivers. */
-export function inhibitorPoint(row: Row): Point {
-  const tool = row.text('inhibitor') === 'methanol' ? 'methanol' : 'glycol';
-  const ask = (depression: number): ToolResult => run(tool, { depression, lean: 100 });
-  let [low, high] = [0, 300];
-  while (high - low > 1e-9) {
-    const middle = (low + high) / 2;
-    if ((ask(middle).outputs.wtPct ?? NaN) <= row.number('wt_pct')) low = middle;
-    else high = middle;
-  }
-  return point(ask(low), row.number('depression_f'), { estimate: low });
 }
 
 export function letdownPoint(row: Row): Point {
@@ -71,6 +66,20 @@ export function blowdownFields(row: Row): Fields {
 
 export function blowdownPoint(row: Row, column: string, fields: Fields): Point {
   return point(run('blowdown', { ...blowdownFields(row), ...fields }), row.number(column));
+}
+
+export function pipelinePoint(row: Row): Point {
+  const result = run('blowdown', {
+    system: 'pipeline',
+    id: row.number('id_in'),
+    length: row.number('length_mi'),
+    orifice: row.number('vent_in'),
+    p1: psia(row.number('p1_psia')),
+    t1: row.number('t1_f'),
+    target: psia(row.number('target_psia')),
+    sg: row.number('sg'),
+  });
+  return point(result, row.number('time_s'));
 }
 
 export function propanePoint(row: Row): Point {

@@ -3,7 +3,7 @@ import { roundToFigures } from '@/format/number';
 import type { Point } from './points';
 import type { Trial } from './trials';
 
-const isFlagged = ({ result }: Point): boolean => result.outOfRange.length > 0;
+const isFlagged = (point: Point): boolean => point.isFlagged;
 const average = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Unrounded. A missing answer counts as NaN, which no target accepts. */

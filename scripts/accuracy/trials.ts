@@ -1,14 +1,21 @@
 import type { StudyId } from '@/domain/studies';
 import { readTable } from '../../reference/table';
 import {
+  deepMethanolPoints,
+  dosePoint,
+  inhibitorPoint,
+  vapourLossPoint,
+  waterPoint,
+} from './inhibitorPoints';
+import {
   analysisZPoint,
   blowdownPoint,
   chillerPoint,
   expanderPoint,
   gravityZPoint,
   hydratePoint,
-  inhibitorPoint,
   letdownPoint,
+  pipelinePoint,
   propanePoint,
   sumOf,
   type Point,
@@ -39,7 +46,7 @@ export function runTrials(): Record<StudyId, Trial> {
   const inhibitor = (name: string): Trial => ({
     points: readTable('inhibitor')
       .filter((row) => row.text('inhibitor') === name)
-      .map(inhibitorPoint),
+      .map((row) => inhibitorPoint(row)),
     target: { band: within(5) },
   });
   // Each row runs twice, as users do: with the real Z typed in, and with Z left empty.
@@ -55,6 +62,20 @@ export function runTrials(): Record<StudyId, Trial> {
     },
     methanol: inhibitor('methanol'),
     glycol: inhibitor('MEG'),
+    deepMethanol: { points: deepMethanolPoints(readTable('inhibitor')) },
+    vapourLoss: { points: readTable('methanol_loss').map(vapourLossPoint) },
+    dose: {
+      points: readTable('dose')
+        .filter((row) => row.text('kind') === 'ordinary')
+        .map(dosePoint),
+    },
+    water: { points: readTable('water').map(waterPoint) },
+    coldWater: {
+      points: readTable('water')
+        .filter((row) => row.number('t_f') < 60)
+        .map(waterPoint),
+    },
+    pipeline: { points: readTable('wide/pipeline').map(pipelinePoint) },
     letdown: {
       points: readTable('jt')
         .filter((row) => sumOf(row, 'N2', 'CO2', 'H2S') <= 10)
@@ -79,8 +100,8 @@ export function runTrials(): Record<StudyId, Trial> {
       target: { band: [-10, 20], maxFlaggedPercent: 60 },
     },
     z: { points: z, target: { band: within(7), maxFlaggedPercent: 12, beatsRuleBy: 8 } },
-    zKareem: { points: z.filter(({ result }) => result.methodId === 'kareemZ') },
-    zVirial: { points: z.filter(({ result }) => result.methodId === 'virialZ') },
+    zKareem: { points: z.filter(({ methodId }) => methodId === 'kareemZ') },
+    zVirial: { points: z.filter(({ methodId }) => methodId === 'virialZ') },
     zGravity: { points: sweetRows.map(gravityZPoint), target: { band: within(7) } },
   };
 }

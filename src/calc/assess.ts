@@ -1,5 +1,5 @@
 import { RANKINE_OFFSET } from '@/domain/constants';
-import type { Assessment } from '@/domain/findings';
+import type { Assessment, RangeFinding } from '@/domain/findings';
 import { isFilled, type ToolForm } from '@/domain/form';
 import type { MethodDef } from '@/domain/methodDef';
 import { ATMOSPHERE_KPA } from '@/domain/settings';
@@ -60,6 +60,13 @@ function namedMethods(
   return [...new Set(main && ran.has(main) ? [main, ...ran] : ran)];
 }
 
+/** A method that runs twice, and two that check one quantity alike, report it once. */
+function distinct(findings: readonly RangeFinding[]): RangeFinding[] {
+  const isAlike = (a: RangeFinding, b: RangeFinding): boolean =>
+    a.range.label === b.range.label && a.range.kind === b.range.kind && a.side === b.side;
+  return findings.filter((found) => findings.find((first) => isAlike(first, found)) === found);
+}
+
 /** Works out a tool's result, in numbers. */
 export function assess(form: ToolForm): Assessment {
   const { tool, chosen } = form;
@@ -78,8 +85,10 @@ export function assess(form: ToolForm): Assessment {
     ...methods.flatMap((method) => method.constraints),
     ...(tool.constraints?.(chosen, filled) ?? []),
   ];
+  const findings = methods.flatMap((method) => sheet.outside.filter((found) => found.method === method));
   const rows = form.outputs
-    .filter(({ key, onlyWith = [] }) => onlyWith.every(filled) && !(hasAnswer && outputs[key] === null))
+    .filter(({ onlyWith = [], onlyWithout = [] }) => onlyWith.every(filled) && !onlyWithout.some(filled))
+    .filter(({ key, hiddenAtZero }) => (hiddenAtZero ? outputs[key] : !hasAnswer || outputs[key] !== null))
     .map((row) => (row.key in sheet.labels ? { ...row, label: sheet.labels[row.key] ?? row.label } : row));
   const unchecked = (tool.limits ?? []).filter(({ name, input }) => name && !filled(input));
 
@@ -94,7 +103,8 @@ export function assess(form: ToolForm): Assessment {
     notes: hasAnswer ? [...sheet.notes, ...unchecked.map(({ name }) => `${name}: not checked.`)] : [],
     error: sheet.refusal ?? null,
     handOffWarning: sheet.handOffWarning,
-    outside: methods.flatMap((method) => sheet.outside.filter((found) => found.method === method)),
+    outside: distinct(findings.filter(({ outputKey }) => !outputKey)),
+    asides: hasAnswer ? distinct(findings.filter(({ outputKey }) => outputKey)) : [],
     crossed: canRun ? checkLimits(tool.limits ?? [], { ...given, ...outputs }) : [],
   };
 }

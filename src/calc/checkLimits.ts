@@ -10,8 +10,10 @@ const CROSSES: Record<PlantLimit['flagsWhen'], (value: number, limit: number) =>
 
 export function checkLimits(rules: readonly PlantLimit[], values: Values): LimitFinding[] {
   return rules.flatMap((rule) => {
-    const [value, limit] = [values[rule.subject.key], values[rule.against.key]];
-    if (typeof value !== 'number' || typeof limit !== 'number') return [];
+    const { subject, against } = rule;
+    const [value, limit] = [values[subject.key], 'key' in against ? values[against.key] : against.value];
+    if (typeof value !== 'number' || typeof limit !== 'number' || rule.appliesTo?.(values) === false)
+      return [];
     const isCrossed = CROSSES[rule.flagsWhen](value, limit);
     const isNear = !isCrossed && rule.nearHeading !== undefined && !exceeds(value - limit, NEAR_MARGIN);
     return isCrossed || isNear ? { rule, isNear, value, limit } : [];

@@ -12,7 +12,7 @@ test.each([
   ['methanol', 21.51, 14.53],
   ['glycol', 34.69, 29.25],
 ])('%s: 20 °F on 1 bbl/d', (tool, wtPct, rate) => {
-  expect(run(tool)).toMatchObject({
+  expect(run(tool, { depression: 20, flow: '' })).toMatchObject({
     unit: 'gal/d',
     value: expect.closeTo(rate, 2),
     outputs: { wtPct: expect.closeTo(wtPct, 2) },
@@ -27,9 +27,9 @@ test('glycol holds a rich strength only when it is above the minimum', () => {
   // 70 wt% rich from 80 wt% lean takes 7 lb of lean per lb of water, and a barrel of water is 350.154 lb.
   expect(run('glycol', { rich: 70 })).toMatchObject({
     outputs: { massRate: expect.closeTo(7 * 350.154, 2) },
-    rows: [{ label: 'Rate to hold the rich strength' }, {}, {}],
+    rows: [{ label: 'Rate to hold the rich strength' }, {}, {}, {}],
   });
-  expect(run('glycol', { rich: 20 })).toMatchObject({ value: expect.closeTo(29.25, 2) });
+  expect(run('glycol', { depression: 20, rich: 20 })).toMatchObject({ value: expect.closeTo(29.25, 2) });
 });
 
 test('Kareem’s Z, and Z from gravity', () => {
@@ -53,7 +53,7 @@ test('propane at 60 °F is a vapour at 50 psia and a liquid at 200', () => {
 const EMPTY_ANALYSIS = { gas: 'mixture', C1: '', C2: '', C3: '', nC4: '', N2: '', CO2: '' };
 
 test('letdown: 1000 psia and 80 °F to 300 psia', () => {
-  const { outputs } = run('letdown', { p1: psia(1000), p2: psia(300) });
+  const { outputs } = run('letdown', { p1: psia(1000), t1: 80, p2: psia(300) });
   expect(outputs.t2).toBeCloseTo(33.661, 3);
   expect(outputs.drop).toBeCloseTo(46.339, 3);
   expect(outputs.mu).toBeCloseTo(46.339 / 700, 5);

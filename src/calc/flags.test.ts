@@ -31,7 +31,8 @@ test('a flag gives the value, the limit and which way the answer errs, and the v
       {
         kind: 'published',
         heading: 'Outside published range',
-        message: 'Needs 29.1 wt%; published up to 25 wt%. Above that it under-doses.',
+        message:
+          'Needs 29.1 wt%; published up to 25 wt%. Above that it under-doses, so the total uses Nielsen–Bucklin’s strength.',
         inputKey: 'depression',
       },
     ],
@@ -46,7 +47,7 @@ test('digits are added until the value differs from its limit', () => {
 test('flags and constraints speak the user’s units', () => {
   expect(messages('hydrate', { sg: 0.57 }, SI)[0]).toMatch('can read 8.3 °C high');
   expect(messages('blowdown', { p1: [110, 'bara'] })[0]).toMatch('110 bara; checked up to 104.5 bara');
-  expect(run('letdown', {}, SI).constraints).toContain('Any free water freezes below 0 °C.');
+  expect(run('glycol', {}, SI).constraints).toContain('Very strong glycol can freeze: pure EG at −12.8 °C.');
 });
 
 test('the app’s own limits are never called published', () => {
@@ -65,20 +66,24 @@ test('900 psig and 40 °F let down to 60 psig is about −31 °F, below an MDMT 
 
 // The hydrate temperature here is 54.85 °F, and the letdown's outlet 33.66 °F.
 const HYDRATE = { pressure: psia(500), sg: 0.7 };
-const LETDOWN = { p1: psia(1000), p2: psia(300) };
+const LETDOWN = { p1: psia(1000), t1: 80, p2: psia(300) };
 
 test.each([
   ['hydrate', { ...HYDRATE, temperature: 54.8 }, ['Hydrates can form']],
   ['hydrate', { ...HYDRATE, temperature: 54.9 }, ['Close to hydrate temperature']],
   ['hydrate', { ...HYDRATE, temperature: 59.8 }, ['Close to hydrate temperature']],
   ['hydrate', { ...HYDRATE, temperature: 59.9 }, []],
-  ['letdown', { ...LETDOWN, hydrateTemp: 33.7 }, ['Below your hydrate temperature']],
+  [
+    'letdown',
+    { ...LETDOWN, hydrateTemp: 33.7 },
+    ['Below your hydrate temperature', 'Hydrates can form in wet gas'],
+  ],
   [
     'letdown',
     { ...LETDOWN, hydrateTemp: 33.6, mdmt: 28.7 },
-    ['Close to your MDMT', 'Close to your hydrate temperature'],
+    ['Close to your MDMT', 'Close to your hydrate temperature', 'Hydrates can form in wet gas'],
   ],
-  ['letdown', { ...LETDOWN, mdmt: 28.6 }, []],
+  ['letdown', { ...LETDOWN, mdmt: 28.6 }, ['Hydrates can form']],
   // Propane boils at −43.8 °F at sea level.
   ['propane', { evaporator: -44 }, ['Chiller under vacuum']],
   ['propane', { evaporator: -43.5 }, []],
@@ -92,8 +97,8 @@ test.each([
   ['linefill', {}, ['linePack', 'sutton', 'kareemZ']],
   ['linefill', { pressure: 20 }, ['linePack', 'sutton', 'virialZ']],
   ['velocity', { z: 0.9 }, ['erosional']],
-  ['blowdown', {}, ['orificeDischarge', 'sutton', 'kareemZ']],
-  ['letdown', {}, ['jouleThomson', 'sutton', 'kareemHeat', 'kareemZ']],
+  ['blowdown', {}, ['orificeDischarge', 'sutton', 'kareemZ', 'virialZ']],
+  ['letdown', {}, ['jouleThomson', 'sutton', 'kareemHeat', 'kareemZ', 'towlerMokhatab']],
   ['propane', { mode: 'gas' }, ['latentHeat', 'kareemHeat', 'sutton']],
   ['gas', { gas: 'mixture' }, ['kareemZ', 'kay']],
   ['gas', { gas: 'mixture', C1: 80 }, ['kareemZ', 'kay']],

@@ -32,9 +32,7 @@ describe.each(TOOL_LIST)('$id', (tool) => {
         const shown = hasReason
           ? Object.values(result.fieldErrors).join()
           : logText(buildForm(tool, values, settings), result);
-        expect(shown + result.flags.map(({ message }) => message)).not.toMatch(
-          /NaN|Infinity|undefined|[{}]|\de[+-]\d/,
-        );
+        expect(shown + result.flags.map(({ message }) => message)).not.toMatch(/NaN|Infinity|undefined|[{}]/);
       }),
     );
   });

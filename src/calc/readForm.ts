@@ -15,15 +15,17 @@ function obeying(value: number, is: InputRule['is'], other: number): number | nu
   return value > other === (is === 'atLeast') ? value : null;
 }
 
-function readInput(input: InputDef, form: ToolForm, { inputs, context }: FormReading): Checked {
+function readInput(input: InputDef, form: ToolForm, { inputs, faults, context }: FormReading): Checked {
   const read = checkEntry(input, entryOf(form, input), context);
   if (!('value' in read)) return read;
   let { value } = read;
-  for (const { is, other, message } of input.rules ?? []) {
+  for (const { is, other, message, ifOtherIsVacuum } of input.rules ?? []) {
     const otherValue = other === 'atmosphere' ? context.atmosphere : inputs[other];
     const obeyed = otherValue === undefined ? value : obeying(value, is, otherValue);
-    if (obeyed === null) return { error: message };
-    value = obeyed;
+    if (obeyed !== null) value = obeyed;
+    else if (ifOtherIsVacuum && (otherValue ?? NaN) < context.atmosphere)
+      faults[other] = { error: ifOtherIsVacuum };
+    else return { error: message };
   }
   return { value };
 }
@@ -33,7 +35,7 @@ export function readForm(form: ToolForm): FormReading {
   const context = unitContext(form.settings.atmPressureKpa);
   const reading: FormReading = { inputs: {}, faults: {}, total: null, context };
 
-  for (const choice of form.tool.choices ?? []) {
+  for (const choice of form.choices) {
     if (!chosenOption(choice, form.chosen))
       reading.faults[choice.key] = { error: 'Choose one of the listed options.' };
   }

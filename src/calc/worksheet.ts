@@ -1,5 +1,5 @@
 import type { FieldFault, RangeFinding } from '@/domain/findings';
-import type { MethodDef, Apply } from '@/domain/methodDef';
+import type { Apply, Method, MethodDef } from '@/domain/methodDef';
 import type { ToolWork } from '@/domain/toolDef';
 import { checkRange } from './checkRanges';
 
@@ -38,29 +38,36 @@ export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): Too
     return NaN;
   };
 
-  const applier =
-    (callersInput: InputBehind): Apply<string> =>
-    (method, args, blame) => {
+  function run<Args, Out, Checked extends string>(
+    method: Method<Args, Out, Checked>,
+    args: Args,
+    inputBehind: InputBehind,
+    outputKey?: string,
+  ): Out {
+    sheet.ran.add(method);
+    const out = method.compute(args, { apply: applier(inputBehind, outputKey), refuse });
+    const readings: Record<string, unknown> = {};
+    Object.assign(readings, args, out);
+    for (const range of method.validity) {
+      const crossing = checkRange(range, readings);
+      if (crossing)
+        sheet.outside.push({ method, range, ...crossing, inputKey: inputBehind(range.key), outputKey });
+    }
+    return out;
+  }
+
+  function applier(callersInput: InputBehind, outputKey?: string): Apply<string> {
+    return (method, args, blame) => {
       const blamed: Partial<Record<string, string | null>> = blame;
       const inputBehind: InputBehind = (key) =>
         blamed[key] === null ? undefined : callersInput(blamed[key] ?? key);
-      sheet.ran.add(method);
-
-      const out = method.compute(args, { apply: applier(inputBehind), refuse });
-      const readings: Record<string, unknown> = {};
-      Object.assign(readings, args, out);
-      for (const range of method.validity) {
-        const crossing = checkRange(range, readings);
-        // A method that runs twice reports a range once.
-        if (crossing && !sheet.outside.some((found) => found.range === range && found.method === method)) {
-          sheet.outside.push({ method, range, ...crossing, inputKey: inputBehind(range.key) });
-        }
-      }
-      return out;
+      return run(method, args, inputBehind, outputKey);
     };
+  }
 
   return {
     apply: applier((key) => (isInput(key) ? key : undefined)),
+    applyFor: (output, method, args) => run(method, args, () => undefined, output),
     refuse,
     lead: (method) => void (sheet.main = method),
     reject: (input, error) => {

@@ -14,3 +14,8 @@ export const R_VOLUME = 10.731577;
 export const R_SPEED = 49720.07;
 /** The gas constant in Btu/(lbmol·°R). */
 export const R_HEAT = 1.985875;
+
+export const METHANOL_MOLAR_MASS = 32.04;
+export const WATER_MOLAR_MASS = 18.015;
+/** °F */
+export const FREEZING = 32;

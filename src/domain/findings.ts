@@ -19,6 +19,8 @@ export interface RangeFinding {
   value: number;
   limit: number;
   inputKey: string | undefined;
+  /** The one output that it qualifies, where it does not bear on the whole result. */
+  outputKey?: string;
 }
 
 /** A value that crosses or nears one of the plant's limits. */
@@ -50,5 +52,7 @@ export interface Assessment extends Pick<
 > {
   faults: Record<string, FieldFault>;
   outside: readonly RangeFinding[];
+  /** Ranges that qualify one output alone. */
+  asides: readonly RangeFinding[];
   crossed: readonly LimitFinding[];
 }

@@ -17,6 +17,7 @@ export interface ToolForm {
   values: ToolValues;
   settings: CalcSettings;
   chosen: Chosen;
+  choices: readonly ChoiceDef[];
   inputs: readonly InputDef[];
   outputs: readonly OutputDef[];
 }
@@ -26,13 +27,14 @@ export type FormFields = Pick<ToolForm, 'values' | 'settings' | 'inputs'>;
 export function buildForm(tool: ToolDef, values: ToolValues, settings: CalcSettings): ToolForm {
   const chosen: Record<string, string> = {};
   for (const { key, defaultOption } of tool.choices ?? []) chosen[key] = values[key]?.value ?? defaultOption;
-  const isShown = ({ shownFor }: InputDef | OutputDef): boolean =>
+  const isShown = ({ shownFor }: ChoiceDef | InputDef | OutputDef): boolean =>
     !shownFor || Object.keys(shownFor).every((key) => chosen[key] === shownFor[key]);
   return {
     tool,
     values,
     settings,
     chosen,
+    choices: tool.choices?.filter(isShown) ?? [],
     inputs: tool.inputs.filter(isShown),
     outputs: tool.outputs.filter(isShown),
   };

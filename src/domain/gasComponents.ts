@@ -39,3 +39,10 @@ export const GAS_COMPONENTS = [
   },
   { id: 'air', name: 'Air', molarMass: AIR_MOLAR_MASS, tcR: 238.56, pcPsia: 549.11, omega: 0.0335 },
 ] as const satisfies readonly GasComponent[];
+
+/** Offered only in an analysis. Constants from CoolProp. */
+export const MINOR_COMPONENTS = [
+  { id: 'He', name: 'Helium (He)', molarMass: 4.0026, tcR: 9.35, pcPsia: 33.1, omega: -0.3835 },
+  { id: 'H2', name: 'Hydrogen (H2)', molarMass: 2.0159, tcR: 59.66, pcPsia: 188, omega: -0.219 },
+  { id: 'O2', name: 'Oxygen (O2)', molarMass: 31.9988, tcR: 278.28, pcPsia: 731.9, omega: 0.0222 },
+] as const satisfies readonly GasComponent[];

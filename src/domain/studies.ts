@@ -5,11 +5,9 @@ export interface Study {
   /** What was measured. */
   subject: string;
   against: string;
-  /** Errors are temperature differences in °F, or percentages of the reference. */
-  measure: 'difference' | 'percent';
+  /** Errors are temperature differences in °F, lb/MMscf of water, or percentages of the reference. */
+  measure: 'difference' | 'waterContent' | 'percent';
   ruleOfThumb?: string;
-  /** Names the value on a result, where it is not the result itself. */
-  lead?: string;
 }
 
 /** Errors are estimate minus reference, over the points that raise no range flag. */
@@ -25,6 +23,9 @@ export interface StudyFigures {
   ruleOfThumbMean?: number;
 }
 
+const NEQSIM = 'NeqSim 3.24 (SRK-CPA)';
+const NEQSIM_FLOOR = `${NEQSIM}, which reads low`;
+
 const zStudy = (subject: string): Study => ({
   subject,
   against: 'CoolProp 7.1.0, a reference equation of state',
@@ -36,7 +37,6 @@ const inhibitorStudy = (subject: string): Study => ({
   subject,
   against: 'the depression that the strength delivers in NeqSim 3.24 (SRK-CPA)',
   measure: 'difference',
-  lead: 'Depression',
 });
 
 const blowdownStudy = (subject: string): Study => ({
@@ -54,6 +54,20 @@ const STUDIES = {
   },
   methanol: inhibitorStudy('Depression by methanol'),
   glycol: inhibitorStudy('Depression by glycol'),
+  deepMethanol: inhibitorStudy('Depression by methanol, at Nielsen–Bucklin’s strength'),
+  vapourLoss: { subject: 'Methanol lost to the gas', against: NEQSIM_FLOOR, measure: 'percent' },
+  dose: {
+    subject: 'Total methanol with the usual margin, on ordinary lines',
+    against: NEQSIM_FLOOR,
+    measure: 'percent',
+  },
+  water: { subject: 'Water in saturated gas', against: NEQSIM, measure: 'percent' },
+  coldWater: { subject: 'Water in saturated gas below 60 °F', against: NEQSIM, measure: 'waterContent' },
+  pipeline: {
+    subject: 'Pipeline blowdown time',
+    against: 'a 24-cell isothermal flow model with wall friction',
+    measure: 'percent',
+  },
   letdown: {
     subject: 'Letdown outlet temperature',
     against: 'CoolProp 7.1.0 at constant enthalpy, with condensation',
@@ -72,12 +86,11 @@ const STUDIES = {
     subject: 'Chiller duty from gas flow',
     against: 'CoolProp 7.1.0, with condensation',
     measure: 'percent',
-    lead: 'Duty',
   },
   z: zStudy('Z from an analysis, by either method'),
   zKareem: zStudy('Z from an analysis, by Kareem'),
   zVirial: zStudy('Z from an analysis, by the virial equation'),
-  zGravity: { ...zStudy('Z of sweet gas from its gravity'), lead: 'Estimated Z' },
+  zGravity: zStudy('Z of sweet gas from its gravity'),
 } satisfies Record<string, Study>;
 
 export type StudyId = keyof typeof STUDIES;

@@ -1,6 +1,6 @@
 import type { IconName } from './icons';
 import type { Quantity } from './measures';
-import type { MethodDef, MethodWork } from './methodDef';
+import type { Method, MethodDef, MethodWork } from './methodDef';
 import type { UnitContext } from './units';
 
 export type GroupId = 'hydrates' | 'pressureTemp' | 'volumesFlow' | 'reference';
@@ -26,6 +26,8 @@ export interface InputRule<Key extends string = string> {
   is: 'below' | 'above' | 'atLeast' | 'atMost';
   other: Key | 'atmosphere';
   message: string;
+  /** Goes on the other field instead, when that one is below atmospheric and so the likelier slip. */
+  ifOtherIsVacuum?: string;
 }
 
 export interface InputField<Key extends string = string> extends Quantity<Key> {
@@ -70,6 +72,8 @@ export interface ChoiceDef {
   label: string;
   options: readonly ChoiceOption[];
   defaultOption: string;
+  /** Shown only while these other options are chosen. */
+  shownFor?: Chosen;
   hint?: string;
   /** Opens a picker sheet, in place of side-by-side options. */
   picker?: boolean;
@@ -81,6 +85,10 @@ export interface OutputDef<Input extends string = string, Options = Chosen> exte
   shownFor?: Options;
   /** Its row shows only while these optional inputs are filled in. */
   onlyWith?: readonly Input[];
+  /** Its row shows only while these are empty. */
+  onlyWithout?: readonly Input[];
+  /** Its row shows only while it is more than zero. */
+  hiddenAtZero?: boolean;
   /** An estimate has three significant figures. An exact value has six, or these decimals in each unit. */
   digits?: 'whole' | 'six' | Readonly<Record<string, number>>;
   /** It can be negative. A temperature need not say so. */
@@ -92,10 +100,13 @@ export interface OutputDef<Input extends string = string, Options = Chosen> exte
 }
 
 /** A limit of the plant, not of the method: the estimate stands, and crosses it. */
-export interface PlantLimit<Input extends string = string, Key extends string = string> {
+export interface PlantLimit<Input extends string = string, Key extends string = string, Case = Values> {
+  id: string;
   subject: Quantity<Key>;
-  /** It is not checked while this is null. */
-  against: { key: Key | 'atmosphere'; label: string };
+  /** One of the tool's values, which is not checked while it is null, or a fixed figure in engine units. */
+  against: { label: string } & ({ key: Key | 'atmosphere' } | { value: number });
+  /** It is checked only in these cases. */
+  appliesTo?(values: Case): boolean;
   flagsWhen: 'below' | 'atOrBelow' | 'above';
   heading: string;
   consequence: string;
@@ -126,6 +137,12 @@ export interface ToolWork<
   Input extends string = string,
   Output extends string = string,
 > extends MethodWork<Input> {
+  /** Runs a method whose ranges qualify one output alone, and not the whole result. */
+  applyFor: <Args, Out, Checked extends string>(
+    output: Output,
+    method: Method<Args, Out, Checked>,
+    args: NoInfer<Args>,
+  ) => Out;
   /** Makes a method that ran the main one, in place of the first of the tool's `methods`. */
   lead: (method: MethodDef) => void;
   /** An error on a field, found only by working the case out. It returns NaN. */

@@ -15,7 +15,10 @@ export interface UnitDef {
 /** What a relative unit counts from, in psia and ft. */
 export interface UnitContext {
   atmosphere: number;
+  /** A vessel's inside height. */
   span?: number;
+  /** The heights of a level transmitter's 0 % and 100 %. With them, a percent is of that span. */
+  transmitter?: { low: number; high: number };
 }
 
 const FT_PER_M = 1 / 0.3048;
@@ -124,6 +127,7 @@ const UNITS = {
     /** Holds for water only. */
     'lb/d': unit('lb/d', 1 / WATER_LB_PER_GAL),
   },
+  waterContent: { 'lb/MMscf': unit('lb/MMscf', 1), 'mg/Sm3': unit('mg/Sm³', LB_PER_KG / SCF_PER_SM3) },
   dailyMass: { 'lb/d': unit('lb/d', 1), 'kg/d': unit('kg/d', LB_PER_KG) },
   hourlyMass: { 'lb/h': unit('lb/h', 1), 'kg/h': unit('kg/h', LB_PER_KG) },
   linearMass: { 'lb/ft': unit('lb/ft', 1), 'kg/m': unit('kg/m', LB_PER_KG / FT_PER_M) },
@@ -169,11 +173,15 @@ export function unitContext(atmPressureKpa: number): UnitContext {
   return { atmosphere: atmPressureKpa * PSI_PER_KPA };
 }
 
-const scaleOf = (def: UnitDef, context: UnitContext): number =>
-  def.relativeTo === 'span' ? def.factor * (context.span ?? NaN) : def.factor;
+function scaleOf({ factor, relativeTo }: UnitDef, { span = NaN, transmitter }: UnitContext): number {
+  if (relativeTo !== 'span') return factor;
+  return factor * (transmitter ? transmitter.high - transmitter.low : span);
+}
 
-const zeroOf = (def: UnitDef, context: UnitContext): number =>
-  def.relativeTo === 'atmosphere' ? context.atmosphere : (def.offset ?? 0);
+function zeroOf({ offset = 0, relativeTo }: UnitDef, { atmosphere, transmitter }: UnitContext): number {
+  if (relativeTo === 'atmosphere') return atmosphere;
+  return relativeTo === 'span' ? (transmitter?.low ?? 0) : offset;
+}
 
 /** Adds an offset, so that 101.325 kPaa comes to 0 psig and not to rounding noise. */
 function shift(value: number, offset: number): number {
@@ -191,7 +199,8 @@ export function fromEngine(value: number, dimension: Dimension, id: string, cont
   return shift(value, -zeroOf(def, context)) / scaleOf(def, context);
 }
 
-/** A field's unit, as its chip shows it. */
-export function fieldUnitLabel(dimension: Dimension, id: string, _context: UnitContext): string {
-  return unitDef(dimension, id).label;
+/** A field's unit, as its chip shows it. A level's says which percent it is. */
+export function fieldUnitLabel(dimension: Dimension, id: string, { transmitter }: UnitContext): string {
+  const { label, relativeTo } = unitDef(dimension, id);
+  return relativeTo === 'span' ? `${label} of ${transmitter ? 'span' : 'height'}` : label;
 }

@@ -1,6 +1,7 @@
 import { NEAR_MARGIN, type LimitFinding, type RangeFinding } from '@/domain/findings';
 import { amount } from '@/domain/measures';
 import type { ResultFlag } from '@/domain/result';
+import type { OutputDef } from '@/domain/toolDef';
 import { inUserUnits, type Display } from './display';
 import { conditionText, originOf, printPair, RANGE_HEADINGS } from './flagText';
 
@@ -29,24 +30,41 @@ export function rangeFlag(found: RangeFinding, display: Display): ResultFlag {
   };
 }
 
-export function limitFlag({ rule, isNear, value, limit }: LimitFinding, display: Display): ResultFlag {
+export function limitFlag(
+  { rule, isNear, value, limit }: LimitFinding,
+  asides: readonly RangeFinding[],
+  display: Display,
+): ResultFlag {
   const { subject, against } = rule;
   const [valueText, limitText] = printPair(
     subject,
     [
       { value, origin: originOf(subject.key, display) },
-      { value: limit, origin: originOf(against.key, display) },
+      { value: limit, origin: 'key' in against ? originOf(against.key, display) : 'limit' },
     ],
     display,
   );
   const finding = `${subject.label} is ${valueText}; ${against.label} is ${limitText}.`;
+  const gap = limit - value;
+  const showsGap = subject.dimension === 'temperature' && gap >= 1;
+  const meaning = isNear
+    ? [NEAR_CONSEQUENCE]
+    : [...(showsGap ? [`That is ${amount(gap, 'difference')} below it.`] : []), rule.consequence];
+  const [doubt] = asides.filter(({ outputKey }) => 'key' in against && outputKey === against.key);
+  const doubts = doubt ? [`That estimate is outside its ${doubt.range.kind} range.`] : [];
   return {
-    key: `${isNear ? 'near' : 'limit'}.${against.key}`,
+    key: `${isNear ? 'near' : 'limit'}.${rule.id}`,
     kind: 'limit',
     heading: (isNear && rule.nearHeading) || rule.heading,
     finding,
-    message: `${finding} ${inUserUnits(isNear ? NEAR_CONSEQUENCE : rule.consequence, display)}`,
+    message: inUserUnits([finding, ...meaning, ...doubts].join(' '), display),
     quantityKey: subject.key,
     inputKey: rule.input,
   };
+}
+
+/** A range that qualifies one row, as a note on the result. */
+export function asideNote(found: RangeFinding, rows: readonly OutputDef[], display: Display): string {
+  const { heading, message } = rangeFlag(found, display);
+  return `${rows.find(({ key }) => key === found.outputKey)?.label}: ${heading.toLowerCase()}. ${message}`;
 }

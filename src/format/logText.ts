@@ -1,19 +1,24 @@
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { chosenOption, entryOf, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
+import { fieldUnitLabel } from '@/domain/units';
 import { printShown, showIn } from './display';
 import { TYPED_FIGURES, withPlainMinus } from './number';
 import { describeOutputs, printOutput } from './outputText';
 import { atmosphereLine, baseLines, faultText, typedUnits } from './statusText';
 
 function inputLines(form: ToolForm, result: ToolResult): string[] {
-  const choices = (form.tool.choices ?? []).map(
+  const choices = form.choices.map(
     (choice) => `${choice.label}: ${chosenOption(choice, form.chosen)?.label}`,
   );
   const numbers = form.inputs.flatMap((input) => {
     const value = result.inputs[input.key];
     if (value === undefined) return [];
-    const shown = showIn(value, input.dimension, entryOf(form, input).unit, result.context);
+    const { unit } = entryOf(form, input);
+    const shown = {
+      ...showIn(value, input.dimension, unit, result.context),
+      label: fieldUnitLabel(input.dimension, unit, result.context),
+    };
     return `${input.label}: ${printShown(shown, TYPED_FIGURES)}`;
   });
   return [...choices, ...numbers];

@@ -4,7 +4,7 @@ import type { ToolResult } from '@/domain/result';
 import { engineUnit } from '@/domain/units';
 import { inUserUnits, type Display } from './display';
 import { describeFault } from './faultText';
-import { limitFlag, rangeFlag } from './findingText';
+import { asideNote, limitFlag, rangeFlag } from './findingText';
 
 function fieldMessages(
   faults: Assessment['faults'],
@@ -23,7 +23,10 @@ function fieldMessages(
 }
 
 /** The one step that puts the engine's findings into the user's words and units. */
-export function inWords({ faults, outside, crossed, ...assessment }: Assessment, form: ToolForm): ToolResult {
+export function inWords(
+  { faults, outside, asides, crossed, ...assessment }: Assessment,
+  form: ToolForm,
+): ToolResult {
   const { outputs, rows, methods, context } = assessment;
   const display = { ...form, context };
   const localised = (text: string): string => inUserUnits(text, display);
@@ -36,9 +39,9 @@ export function inWords({ faults, outside, crossed, ...assessment }: Assessment,
     unit: headline ? engineUnit(headline.dimension) : '',
     methodId: methods[0]?.id ?? null,
     methodIds: methods.map(({ id }) => id),
-    flags: [...crossed.map((found) => limitFlag(found, display)), ...rangeFlags],
+    flags: [...crossed.map((found) => limitFlag(found, asides, display)), ...rangeFlags],
     outOfRange: rangeFlags.map(({ key }) => key),
     constraints: assessment.constraints.map(localised),
-    notes: assessment.notes.map(localised),
+    notes: [...asides.map((found) => asideNote(found, rows, display)), ...assessment.notes.map(localised)],
   };
 }

@@ -4,7 +4,7 @@ import { upToFigures } from './number';
 
 /** Holds `amount()` figures, so the sentences below go through `inUserUnits`. */
 function size(error: number, { measure }: Study): string {
-  return measure === 'difference' ? amount(Math.abs(error), measure) : `${upToFigures(Math.abs(error), 2)} %`;
+  return measure !== 'percent' ? amount(Math.abs(error), measure) : `${upToFigures(Math.abs(error), 2)} %`;
 }
 
 /** The paragraphs on a method's page. */

@@ -26,7 +26,8 @@ export function MethodListPage(): ReactElement {
           />
         ))}
         <AppText type="label" tone="inkQuiet">
-          Set in Onest, © 2021 The Onest Project Authors, under the SIL Open Font License 1.1.
+          Set in Onest, © 2021 The Onest Project Authors, under the SIL Open Font License 1.1. Icons: Material
+          Design Icons by Pictogrammers, under the Apache License 2.0.
         </AppText>
       </PageBody>
     </Page>

@@ -70,7 +70,7 @@ export function resetInputs(tool: ToolDef): void {
 /** Reads a tool's stored row once. Anything typed while it was being read wins. */
 export async function loadInputs(tool: ToolDef): Promise<void> {
   if (memoryOf(tool.id).loaded) return;
-  const stored = await readLastInputs(tool);
+  const stored = await readLastInputs(tool, currentSettings().unitSystem);
   const { values: edits, loaded } = memoryOf(tool.id);
   if (loaded) return;
   const isEdited = Object.keys(edits).length > 0;

@@ -49,7 +49,11 @@ type Linked<Options, Input extends InputDef, Output extends OutputDef> = ToolLog
 > & {
   inputs: readonly (InputField & InputLinks<Input['key'], Partial<Options>>)[];
   outputs: readonly OutputDef<Input['key'], Partial<Options>>[];
-  limits?: readonly PlantLimit<Input['key'], Input['key'] | Output['key']>[];
+  limits?: readonly PlantLimit<
+    Input['key'],
+    Input['key'] | Output['key'],
+    Record<Input['key'] | Output['key'], number | null>
+  >[];
   handOffs?: readonly HandOff<Input['key'] | Output['key']>[];
 };
 

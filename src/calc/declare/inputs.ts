@@ -20,6 +20,7 @@ const HARD_LIMITS = {
   volume: aboveZero(LARGEST_INPUT),
   standardFlow: fromZero(LARGEST_INPUT),
   waterRate: fromZero(LARGEST_INPUT),
+  condensateRate: fromZero(LARGEST_INPUT),
   duty: fromZero(LARGEST_INPUT),
   concentration: aboveZero(100),
   weightPercent: aboveZero(100),

@@ -10,17 +10,21 @@ export const cyclePurge = defineMethod({
   name: 'Pressure-cycle purge',
   estimates: 'How many times to charge a system with nitrogen and vent it, to dilute a gas to a target.',
   equations: [
-    'n = ln(Cf/C0) / ln(Patm/Pc), rounded up',
-    'Left after n cycles = C0 × (Patm/Pc)^n',
-    'Nitrogen = n × V × (Pc − Patm)/14.696',
+    'n = ln((Cf − Ci)/(C0 − Ci)) / ln(Pv/Pc), rounded up',
+    'Left after n cycles = Ci + (C0 − Ci) × (Pv/Pc)^n',
+    'Nitrogen = n × V × (Pc − Pv)/14.696',
   ],
-  symbols: ['n: cycles', 'Pc: charge pressure, psia', ...PURGE.symbols],
-  compute: ({ volume, c0, cf, charge, atmosphere }: Purging & { charge: number }) => {
-    const leftPerCycle = atmosphere / charge;
+  symbols: ['n: cycles', 'Pc, Pv: charge and vent pressure, psia', ...PURGE.symbols],
+  compute: ({ volume, c0, cf, impurity, charge, vent }: Purging & { charge: number; vent: number }) => {
+    const floor = impurity ?? 0;
+    const leftPerCycle = vent / charge;
     // The slack keeps an exact whole number of cycles from rounding up to the next.
-    const cycles = Math.max(1, Math.ceil(Math.log(cf / c0) / Math.log(leftPerCycle) - 1e-9));
-    const nitrogen = (cycles * volume * (charge - atmosphere)) / STANDARD_PSIA;
-    return { cycles, residual: c0 * leftPerCycle ** cycles, nitrogen };
+    const cycles = Math.max(
+      1,
+      Math.ceil(Math.log((cf - floor) / (c0 - floor)) / Math.log(leftPerCycle) - 1e-9),
+    );
+    const nitrogen = (cycles * volume * (charge - vent)) / STANDARD_PSIA;
+    return { cycles, residual: floor + (c0 - floor) * leftPerCycle ** cycles, nitrogen };
   },
   validity: [
     checked(quantity('charge', 'Charge pressure', 'pressure'), {

@@ -7,9 +7,10 @@ export const dilutionPurge = defineMethod({
   id: 'dilutionPurge',
   name: 'Dilution purge (perfect mixing)',
   estimates: 'The nitrogen that must flow through a system to dilute a gas to a target.',
-  equations: ['Purge volume = V × ln(C0/Cf)', 'Nitrogen = purge volume × Patm/14.696'],
-  compute: ({ volume, c0, cf, atmosphere }: Purging) => {
-    const changes = Math.log(c0 / cf);
+  equations: ['Purge volume = V × ln((C0 − Ci)/(Cf − Ci))', 'Nitrogen = purge volume × Patm/14.696'],
+  symbols: [...PURGE.symbols, 'Patm: local atmosphere, psia'],
+  compute: ({ volume, c0, cf, impurity, atmosphere }: Purging & { atmosphere: number }) => {
+    const changes = Math.log((c0 - (impurity ?? 0)) / (cf - (impurity ?? 0)));
     const purgeVolume = volume * changes;
     return { purgeVolume, changes, nitrogen: (purgeVolume * atmosphere) / STANDARD_PSIA };
   },

@@ -1,3 +1,4 @@
+import { FREEZING } from '@/domain/constants';
 import { amount, quantity } from '@/domain/measures';
 import type { Method, MethodDef } from '@/domain/methodDef';
 import { unitDef, WATER_LB_PER_GAL } from '@/domain/units';
@@ -31,6 +32,7 @@ type Particulars<Id> = Pick<MethodDef, 'constraints' | 'notes' | 'accuracy'> & {
   variant: string;
   molarMass: number;
   maxWtPct: number;
+  aboveMax: string;
   /** kg/m³ at 68 °F, at each of `STRENGTHS`. */
   densities: readonly number[];
 };
@@ -53,9 +55,27 @@ export function solutionMass(water: number, held: number, lean: number): number 
   return fallsShort(held, lean) ? (water * WATER_LB_PER_GAL * held) / (lean - held) : NaN;
 }
 
+/** NaN where the solution is too weak for there to be a gap. */
+export const leanMarginOf = (lean: number, held: number): number =>
+  fallsShort(held, lean) ? lean - held : NaN;
+
+export const LEAN_MARGIN = checked(
+  quantity('leanMargin', 'Gap between injected and held strength', 'weightPercent'),
+  {
+    min: 5,
+    below: 'This close, a small error in either strength changes the rate a great deal.',
+  },
+);
+
+export const METHANOL_MAX_WT_PCT = 25;
+
+export const INHIBITOR_ARTICLE =
+  'https://www.cheresources.com/invision/blog/4/entry-313-gas-hydrate-inhibitor-injection-calculations';
+
 function hammerschmidt<Id extends string>({
   molarMass,
   maxWtPct,
+  aboveMax,
   densities,
   ...particulars
 }: Particulars<Id>): Method<Injection, Dose, 'wtPct' | 'leanMargin'> & { id: Id } {
@@ -85,39 +105,40 @@ function hammerschmidt<Id extends string>({
         massRate,
         rate: massRate / lbPerGal,
         lbPerGal,
-        leanMargin: Number.isNaN(massRate) ? NaN : lean - held,
+        leanMargin: leanMarginOf(lean, held),
       };
     },
     validity: [
       published(quantity('wtPct', 'Strength in the water phase', 'weightPercent'), {
         max: maxWtPct,
         lead: 'Needs',
-        above: 'Above that it under-doses.',
+        above: aboveMax,
       }),
-      checked(quantity('leanMargin', 'Gap between injected and held strength', 'weightPercent'), {
-        min: 5,
-        below: 'This close, a small error in either strength changes the rate a great deal.',
-      }),
+      LEAN_MARGIN,
     ],
     citation: 'Hammerschmidt (1939), Gas 15(5), 30, as given in the GPSA Engineering Data Book, section 20.',
     shortCitation: 'Hammerschmidt, 1939',
-    sourceUrl:
-      'https://www.cheresources.com/invision/blog/4/entry-313-gas-hydrate-inhibitor-injection-calculations',
+    sourceUrl: INHIBITOR_ARTICLE,
     linkNote: 'The link is an explanatory article, not the original paper.',
     ...particulars,
   });
 }
 
+const ESTIMATED_DEPRESSION = `An empty depression is the hydrate temperature, or ${amount(FREEZING, 'temperature')} if that is warmer, less the coldest temperature, plus the margin.`;
+
 export const hammerschmidtMethanol = hammerschmidt({
   id: 'hammerschmidtMethanol',
   variant: 'methanol',
   molarMass: 32,
-  maxWtPct: 25,
+  maxWtPct: METHANOL_MAX_WT_PCT,
+  aboveMax: 'Above that it under-doses, so the total uses Nielsen–Bucklin’s strength.',
   densities: [998.2, 966.6, 934.7, 915.6, 894.4, 871.5, 846.8, 820.4, 791.7],
-  constraints: ['Vapour-phase losses are not included, and are often the larger part.'],
+  constraints: [
+    'Vapour-phase losses are not included in Hammerschmidt’s rate, and are often the larger part. The total adds them.',
+  ],
   notes: [
-    'The gas carries methanol away as vapour: about 4 more gal per MMscf (0.5 L per e3m3) at ' +
-      `${amount(900, 'absolutePressure')} and ${amount(40, 'temperature')}, and more when warmer or at lower pressure.`,
+    'The total adds the extra for Nielsen–Bucklin’s strength, Moshfeghian’s loss to the gas, and any loss to condensate.',
+    ESTIMATED_DEPRESSION,
   ],
   accuracy: { kind: 'measured', studies: ['methanol'] },
 });
@@ -127,6 +148,7 @@ export const hammerschmidtGlycol = hammerschmidt({
   variant: 'glycol',
   molarMass: 62,
   maxWtPct: 60,
+  aboveMax: 'Above that it under-doses.',
   densities: [998.2, 1024.1, 1051.4, 1064.5, 1076.5, 1088, 1098, 1107, 1113.3],
   constraints: [
     'Plants circulate more than the minimum, to hold a rich strength.',
@@ -134,6 +156,7 @@ export const hammerschmidtGlycol = hammerschmidt({
   ],
   notes: [
     'If you enter a rich strength above W, the rate holds that strength instead.',
+    ESTIMATED_DEPRESSION,
     'Glycol densities at 50 wt% and above 60 wt% are interpolated.',
   ],
   accuracy: { kind: 'measured', studies: ['glycol'] },

@@ -1,5 +1,6 @@
 import type { MethodDef } from '@/domain/methodDef';
 import { asmePipe } from './asmePipe';
+import { bukacek } from './bukacek';
 import { cyclePurge } from './cyclePurge';
 import { dilutionPurge } from './dilutionPurge';
 import { erosional } from './erosional';
@@ -10,7 +11,10 @@ import { kareemHeat } from './kareemHeat';
 import { kareemZ } from './kareemZ';
 import { kay } from './kay';
 import { latentHeat } from './latentHeat';
+import { lineFriction } from './lineFriction';
 import { linePack } from './linePack';
+import { moshfeghian } from './moshfeghian';
+import { nielsenBucklin } from './nielsenBucklin';
 import { nistFactors } from './nistFactors';
 import { orificeDischarge } from './orificeDischarge';
 import { sutton } from './sutton';
@@ -24,9 +28,13 @@ export const METHOD_LIST: readonly MethodDef[] = [
   towlerMokhatab,
   hammerschmidtMethanol,
   hammerschmidtGlycol,
+  nielsenBucklin,
+  moshfeghian,
+  bukacek,
   jouleThomson,
   isentropic,
   orificeDischarge,
+  lineFriction,
   dilutionPurge,
   cyclePurge,
   latentHeat,

@@ -90,10 +90,7 @@ export const jouleThomson = defineMethod({
     allGas('outletTpr', 'Outlet Tpr'),
     checked(INLET_PRESSURE, { max: 2015, above: 'Above that the real outlet is colder.' }),
   ],
-  constraints: [
-    'The inlet is all gas, with no liquid.',
-    `Any free water freezes below ${amount(32, 'temperature')}.`,
-  ],
+  constraints: ['The inlet is all gas, with no liquid.'],
   notes: [
     'Each part is published, but their assembly is this app’s own: no single published approximation was accurate enough.',
     'There is no result when the inlet Tpr is under 1.05, or the inlet Ppr is over 15.',

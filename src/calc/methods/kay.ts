@@ -27,6 +27,7 @@ function wichertAzizCriticals({ tpc, ppc }: CriticalPoint, co2: number, h2s: num
   return { tpc: tpc - shift, ppc: (ppc * (tpc - shift)) / (tpc + h2s * (1 - h2s) * shift) };
 }
 
+const NOT_COMPARED = 'Z was not compared with a reference there, and can be off either way.';
 const BEYOND_THE_DATA = 'The acid-gas correction has no data there, so Z is less certain.';
 const DENSE_MIXTURES = {
   when: [over(PPR, 1)],
@@ -66,6 +67,10 @@ export const kay = defineMethod({
       mixtureCO2: 100 * co2,
       mixtureH2S: 100 * h2s,
       acidGas: 100 * (co2 + h2s),
+      inerts: 100 * (shareOf('N2') + shareOf('air') + co2),
+      He: 100 * shareOf('He'),
+      H2: 100 * shareOf('H2'),
+      O2: 100 * shareOf('O2'),
     };
   },
   validity: [
@@ -90,6 +95,9 @@ export const kay = defineMethod({
       above: 'In a gas this heavy or cold, even a trace means liquids are likely.',
       scope: 'For a mixture.',
     }),
+    checked(quantity('He', 'Helium', 'molePercent'), { max: 5, above: NOT_COMPARED }),
+    checked(quantity('H2', 'Hydrogen', 'molePercent'), { max: 20, above: NOT_COMPARED }),
+    checked(quantity('O2', 'Oxygen', 'molePercent'), { max: 2, above: NOT_COMPARED }),
     published(quantity('mixtureCO2', 'CO2', 'molePercent'), {
       max: 54.4,
       above: BEYOND_THE_DATA,

@@ -1,7 +1,7 @@
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, gasTemperature, GRAVITY, HEAT_RATIO, TYPED_Z } from '../declare/ranges';
-import { circleArea, speedOfSound } from '../physics';
+import { circleArea, scfPerCubicFoot, speedOfSound } from '../physics';
 
 interface Discharge {
   /** Vessel volume ÷ (Cd × orifice area × speed of sound at the start), in s. */
@@ -21,6 +21,11 @@ function simpson(f: (x: number) => number, from: number, to: number): number {
   return (sum * step) / 3;
 }
 
+/** The Mach number that this pressure ratio would give, if the orifice did not choke. */
+function throatMach(k: number, psia: number, back: number): number {
+  return Math.sqrt((2 / (k - 1)) * ((psia / back) ** ((k - 1) / k) - 1));
+}
+
 /** Seconds to fall to a target in psia, choked at first and then subsonic. */
 function botrosTime({ timeScale, k, start, back }: Discharge, target: number, adiabatic: boolean): number {
   const e = (k - 1) / (2 * k);
@@ -31,12 +36,11 @@ function botrosTime({ timeScale, k, start, back }: Discharge, target: number, ad
     : tau * Math.log(start / unchokes);
   if (target >= unchokes) return choked;
 
-  const machAt = (psia: number): number => Math.sqrt((2 / (k - 1)) * ((psia / back) ** (2 * e) - 1));
   const [scale, power] = adiabatic ? [(start / back) ** e, (2 - k) / (k - 1)] : [k, (3 - k) / (2 * (k - 1))];
   const tail = simpson(
     (mach) => (1 + ((k - 1) * mach * mach) / 2) ** power,
-    machAt(target),
-    machAt(unchokes),
+    throatMach(k, target, back),
+    throatMach(k, unchokes, back),
   );
   return choked + timeScale * scale * tail;
 }
@@ -70,6 +74,7 @@ export const orificeDischarge = defineMethod({
     'Choked, adiabatic: t = 2 tau/(k − 1) × ((P1/Pm)^e − 1)',
     'Below Pm, add tau × G × s × the integral of (1 + (k − 1) Ma²/2)^n over Ma, from Ma(Pt) to Ma(Pm)',
     'Ma(P) = sqrt(2/(k − 1) × ((P/Pb)^(2e) − 1))',
+    'Gas vented = V × (P1/Z1 − Pt/Zt) × (519.67/T1)/14.696',
   ],
   symbols: [
     't, tau: time and time constant, s',
@@ -83,7 +88,11 @@ export const orificeDischarge = defineMethod({
   ],
   compute: ({ volume, orifice, cd, p1, back, t1, sg, k, z }: Vessel) => {
     const timeScale = volume / (cd * circleArea(orifice) * speedOfSound(k, z, t1, sg));
+    const mach = Math.min(1, throatMach(k, p1, back));
+    const flux = mach / (1 + ((k - 1) * mach * mach) / 2) ** ((k + 1) / (2 * (k - 1)));
     return {
+      /** MMSCFD */
+      peakFlow: ((volume * scfPerCubicFoot(p1, t1, z) * flux) / timeScale) * (86400 / 1e6),
       timeTo: (target: number, adiabatic: boolean): number =>
         botrosTime({ timeScale, k, start: p1, back }, target, adiabatic),
     };
@@ -111,14 +120,11 @@ export const orificeDischarge = defineMethod({
     }),
     gasTemperature('t1', 'Start temperature'),
   ],
-  constraints: [
-    'Gas only, inflow shut off, no fire.',
-    'The orifice is the only restriction: long pipelines and vent piping take longer.',
-    'Cold metal is not checked.',
-    'For reference, not a pass mark: API 521’s guideline is about 15 minutes to 50 % of design pressure (pool fire) or to 100 psig (690 kPag).',
-  ],
+  constraints: ['Gas only, inflow shut off, no fire.', 'Cold metal is not checked.'],
   notes: [
     'Isothermal means the steel keeps the gas warm; adiabatic means the gas gets no heat. Isothermal is the default because it tends to read long.',
+    'Gas vented is counted once the gas left behind has warmed again. A typed Z serves at both pressures. The peak rate is the rate at the start.',
+    'API 521’s guideline is about 15 minutes to 50 % of design pressure (pool fire) or to 100 psig (690 kPag). It is a reference, not a pass mark.',
   ],
   accuracy: { kind: 'measured', studies: ['blowdownIsothermal', 'blowdownAdiabatic'] },
   citation: 'Botros, Jungowski & Weiss (1989), Can. J. Chem. Eng. 67(4), 529–539.',

@@ -7,8 +7,8 @@ export interface Purging {
   /** vol% of the gas being removed, at the start and at the target. */
   c0: number;
   cf: number;
-  /** psia */
-  atmosphere: number;
+  /** vol% of that gas in the nitrogen. */
+  impurity: number | null;
 }
 
 /** What the two ways of purging share. */
@@ -16,13 +16,14 @@ export const PURGE: Omit<MethodDef, 'id' | 'name' | 'estimates' | 'equations' | 
   symbols: [
     'V: system volume, ft³',
     'C0, Cf: start and target concentration of the gas being removed',
-    'Patm: local atmosphere, psia',
+    'Ci: oxygen in the nitrogen, when freeing a system of air',
     'Nitrogen is in scf.',
   ],
   constraints: [
-    `Pure nitrogen at about ${amount(60, 'temperature')}, vented to atmosphere.`,
-    'Poor mixing and dead legs can need four times more.',
-    'Confirm with a gas test.',
+    'Nitrogen suffocates without warning.',
+    'A catalytic LEL sensor reads falsely low without oxygen.',
+    'Poor mixing and dead legs can need four times more. Confirm with a gas test.',
+    `Nitrogen at about ${amount(60, 'temperature')}, and pure unless you enter its oxygen.`,
   ],
   accuracy: { kind: 'unmeasured', statement: 'Error not measured: there is no reference for real mixing.' },
   citation: 'Crowl & Louvar, Chemical Process Safety, 3rd ed. (2011), chapter 7.',

@@ -68,9 +68,9 @@ export const tankGeometry = defineMethod({
     return { liquid, total, vapour: total - liquid, percentFull: 100 * (liquid / total) };
   },
   validity: [],
-  constraints: [
-    'A level vessel with no internals or boot.',
-    'A transmitter’s percent covers its own span, not the vessel’s height.',
+  constraints: ['A level vessel with no internals or boot.'],
+  notes: [
+    'With both ends of a transmitter’s span entered, a level in % is of that span. Otherwise it is of the inside height.',
   ],
   accuracy: { kind: 'exact', statement: 'The geometry is exact.' },
   citation: 'Jones, “Computing Fluid Tank Volumes”, Chemical Processing, November 2002.',

@@ -5,6 +5,7 @@ import { checked, GRAVITY, published } from '../declare/ranges';
 export const towlerMokhatab = defineMethod({
   id: 'towlerMokhatab',
   name: 'Katz chart (Towler–Mokhatab fit)',
+  shortName: 'Katz chart',
   estimates: 'The temperature below which hydrates can form in a gas with free water.',
   equations: ['T = 13.47 ln P + 34.27 ln SG − 1.675 ln P × ln SG − 20.35'],
   symbols: ['T: hydrate temperature, °F', 'P: pressure, psia', 'SG: gas gravity (air = 1)'],
@@ -33,7 +34,6 @@ export const towlerMokhatab = defineMethod({
   constraints: [
     'Assumes sweet natural gas; no free water chemistry effects.',
     'H2S raises the real hydrate temperature.',
-    `Can read ${amount(4, 'difference')} low.`,
   ],
   notes: ['No published pressure range could be confirmed, so the limits are set on the result instead.'],
   accuracy: { kind: 'measured', studies: ['hydrate'] },

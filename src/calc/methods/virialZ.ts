@@ -1,7 +1,7 @@
 import { quantity } from '@/domain/measures';
 import type { MethodWork } from '@/domain/methodDef';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, TPR } from '../declare/ranges';
+import { checked, reducedTemperature } from '../declare/ranges';
 import { REDUCED_SYMBOLS, Z_NOTES } from './zText';
 
 interface Vapour {
@@ -41,7 +41,7 @@ export const virialZ = defineMethod({
       min: 0.8,
       below: 'The vapour is dense or close to turning liquid, and Z reads high.',
     }),
-    checked(quantity('liquidTpr', TPR.label, 'unitless'), {
+    checked(reducedTemperature('liquidTpr', 'Tpr of the dense fluid'), {
       min: 1.05,
       below: 'At this pressure the fluid is liquid or close to it.',
       scope: 'Where the equation gives under 0.70, or over half of a mixture is liquid. There is then no Z.',

@@ -1,8 +1,15 @@
 import { zFromGravity } from '../chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, heatRatioInput, input, optional, output, Z_INPUT } from '../declare/inputs';
+import { lineFriction } from '../methods/lineFriction';
 import { orificeDischarge } from '../methods/orificeDischarge';
 import { sutton } from '../methods/sutton';
+import { circleArea, scfPerCubicFoot } from '../physics';
+
+const VESSEL = { shownFor: { system: 'vessel' } } as const;
+const PIPELINE = { shownFor: { system: 'pipeline' } } as const;
+
+const GUIDELINE = 'API 521 guideline, not a pass mark: about 15 min to half of design pressure.';
 
 export const blowdown = defineTool({
   id: 'blowdown',
@@ -24,6 +31,16 @@ export const blowdown = defineTool({
   ],
   choices: [
     {
+      key: 'system',
+      label: 'System',
+      defaultOption: 'vessel',
+      options: [
+        { id: 'vessel', label: 'Vessel' },
+        { id: 'pipeline', label: 'Pipeline' },
+      ],
+    },
+    {
+      ...VESSEL,
       key: 'mode',
       label: 'Model',
       defaultOption: 'isothermal',
@@ -35,8 +52,12 @@ export const blowdown = defineTool({
     },
   ],
   inputs: [
-    input('volume', 'System volume', 'volume', [500, 14]),
-    input('orifice', 'Orifice diameter', 'diameter', [0.75, 19]),
+    input('volume', 'System volume', 'volume', [500, 14], VESSEL),
+    input('id', 'Inside diameter', 'diameter', [12, 300], PIPELINE),
+    input('length', 'Length', 'lineLength', [5, 8], { ...PIPELINE, defaultUnit: 'mi', siUnit: 'km' }),
+    input('orifice', 'Orifice diameter', 'diameter', [0.75, 19], {
+      rules: [{ is: 'below', other: 'id', message: 'The orifice must be narrower than the line.' }],
+    }),
     input('p1', 'Start pressure', 'pressure', [1000, 7000]),
     input('t1', 'Start temperature', 'temperature', [80, 27]),
     input('target', 'Target pressure', 'pressure', [100, 700], {
@@ -46,7 +67,12 @@ export const blowdown = defineTool({
     input('back', 'Back pressure', 'pressure', 0, {
       folded: true,
       rules: [
-        { is: 'atMost', other: 'target', message: 'Back pressure cannot be above the target pressure.' },
+        {
+          is: 'atMost',
+          other: 'target',
+          message: 'Back pressure cannot be above the target pressure.',
+          ifOtherIsVacuum: 'Target pressure cannot be below the back pressure: venting draws no vacuum.',
+        },
       ],
     }),
     { ...heatRatioInput(1.28), folded: true },
@@ -56,23 +82,47 @@ export const blowdown = defineTool({
   ],
   outputs: [
     output('time', 'Time to target', 'time'),
-    output('otherTime', 'If adiabatic', 'time', { shownFor: { mode: 'isothermal' } }),
-    output('otherTime', 'If isothermal', 'time', { shownFor: { mode: 'adiabatic' } }),
-    output('guidelineTime', 'Time to 50 % of design pressure', 'time', { onlyWith: ['design'] }),
+    output('otherTime', 'By the other model', 'time', VESSEL),
+    output('guidelineTime', 'To half of design pressure', 'time', { onlyWith: ['design'] }),
+    output('vented', 'Gas vented', 'standardVolume'),
+    output('peakFlow', 'Peak rate', 'standardFlow'),
   ],
-  methods: (_, isFilled) => [orificeDischarge, ...(isFilled('z') ? [] : [sutton])],
+  methods: ({ system }, isFilled) => [
+    ...(system === 'pipeline' ? [lineFriction] : []),
+    orificeDischarge,
+    ...(isFilled('z') ? [] : [sutton]),
+  ],
+  constraints: ({ system }) =>
+    system === 'vessel' ? ['Vent piping makes it longer. For a long line, choose Pipeline.'] : [],
   compute: (given, work) => {
     const { p1, t1, sg, target, back, design, atmosphere } = given;
-    const z =
-      given.z ??
-      zFromGravity(work, { sg, pressure: p1, temperature: t1 }, { pressure: 'p1', temperature: 't1' });
-    const { timeTo } = work.apply(orificeDischarge, { ...given, z, typedZ: given.z }, { typedZ: 'z' });
-    const adiabatic = given.mode === 'adiabatic';
+    const zAt = (pressure: number): number =>
+      given.z ?? zFromGravity(work, { sg, pressure, temperature: t1 }, { pressure: 'p1', temperature: 't1' });
+    const z = zAt(p1);
+    const volume = given.system === 'vessel' ? given.volume : circleArea(given.id) * given.length;
+    const discharge = work.apply(orificeDischarge, { ...given, volume, z, typedZ: given.z }, { typedZ: 'z' });
+    const friction =
+      given.system === 'vessel'
+        ? 1
+        : work.apply(lineFriction, given, { areaRatio: 'orifice', resistance: 'length' }).correction;
+
+    const adiabatic = given.system === 'vessel' && given.mode === 'adiabatic';
+    if (given.system === 'pipeline') work.relabel('time', 'Time to target, at the far end');
+    else work.relabel('otherTime', adiabatic ? 'If isothermal' : 'If adiabatic');
+
     const halfDesign = ((design ?? NaN) + atmosphere) / 2;
+    const passesHalf = halfDesign >= back && halfDesign < p1;
+    work.note(
+      passesHalf
+        ? GUIDELINE
+        : `${GUIDELINE} ${design === null ? 'Enter the design pressure under More inputs.' : 'This blowdown does not pass through it.'}`,
+    );
     return {
-      time: timeTo(target, adiabatic),
-      otherTime: timeTo(target, !adiabatic),
-      guidelineTime: halfDesign >= back && halfDesign < p1 ? timeTo(halfDesign, adiabatic) : null,
+      time: friction * discharge.timeTo(target, adiabatic),
+      otherTime: discharge.timeTo(target, !adiabatic),
+      guidelineTime: passesHalf ? friction * discharge.timeTo(halfDesign, adiabatic) : null,
+      vented: volume * Math.max(0, scfPerCubicFoot(p1, t1, z) - scfPerCubicFoot(target, t1, zAt(target))),
+      peakFlow: discharge.peakFlow,
     };
   },
 });

@@ -31,6 +31,7 @@ export const flare = defineTool({
   ],
   limits: [
     {
+      id: 'limit',
       subject: MACH,
       against: { key: 'limit', label: 'your limit' },
       flagsWhen: 'above',

@@ -1,11 +1,21 @@
-import { GAS_COMPONENTS } from '@/domain/gasComponents';
+import { GAS_COMPONENTS, MINOR_COMPONENTS } from '@/domain/gasComponents';
 import { chooseZ } from '../chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
 import { kareemZ } from '../methods/kareemZ';
 import { kay } from '../methods/kay';
+import { exceeds } from '../tolerance';
 
 const DEFAULT_ANALYSIS: Record<string, number> = { C1: 87, C2: 6, C3: 3, nC4: 1.2, N2: 1.5, CO2: 1.3 };
+
+const HINTS: Record<string, string> = {
+  iC5: 'Add any neopentane here.',
+  C6plus: 'Add every heavier row of the analysis here.',
+};
+
+const SHARE = { whenEmpty: '0', share: true, shownFor: { gas: 'mixture' } } as const;
+
+const COMPONENTS = [...GAS_COMPONENTS, ...MINOR_COMPONENTS];
 
 /** These hold for a liquid too, which has no Z. */
 const OF_THE_GAS = { standsAlone: true };
@@ -42,11 +52,10 @@ export const gas = defineTool({
   ],
   inputs: [
     ...GAS_COMPONENTS.map(({ id, name }) =>
-      optional(id, name, 'molePercent', DEFAULT_ANALYSIS[id] ?? null, {
-        whenEmpty: '0',
-        share: true,
-        shownFor: { gas: 'mixture' },
-      }),
+      optional(id, name, 'molePercent', DEFAULT_ANALYSIS[id] ?? null, { ...SHARE, hint: HINTS[id] }),
+    ),
+    ...MINOR_COMPONENTS.map(({ id, name }) =>
+      optional(id, name, 'molePercent', null, { ...SHARE, folded: true }),
     ),
     input('pressure', 'Pressure', 'pressure', [500, 3500], { signed: true }),
     input('temperature', 'Temperature', 'temperature', [60, 15]),
@@ -58,9 +67,10 @@ export const gas = defineTool({
     output('tpc', 'Pseudo-critical temperature', 'absoluteTemperature', OF_THE_GAS),
     output('ppc', 'Pseudo-critical pressure', 'absolutePressure', OF_THE_GAS),
   ],
+  handOffs: [{ sends: { sg: { from: 'sg' } } }],
   methods: () => [kareemZ, kay],
   compute: (given, work) => {
-    const parts = GAS_COMPONENTS.map((part) => ({
+    const parts = COMPONENTS.map((part) => ({
       ...part,
       y: given.gas === 'mixture' ? (given[part.id] ?? 0) : Number(given.gas === part.id),
     })).filter(({ y }) => y > 0);
@@ -80,6 +90,14 @@ export const gas = defineTool({
     );
     const { z, method } = chooseZ(work, fluid, { pressure: 'pressure', temperature: 'temperature' });
     work.lead(method);
+    if (exceeds(fluid.mixtureH2S, 0.5))
+      work.warnOnHandOff(
+        'This gas has over 0.5 % H2S. Its gravity alone will mislead them: H2S raises the hydrate temperature and lowers Z.',
+      );
+    else if (exceeds(fluid.inerts, 5))
+      work.warnOnHandOff(
+        'This gas has over 5 % N2 + CO2. Its gravity alone will mislead them, since they take it for a richer gas.',
+      );
     return { ...fluid, z };
   },
 });

@@ -1,7 +1,16 @@
 import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
 import { hammerschmidtGlycol } from '../methods/hammerschmidt';
-import { DEMAND_INPUTS, INHIBITOR_KEYWORDS, tooWeak } from './inhibiting';
+import {
+  DEMAND_OUTPUTS,
+  demandMethods,
+  demandOf,
+  INHIBITOR_KEYWORDS,
+  LINE_INPUTS,
+  RARE_LINE_INPUTS,
+  tooWeak,
+  TYPED_TOO_LOW,
+} from './inhibiting';
 
 export const glycol = defineTool({
   id: 'glycol',
@@ -10,22 +19,32 @@ export const glycol = defineTool({
   icon: 'flask-outline',
   keywords: ['MEG', 'EG', 'monoethylene', 'lean', 'rich', ...INHIBITOR_KEYWORDS],
   inputs: [
-    ...DEMAND_INPUTS,
+    ...LINE_INPUTS,
     input('lean', 'Lean glycol strength', 'weightPercent', 80),
     optional('rich', 'Rich strength to hold', 'weightPercent', null, {
       rules: [{ is: 'below', other: 'lean', message: 'Rich strength must be below the lean strength.' }],
     }),
+    ...RARE_LINE_INPUTS,
   ],
   outputs: [
     output('rate', 'Minimum rate', 'pumpRate'),
-    output('wtPct', 'Glycol needed in the water phase', 'weightPercent', { standsAlone: true }),
+    output('wtPct', 'Strength needed in the water', 'weightPercent', { standsAlone: true, inBar: true }),
+    ...DEMAND_OUTPUTS,
     output('massRate', 'Mass rate', 'dailyMass'),
   ],
-  methods: () => [hammerschmidtGlycol],
-  compute: (given, { apply, reject, relabel }) => {
-    const dose = apply(hammerschmidtGlycol, given, { wtPct: 'depression', leanMargin: 'lean' });
-    if (Number.isNaN(dose.rate)) reject('lean', tooWeak(dose.wtPct));
-    if ((given.rich ?? 0) > dose.wtPct) relabel('rate', 'Rate to hold the rich strength');
-    return dose;
+  limits: [TYPED_TOO_LOW],
+  methods: (_, isFilled) => [hammerschmidtGlycol, ...demandMethods(isFilled)],
+  compute: (given, work) => {
+    const demand = demandOf(given, work);
+    const driver = given.depression === null ? 'temperature' : 'depression';
+    const dose = work.apply(
+      hammerschmidtGlycol,
+      { ...given, ...demand },
+      { wtPct: driver, leanMargin: 'lean' },
+    );
+    if (Number.isFinite(dose.wtPct) && Number.isNaN(dose.leanMargin))
+      work.reject('lean', tooWeak(dose.wtPct));
+    if ((given.rich ?? 0) > dose.wtPct) work.relabel('rate', 'Rate to hold the rich strength');
+    return { ...demand, ...dose };
   },
 });

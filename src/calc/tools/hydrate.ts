@@ -1,7 +1,17 @@
 import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, optional, output } from '../declare/inputs';
+import { EMPTIED, sendTo } from '../declare/sendTo';
 import { towlerMokhatab } from '../methods/towlerMokhatab';
+import { glycol } from './glycol';
+import { methanol } from './methanol';
+
+const THE_LINE = {
+  depression: EMPTIED,
+  pressure: { from: 'pressure' },
+  temperature: { from: 'temperature' },
+  sg: { from: 'sg' },
+} as const;
 
 export const hydrate = defineTool({
   id: 'hydrate',
@@ -23,6 +33,7 @@ export const hydrate = defineTool({
   ],
   limits: [
     {
+      id: 'hydrateTemp',
       subject: quantity('temperature', 'The line', 'temperature'),
       against: { key: 'hydrateTemp', label: 'the hydrate temperature' },
       flagsWhen: 'atOrBelow',
@@ -33,6 +44,7 @@ export const hydrate = defineTool({
       name: 'Hydrate risk',
     },
   ],
+  handOffs: [sendTo(methanol, THE_LINE), sendTo(glycol, THE_LINE)],
   methods: () => [towlerMokhatab],
   compute: ({ pressure, sg, temperature }, { apply }) => {
     const { hydrateTemp } = apply(towlerMokhatab, { pressure, sg }, { hydrateTemp: 'pressure' });

@@ -1,8 +1,11 @@
 import { zFromGravity } from '../chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
+import { sendTo } from '../declare/sendTo';
 import { linePack } from '../methods/linePack';
 import { sutton } from '../methods/sutton';
+import { blowdown } from './blowdown';
+import { purge } from './purge';
 
 export const linefill = defineTool({
   id: 'linefill',
@@ -22,6 +25,18 @@ export const linefill = defineTool({
     output('actual', 'Actual volume', 'volume'),
     output('standard', 'Standard volume', 'standardVolume', { inBar: true }),
     output('z', 'Z used', 'unitless'),
+  ],
+  handOffs: [
+    sendTo(blowdown, {
+      system: { option: 'pipeline' },
+      id: { from: 'id' },
+      length: { from: 'length' },
+      p1: { from: 'pressure' },
+      t1: { from: 'temperature' },
+      sg: { from: 'sg' },
+      z: { from: 'z' },
+    }),
+    sendTo(purge, { volume: { from: 'actual' } }),
   ],
   methods: (_, isFilled) => [linePack, ...(isFilled('z') ? [] : [sutton])],
   compute: (given, work) => {

@@ -4,6 +4,7 @@ import { defineTool } from '../declare/defineTool';
 import { output } from '../declare/inputs';
 import { sendTo } from '../declare/sendTo';
 import { asmePipe } from '../methods/asmePipe';
+import { blowdown } from './blowdown';
 import { linefill } from './linefill';
 import { velocity } from './velocity';
 
@@ -46,7 +47,11 @@ export const pipe = defineTool({
     output('area', 'Flow area', 'area', EXACT),
     output('weight', 'Weight per length', 'linearMass', EXACT),
   ],
-  handOffs: [sendTo(linefill, BORE), sendTo(velocity, BORE)],
+  handOffs: [
+    sendTo(linefill, BORE),
+    sendTo(velocity, BORE),
+    sendTo(blowdown, { ...BORE, system: { option: 'pipeline' } }),
+  ],
   methods: () => [asmePipe],
   compute: (given, { apply }) => apply(asmePipe, given, {}),
 });

@@ -62,6 +62,7 @@ export const propane = defineTool({
   ],
   limits: [
     {
+      id: 'atmosphere',
       subject: CHILLER_PRESSURE,
       against: { key: 'atmosphere', label: 'the atmosphere' },
       flagsWhen: 'below',

@@ -1,5 +1,5 @@
 import { defineTool } from '../declare/defineTool';
-import { input, output } from '../declare/inputs';
+import { input, optional, output } from '../declare/inputs';
 import { cyclePurge } from '../methods/cyclePurge';
 import { dilutionPurge } from '../methods/dilutionPurge';
 
@@ -48,6 +48,27 @@ export const purge = defineTool({
     input('charge', 'Charge pressure', 'pressure', [50, 350], {
       ...CYCLES,
       rules: [{ is: 'above', other: 'atmosphere', message: 'Charge pressure must be above atmospheric.' }],
+    }),
+    input('vent', 'Vented down to', 'pressure', 0, {
+      ...CYCLES,
+      hint: 'Atmospheric, or the pressure of the vent header.',
+      rules: [
+        { is: 'atLeast', other: 'atmosphere', message: 'Vent pressure cannot be below atmospheric.' },
+        { is: 'below', other: 'charge', message: 'Vent pressure must be below the charge pressure.' },
+      ],
+    }),
+    optional('impurity', 'Oxygen in the nitrogen', 'concentration', null, {
+      folded: true,
+      excludesMin: false,
+      hint: 'Only when freeing a system of air.',
+      rules: [
+        {
+          is: 'below',
+          other: 'cf',
+          message:
+            'This nitrogen can never reach the target: its oxygen must be below the target concentration.',
+        },
+      ],
     }),
   ],
   outputs: [

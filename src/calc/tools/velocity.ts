@@ -32,6 +32,7 @@ export const velocity = defineTool({
   ],
   limits: [
     {
+      id: 'erosional',
       subject: VELOCITY,
       against: { key: 'erosional', label: 'the erosional limit' },
       flagsWhen: 'above',

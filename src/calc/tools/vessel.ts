@@ -1,6 +1,13 @@
 import { defineTool } from '../declare/defineTool';
-import { input, output } from '../declare/inputs';
+import { input, optional, output } from '../declare/inputs';
+import { sendTo } from '../declare/sendTo';
 import { tankGeometry, tankHeight, tankOf } from '../methods/tankGeometry';
+import { blowdown } from './blowdown';
+import { purge } from './purge';
+
+const SPAN_END = { folded: true, withinSpan: true, max: 2000 };
+
+const HALF_A_SPAN = 'Enter both ends of the transmitter’s span, or neither.';
 
 export const vessel = defineTool({
   id: 'vessel',
@@ -42,9 +49,18 @@ export const vessel = defineTool({
   inputs: [
     input('diameter', 'Inside diameter', 'vesselSize', [6, 1.8]),
     input('length', 'Length, tangent to tangent', 'vesselSize', [20, 6], { excludesMin: false }),
+    // The span is read ahead of the level, whose percent depends on it.
+    optional('spanLow', 'Height of the transmitter’s 0 %', 'vesselSize', null, {
+      ...SPAN_END,
+      excludesMin: false,
+    }),
+    optional('spanHigh', 'Height of the transmitter’s 100 %', 'vesselSize', null, {
+      ...SPAN_END,
+      rules: [{ is: 'above', other: 'spanLow', message: 'The 100 % height must be above the 0 % height.' }],
+    }),
     input('level', 'Liquid level', 'level', [3, 0.9], {
       withinSpan: true,
-      hint: 'From the lowest inside point. % is of the inside height.',
+      hint: 'From the lowest inside point. For a transmitter’s %, enter its span under More inputs.',
     }),
   ],
   outputs: [
@@ -52,8 +68,23 @@ export const vessel = defineTool({
     output('total', 'Total volume', 'volume'),
     output('vapour', 'Vapour space', 'volume'),
     output('percentFull', 'Full, by volume', 'percent'),
+    output('height', 'Liquid height', 'vesselSize', { onlyWith: ['spanLow', 'spanHigh'] }),
   ],
   methods: () => [tankGeometry],
-  frame: (chosen, sizes) => ({ span: tankHeight(tankOf({ ...chosen, ...sizes })) || undefined }),
-  compute: (given, { apply }) => apply(tankGeometry, given, {}),
+  constraints: (_, isFilled) =>
+    isFilled('spanLow') ? [] : ['A transmitter’s percent covers its own span, not the vessel’s height.'],
+  handOffs: [
+    sendTo(blowdown, { system: { option: 'vessel' }, volume: { from: 'total' } }),
+    sendTo(purge, { volume: { from: 'total' } }),
+  ],
+  frame: (chosen, { spanLow: low, spanHigh: high, ...sizes }) => ({
+    span: tankHeight(tankOf({ ...chosen, ...sizes })) || undefined,
+    transmitter: low !== undefined && high !== undefined ? { low, high } : undefined,
+  }),
+  compute: (given, { apply, reject }) => {
+    const { spanLow, spanHigh, level } = given;
+    if ((spanLow === null) !== (spanHigh === null))
+      reject(spanLow === null ? 'spanLow' : 'spanHigh', HALF_A_SPAN);
+    return { ...apply(tankGeometry, given, {}), height: spanLow === null ? null : level };
+  },
 });

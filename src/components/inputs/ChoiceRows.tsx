@@ -47,8 +47,8 @@ function ChoiceRow({ choice }: { choice: ChoiceDef }): ReactElement {
   );
 }
 
-export function ChoiceRows(): ReactElement[] | undefined {
-  return useTool().choices?.map((choice) => <ChoiceRow key={choice.key} choice={choice} />);
+export function ChoiceRows(): ReactElement[] {
+  return useOpenTool(({ form }) => form.choices).map((choice) => <ChoiceRow key={choice.key} choice={choice} />);
 }
 
 const styles = StyleSheet.create({ label: { marginHorizontal: GAP.tight, marginBottom: -GAP.hair } });

@@ -1,0 +1,76 @@
+import { bukacek } from '@/calc/methods/bukacek';
+import { moshfeghian } from '@/calc/methods/moshfeghian';
+import type { ToolResult } from '@/domain/result';
+import { psia, run } from '@tests/support/run';
+import { runMethod } from '@tests/support/runMethod';
+import type { Row } from '../../reference/table';
+import { point, type Point } from './points';
+
+const NO_LINE = { pressure: '', flow: '', lean: 100 };
+
+/** The depression for which the app prescribes the row's strength, beside the one that the strength delivers. */
+export function inhibitorPoint(row: Row, strength: 'wtPct' | 'strength' = 'wtPct'): Point {
+  const tool = row.text('inhibitor') === 'methanol' ? 'methanol' : 'glycol';
+  const ask = (depression: number): ToolResult => run(tool, { ...NO_LINE, depression });
+  let [low, high] = [0, 300];
+  while (high - low > 1e-9) {
+    const middle = (low + high) / 2;
+    if ((ask(middle).outputs[strength] ?? 0) <= row.number('wt_pct')) low = middle;
+    else high = middle;
+  }
+  const { outOfRange } = ask(low);
+  const own = strength === 'strength' ? 'nielsenBucklin' : 'hammerschmidt';
+  return {
+    isFlagged: outOfRange.some((key) => key.startsWith(own)),
+    estimate: low,
+    reference: row.number('depression_f'),
+  };
+}
+
+/** Nielsen–Bucklin takes over at about 27 wt%. */
+export function deepMethanolPoints(rows: Row[]): Point[] {
+  return rows
+    .filter((row) => row.text('inhibitor') === 'methanol' && row.number('wt_pct') > 27)
+    .map((row) => inhibitorPoint(row, 'strength'));
+}
+
+export function waterPoint(row: Row): Point {
+  const [pressure, temperature] = [row.number('p_psia'), row.number('t_f')];
+  const { out } = runMethod(bukacek, {
+    inletPressure: pressure,
+    inletTemp: temperature,
+    pressure,
+    temperature,
+  });
+  return { isFlagged: false, estimate: out.held, reference: row.number('water_lb_mmscf') };
+}
+
+export function vapourLossPoint(row: Row): Point {
+  const { out, outside } = runMethod(moshfeghian, {
+    pressure: row.number('p_psia'),
+    temperature: row.number('t_f'),
+    strength: row.number('wt_pct'),
+  });
+  return {
+    isFlagged: outside.length > 0,
+    estimate: out.lbPerMmscf,
+    reference: row.number('methanol_lb_mmscf'),
+  };
+}
+
+/** 791.7 kg/m³ */
+const METHANOL_LB_PER_GAL = 6.607;
+
+/** The whole job for 1 MMSCFD of gas that was saturated upstream, with no other water. */
+export function dosePoint(row: Row): Point {
+  const result = run('methanol', {
+    pressure: psia(row.number('p2_psia')),
+    temperature: row.number('t2_f'),
+    sg: row.number('sg'),
+    flow: 1,
+    water: 0,
+    inletTemp: row.number('t1_f'),
+    inletPressure: psia(row.number('p1_psia')),
+  });
+  return point(result, row.number('methanol_lb_mmscf') / METHANOL_LB_PER_GAL);
+}

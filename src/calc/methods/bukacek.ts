@@ -1,0 +1,74 @@
+import { quantity } from '@/domain/measures';
+import { defineMethod } from '../declare/defineMethod';
+import { published } from '../declare/ranges';
+import { rankine } from '../physics';
+
+interface Cooling {
+  /** psia and °F, where the gas was last saturated. */
+  inletPressure: number;
+  inletTemp: number;
+  /** psia and °F, at the coldest point. */
+  pressure: number;
+  temperature: number;
+}
+
+/** Wagner and Pruss (1993), in psia. */
+function waterVapourPressure(degF: number): number {
+  const reduced = rankine(degF) / 1.8 / 647.096;
+  const t = 1 - reduced;
+  const sum =
+    -7.85951783 * t +
+    1.84408259 * t ** 1.5 -
+    11.7866497 * t ** 3 +
+    22.6807411 * t ** 3.5 -
+    15.9618719 * t ** 4 +
+    1.80122502 * t ** 7.5;
+  return 3200.11 * Math.exp(sum / reduced);
+}
+
+/** lb/MMscf in saturated gas. */
+function waterContent(psia: number, degF: number): number {
+  return (47484 * waterVapourPressure(degF)) / psia + 10 ** (6.69449 - 3083.87 / (degF + 459.6));
+}
+
+export const bukacek = defineMethod({
+  id: 'bukacek',
+  name: 'Bukacek water content',
+  shortName: 'Bukacek',
+  estimates: 'The water that saturated gas holds, and so the water that condenses as it cools.',
+  equations: [
+    'B = 47484 × Pv/P + 10^(6.69449 − 3083.87/(T + 459.6))',
+    'Condensed = Q × (B where last saturated − B at the coldest point)',
+    'Pv = 3200.11 × exp(S/(1 − t))',
+    'S = −7.85951783 t + 1.84408259 t^1.5 − 11.7866497 t³ + 22.6807411 t^3.5 − 15.9618719 t^4 + 1.80122502 t^7.5',
+  ],
+  symbols: [
+    'B: water in saturated gas, lb/MMscf',
+    'P, Pv: gas pressure and the vapour pressure of water, psia',
+    'T: temperature, °F; Q: gas flow, MMSCFD',
+    't = 1 − K/647.096, with K the temperature in kelvin',
+  ],
+  compute: ({ inletPressure, inletTemp, pressure, temperature }: Cooling) => {
+    const held = waterContent(inletPressure, inletTemp);
+    return { held, condenses: Math.max(0, held - waterContent(pressure, temperature)) };
+  },
+  validity: [
+    published(quantity('inletTemp', 'Temperature where last saturated', 'temperature'), {
+      min: 60,
+      max: 460,
+      below: 'The condensed water is less certain, either way.',
+      above: 'That is far hotter than plant gas; check the number and its unit.',
+    }),
+  ],
+  constraints: [],
+  notes: [
+    'For sweet gas over liquid water, also below freezing.',
+    'At the coldest point it is used below its published range. Gas that cold holds little water, so the miss is small: see the measured error.',
+  ],
+  accuracy: { kind: 'measured', studies: ['water', 'coldWater'] },
+  citation:
+    'Bukacek (1955), IGT Research Bulletin 8. Vapour pressure: Wagner & Pruss (1993), J. Phys. Chem. Ref. Data 22, 783.',
+  shortCitation: 'Bukacek, 1955',
+  sourceUrl: 'https://github.com/mwburgoyne/pyResToolbox',
+  linkNote: 'The link is an open implementation, not the original bulletin.',
+});
