@@ -312,7 +312,7 @@ export const GLOSSARY_ENTRIES: readonly GlossaryEntry[] = [
   ],
   [
     'Helium (He)',
-    'A very light, inert gas found in small amounts in some natural gas. A gas analysis here takes it, with hydrogen and oxygen, under the folded inputs.',
+    'A very light, inert gas found in small amounts in some natural gas. A gas analysis here takes it, with hydrogen and oxygen, under More inputs.',
     ['gas'],
     [],
   ],

@@ -26,6 +26,9 @@ type Field = keyof typeof BOOSTS;
 /** A match that scores under this share of the best one is left out. */
 const WEAKEST_SHARE = 0.06;
 
+/** "Line pack at 800 psi" is not about psi. */
+const UNIT_WEIGHT = 0.3;
+
 const once = (terms: string[]): string => [...new Set(terms)].join(' ');
 
 const termsIn = (texts: readonly string[][]): string => once([...new Set(texts.flat())].flatMap(formsOf));
@@ -76,11 +79,12 @@ function readingsOf(word: string, isAlone: boolean): QueryCombination[] {
   ];
 }
 
-/** The strictest reading that matches. A word that many items share counts for less. */
-function readWord(word: string, isAlone: boolean, index: MiniSearch): QueryCombination[] {
-  for (const reading of readingsOf(word, isAlone)) {
+/** The strictest reading that matches. A word counts for less if many items share it, or if it is a number's unit. */
+function readWord(words: readonly string[], at: number, index: MiniSearch): QueryCombination[] {
+  const weight = /^\d+$/.test(words[at - 1] ?? '') ? UNIT_WEIGHT : 1;
+  for (const reading of readingsOf(words[at] ?? '', words.length === 1)) {
     const items = index.search(reading).length;
-    if (items > 0) return [{ queries: [reading], boostTerm: () => 1 / Math.sqrt(items) }];
+    if (items > 0) return [{ queries: [reading], boostTerm: () => weight / Math.sqrt(items) }];
   }
   return [];
 }
@@ -89,7 +93,7 @@ function readQuery(text: string, index: MiniSearch): QueryCombination {
   const words = wordsOf(text.slice(0, LONGEST_QUERY));
   return {
     queries: [
-      ...words.flatMap((word) => readWord(word, words.length === 1, index)),
+      ...words.flatMap((_, at) => readWord(words, at, index)),
       once(pairsOf(words)),
       { queries: [joined(words)], fields: ['phrases'] },
     ],
