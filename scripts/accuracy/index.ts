@@ -1,13 +1,19 @@
-/** Writes the measured errors that the app and docs/accuracy.md show. With --check, fails if they are stale. */
+/** Writes the measured errors and likely ranges that the app and docs/accuracy.md show. With --check, fails if they are stale. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import mapValues from 'lodash/mapValues';
 import { format, resolveConfig } from 'prettier';
-import { findStudy, type StudyId } from '@/domain/studies';
-import { figuresTable, targetsTable } from './markdown';
+import { findStudy, type FitId, type StudyId } from '@/domain/studies';
+import { coverageOf, weakFits } from './coverage';
+import { fitAndCheck } from './fit';
+import { FIT_PLANS } from './fitPlans';
+import { coverageTable, figuresTable } from './markdown';
 import { missedTargets, rounded, score } from './score';
 import { runTrials } from './trials';
+import { WIDE_TABLES, type WideName } from './wideTables';
 
 const FIGURES_FILE = 'src/domain/studyFigures.json';
+const FITS_FILE = 'src/domain/likelyFits.json';
 const PAGE_FILE = 'docs/accuracy.md';
 
 function withBlock(page: string, name: string, block: string): string {
@@ -16,20 +22,38 @@ function withBlock(page: string, name: string, block: string): string {
 
 async function main(): Promise<void> {
   const { check } = parseArgs({ options: { check: { type: 'boolean' } } }).values;
-  const faults: string[] = [];
+  const trials = runTrials();
+  const fitted = mapValues(FIT_PLANS, (plan, id) =>
+    fitAndCheck(trials[id as FitId].points, plan, findStudy(id as FitId).measure === 'percent'),
+  );
+  const coverage = Object.keys(WIDE_TABLES).map((name) => coverageOf(name as WideName, fitted));
+  const faults = [
+    ...weakFits(fitted),
+    ...coverage.flatMap((table) => table.faults.map((fault) => `${table.name}: ${fault}.`)),
+  ];
 
-  const studies = Object.entries(runTrials()).map(([id, trial]) => {
+  const studies = Object.entries(trials).map(([id, trial]) => {
     const { subject, measure } = findStudy(id as StudyId);
     const figures = score(trial.points, measure);
     faults.push(...missedTargets(trial, figures).map((miss) => `${subject}: ${miss}.`));
-    return { id, subject, measure, figures: rounded(figures), target: trial.target };
+    const { heldPercent, width } = id in fitted ? fitted[id as FitId] : {};
+    return {
+      id,
+      subject,
+      measure,
+      figures: { ...rounded({ ...figures, width }), heldPercent: heldPercent && Math.floor(heldPercent) },
+    };
   });
-  console.log(figuresTable(studies));
+  const blocks = { coverage: coverageTable(coverage), figures: figuresTable(studies) };
+  console.log(Object.values(blocks).join('\n\n'));
 
-  const page = withBlock(readFileSync(PAGE_FILE, 'utf8'), 'figures', figuresTable(studies));
   const files = {
     [FIGURES_FILE]: JSON.stringify(Object.fromEntries(studies.map(({ id, figures }) => [id, figures]))),
-    [PAGE_FILE]: withBlock(page, 'targets', targetsTable(studies)),
+    [FITS_FILE]: JSON.stringify(mapValues(fitted, ({ fit }) => fit)),
+    [PAGE_FILE]: Object.entries(blocks).reduce(
+      (page, [name, block]) => withBlock(page, name, block),
+      readFileSync(PAGE_FILE, 'utf8'),
+    ),
   };
   for (const [filepath, content] of Object.entries(files)) {
     const text = await format(content, { ...(await resolveConfig(filepath)), filepath });

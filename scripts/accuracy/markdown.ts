@@ -1,12 +1,11 @@
 import type { Study, StudyFigures } from '@/domain/studies';
 import { upToFigures } from '@/format/number';
-import type { Target } from './trials';
+import type { Coverage } from './coverage';
 
 export interface Scored {
   subject: string;
   measure: Study['measure'];
   figures: StudyFigures;
-  target?: Target;
 }
 
 const signed = (error: number): string => (error > 0 ? '+' : '') + upToFigures(error, 2);
@@ -38,19 +37,15 @@ export function figuresTable(studies: Scored[]): string {
   );
 }
 
-export function targetsTable(studies: Scored[]): string {
-  const rows = studies.flatMap((study) => {
-    if (!study.target) return [];
-    const { band, maxFlaggedPercent, beatsRuleBy } = study.target;
-    const cap = maxFlaggedPercent ? `${maxFlaggedPercent} %` : '—';
-    return [
-      [
-        study.subject,
-        `${band.map(signed).join(' to ')} ${unitOf(study)}`,
-        cap,
-        beatsRuleBy ? `${beatsRuleBy}×` : '—',
-      ],
-    ];
-  });
-  return table(['Estimate', 'Band', 'Flagged at most', 'Beats the rule of thumb by'], rows);
+export function coverageTable(tables: Coverage[]): string {
+  return table(
+    ['Table', 'Rows', 'Held', 'Mean width (at most)', 'Range-flagged (at most)'],
+    tables.map(({ name, unit, rows, heldPercent, width, maxWidth, flaggedPercent, maxFlaggedPercent }) => [
+      `\`${name}\``,
+      rows,
+      `${heldPercent.toFixed(1)} %`,
+      `${width.toFixed(1)} ${unit} (${maxWidth})`,
+      `${flaggedPercent.toFixed(1)} % (${maxFlaggedPercent})`,
+    ]),
+  );
 }

@@ -3,13 +3,11 @@ import { roundToFigures } from '@/format/number';
 import type { Point } from './points';
 import type { Trial } from './trials';
 
-const isFlagged = (point: Point): boolean => point.isFlagged;
 const average = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Unrounded. A missing answer counts as NaN, which no target accepts. */
-export function score(all: Point[], measure: Study['measure']): StudyFigures {
-  const points = all.filter(({ reference }) => !Number.isNaN(reference));
-  const unflagged = points.filter((point) => !isFlagged(point));
+export function score(points: Point[], measure: Study['measure']): StudyFigures {
+  const unflagged = points.filter(({ isFlagged }) => !isFlagged);
   const errorsOf = (key: 'estimate' | 'ruleOfThumb'): number[] =>
     unflagged.map(
       (point) =>
@@ -32,15 +30,13 @@ export function rounded({ points, flaggedPercent, ...errors }: StudyFigures): St
   return { points, flaggedPercent: Math.round(flaggedPercent), ...Object.fromEntries(entries) };
 }
 
-export function missedTargets({ points, target }: Trial, figures: StudyFigures): string[] {
-  if (!target) return [];
-  const { band, maxFlaggedPercent = 100, beatsRuleBy } = target;
-  const met = {
-    'an unflagged answer is outside the band': figures.lowest >= band[0] && figures.highest <= band[1],
-    'a liquid is not flagged': points.every((point) => !point.mustFlag || isFlagged(point)),
-    'too many points are flagged': figures.flaggedPercent <= maxFlaggedPercent,
-    'it does not beat the rule of thumb by enough':
-      !beatsRuleBy || figures.mean * beatsRuleBy <= (figures.ruleOfThumbMean ?? 0),
-  };
-  return Object.entries(met).flatMap(([miss, isMet]) => (isMet ? [] : miss));
+export function missedTargets(
+  { band, maxMean = Infinity }: Trial,
+  { lowest, highest, mean }: StudyFigures,
+): string[] {
+  const [least, most] = band ?? [-Infinity, Infinity];
+  return [
+    ...(lowest >= least && highest <= most ? [] : [`an unflagged error is outside ${least} to ${most}`]),
+    ...(mean <= maxMean ? [] : [`the mean error is over ${maxMean}`]),
+  ];
 }

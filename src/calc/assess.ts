@@ -1,8 +1,10 @@
 import { RANKINE_OFFSET } from '@/domain/constants';
-import type { Assessment, RangeFinding } from '@/domain/findings';
+import type { Assessment, RangeFinding, Spread } from '@/domain/findings';
 import { isFilled, type ToolForm } from '@/domain/form';
+import { likelyRange } from '@/domain/likelyFit';
 import type { MethodDef } from '@/domain/methodDef';
 import { ATMOSPHERE_KPA } from '@/domain/settings';
+import { LIKELY_FITS } from '@/domain/studies';
 import type { OutputDef, Values } from '@/domain/toolDef';
 import { checkLimits } from './checkLimits';
 import { readForm, totalsOneHundred, type FormReading } from './readForm';
@@ -60,11 +62,22 @@ function namedMethods(
   return [...new Set(main && ran.has(main) ? [main, ...ran] : ran)];
 }
 
-/** A method that runs twice, and two that check one quantity alike, report it once. */
+/** One cause raises one flag of each kind, however many methods see it. */
 function distinct(findings: readonly RangeFinding[]): RangeFinding[] {
-  const isAlike = (a: RangeFinding, b: RangeFinding): boolean =>
-    a.range.label === b.range.label && a.range.kind === b.range.kind && a.side === b.side;
-  return findings.filter((found) => findings.find((first) => isAlike(first, found)) === found);
+  const causes = findings.map(({ range, side, inputKey }) => {
+    const { dimension, label } = range.plain?.as ?? range;
+    return [range.kind, side, dimension, dimension === 'unitless' ? label : (inputKey ?? label)].join();
+  });
+  return findings.filter((_, at) => causes.indexOf(causes[at] ?? '') === at);
+}
+
+function likelyRanges(spreads: readonly Spread[], outputs: Outputs): Assessment['likely'] {
+  const likely: Assessment['likely'] = {};
+  for (const { output, fit, at, withError } of spreads) {
+    const estimate = outputs[output] ?? null;
+    if (estimate !== null) likely[output] = likelyRange(LIKELY_FITS[fit], at, estimate, withError);
+  }
+  return likely;
 }
 
 /** Works out a tool's result, in numbers. */
@@ -92,19 +105,27 @@ export function assess(form: ToolForm): Assessment {
     .map((row) => (row.key in sheet.labels ? { ...row, label: sheet.labels[row.key] ?? row.label } : row));
   const unchecked = (tool.limits ?? []).filter(({ name, input }) => name && !filled(input));
 
+  const outside = distinct(findings.filter(({ outputKey }) => !outputKey));
+  const asides = hasAnswer ? distinct(findings.filter(({ outputKey }) => outputKey)) : [];
+  // Outside a range there is no likely range to show, but the nearest one still widens "close to".
+  const nearest = likelyRanges(sheet.spreads, outputs);
+  const shown = Object.entries(nearest).filter(
+    ([key]) => outside.length === 0 && !asides.some(({ outputKey }) => outputKey === key),
+  );
+
   return {
     ...reading,
+    ...checkLimits(hasAnswer ? (tool.limits ?? []) : [], { ...given, ...outputs }, nearest, rows[0]?.key),
     outputs,
     rows,
-    likely: {},
-    marks: [],
+    likely: Object.fromEntries(shown),
+    spreads: sheet.spreads,
     methods,
     constraints: [...new Set(constraints)],
     notes: hasAnswer ? [...sheet.notes, ...unchecked.map(({ name }) => `${name}: not checked.`)] : [],
     error: sheet.refusal ?? null,
     handOffWarning: sheet.handOffWarning,
-    outside: distinct(findings.filter(({ outputKey }) => !outputKey)),
-    asides: hasAnswer ? distinct(findings.filter(({ outputKey }) => outputKey)) : [],
-    crossed: canRun ? checkLimits(tool.limits ?? [], { ...given, ...outputs }) : [],
+    outside,
+    asides,
   };
 }

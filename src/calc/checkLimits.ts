@@ -1,6 +1,13 @@
-import { NEAR_MARGIN, type LimitFinding } from '@/domain/findings';
+import type { Assessment, LimitFinding } from '@/domain/findings';
+import type { ScaleMark } from '@/domain/result';
 import type { PlantLimit, Values } from '@/domain/toolDef';
 import { exceeds, fallsShort } from './tolerance';
+
+/** °F: a temperature is close to a limit that is within these of its estimate, or of its likely range. */
+const NEAR_ESTIMATE = 5;
+const NEAR_RANGE = 2;
+
+const MOST_MARKS = 3;
 
 const CROSSES: Record<PlantLimit['flagsWhen'], (value: number, limit: number) => boolean> = {
   below: fallsShort,
@@ -8,14 +15,49 @@ const CROSSES: Record<PlantLimit['flagsWhen'], (value: number, limit: number) =>
   above: exceeds,
 };
 
-export function checkLimits(rules: readonly PlantLimit[], values: Values): LimitFinding[] {
-  return rules.flatMap((rule) => {
-    const { subject, against } = rule;
+type Likely = Assessment['likely'];
+
+/** Either side may be an estimate, and each is taken at the end of its range that is nearer the other. */
+function isClose(
+  { subject, against, flagsWhen }: PlantLimit,
+  value: number,
+  limit: number,
+  likely: Likely,
+): boolean {
+  const ofValue = likely[subject.key];
+  const ofLimit = 'key' in against ? likely[against.key] : undefined;
+  if (flagsWhen === 'above') return exceeds(ofValue?.high ?? value, ofLimit?.low ?? limit);
+  return (
+    !exceeds(value - limit, NEAR_ESTIMATE) ||
+    !exceeds((ofValue?.low ?? value) - (ofLimit?.high ?? limit), NEAR_RANGE)
+  );
+}
+
+/** The plant's limits that apply to a case: those crossed, then those close, and all of them as marks against the headline. */
+export function checkLimits(
+  rules: readonly PlantLimit[],
+  values: Values,
+  likely: Likely,
+  headline: string | undefined,
+): Pick<Assessment, 'crossed' | 'marks'> {
+  const [crossed, near]: [LimitFinding[], LimitFinding[]] = [[], []];
+  const marks: ScaleMark[] = [];
+  for (const rule of rules) {
+    const { subject, against, mark } = rule;
     const [value, limit] = [values[subject.key], 'key' in against ? values[against.key] : against.value];
     if (typeof value !== 'number' || typeof limit !== 'number' || rule.appliesTo?.(values) === false)
-      return [];
+      continue;
     const isCrossed = CROSSES[rule.flagsWhen](value, limit);
-    const isNear = !isCrossed && rule.nearHeading !== undefined && !exceeds(value - limit, NEAR_MARGIN);
-    return isCrossed || isNear ? { rule, isNear, value, limit } : [];
-  });
+    const isNear = !isCrossed && rule.nearHeading !== undefined && isClose(rule, value, limit, likely);
+    if (isCrossed || isNear) (isNear ? near : crossed).push({ rule, isNear, value, limit });
+    if (mark)
+      marks.push({
+        label: mark,
+        value: subject.key === headline ? limit : value,
+        flagged: isCrossed || isNear,
+      });
+  }
+  const spare =
+    marks.length > MOST_MARKS ? (marks.find(({ flagged }) => !flagged) ?? marks[MOST_MARKS]) : undefined;
+  return { crossed: [...crossed, ...near], marks: marks.filter((mark) => mark !== spare) };
 }

@@ -1,5 +1,6 @@
 import type { RangeFinding } from '@/domain/findings';
 import type { RangeCondition, ValidityRange } from '@/domain/methodDef';
+import { fahrenheit } from './physics';
 import { exceeds, fallsShort } from './tolerance';
 
 type Readings = Readonly<Record<string, unknown>>;
@@ -9,15 +10,29 @@ function holds({ key, side, limit }: RangeCondition, readings: Readings): boolea
   return typeof value === 'number' && (side === 'under' ? fallsShort : exceeds)(value, limit);
 }
 
+/** A reduced value as the plain quantity that it stands for. */
+function restated(reduced: number, { plain }: ValidityRange, readings: Readings): number {
+  if (!plain) return reduced;
+  const absolute = reduced * Number(readings[plain.by]);
+  return plain.as.dimension === 'temperature' ? fahrenheit(absolute) : absolute;
+}
+
 /** The one check behind every published and checked flag. It takes a method's arguments and results together. */
 export function checkRange(
-  { key, min, max, when, only }: ValidityRange,
+  range: ValidityRange,
   readings: Readings,
 ): Pick<RangeFinding, 'side' | 'value' | 'limit'> | null {
+  const { key, min, max, when, only } = range;
   const value = readings[key];
   if (typeof value !== 'number' || !Number.isFinite(value)) return null;
-  if ((only && !readings[only]) || when?.some((condition) => !holds(condition, readings))) return null;
-  if (min !== undefined && fallsShort(value, min)) return { side: 'below', value, limit: min };
-  if (max !== undefined && exceeds(value, max)) return { side: 'above', value, limit: max };
-  return null;
+  const side =
+    min !== undefined && fallsShort(value, min)
+      ? 'below'
+      : max !== undefined && exceeds(value, max)
+        ? 'above'
+        : null;
+  if (!side || (only && !readings[only]) || when?.some((condition) => !holds(condition, readings)))
+    return null;
+  const limit = (side === 'below' ? min : max) ?? NaN;
+  return { side, value: restated(value, range, readings), limit: restated(limit, range, readings) };
 }

@@ -1,11 +1,12 @@
 import type { MethodDef, MethodWork } from '@/domain/methodDef';
+import type { Placing } from '@/domain/studies';
+import { isNaturalGas } from './declare/ranges';
 import { kareemZ } from './methods/kareemZ';
 import { sutton, type GravityState } from './methods/sutton';
-import { pitzerAbbottCompressibility, virialZ } from './methods/virialZ';
+import { suitsVirial, virialZ } from './methods/virialZ';
+import type { ReducedState } from './physics';
 
-interface Fluid {
-  tpr: number;
-  ppr: number;
+interface Fluid extends ReducedState {
   /** Null where only the gravity is known. */
   omega: number | null;
   isLiquid: boolean;
@@ -26,7 +27,7 @@ export function chooseZ<Field extends string>(
 ): { z: number; method: MethodDef } {
   const { tpr, ppr } = fluid;
   const omega = fluid.omega ?? 0;
-  if (tpr < 1.05 || ((ppr < 0.2 || tpr < 1.15) && pitzerAbbottCompressibility(tpr, ppr, omega) >= 0.8)) {
+  if (suitsVirial(tpr, ppr, omega)) {
     return {
       z: apply(virialZ, { ...fluid, omega }, { z: pressure, liquidTpr: temperature }).z,
       method: virialZ,
@@ -45,6 +46,20 @@ export function zFromGravity<Field extends string>(
   state: GravityState,
   fields: Fields<Field>,
 ): number {
-  const { tpr, ppr } = work.apply(sutton, state, { sg: 'sg', tpr: fields.temperature });
-  return chooseZ(work, { tpr, ppr, omega: null, isLiquid: false, saturation: null }, fields).z;
+  // A gravity that is not natural gas is a likelier slip than the conditions that it then puts out of range.
+  const { pressure, temperature } = isNaturalGas(state.sg)
+    ? fields
+    : ({ pressure: 'sg', temperature: 'sg' } as const);
+  const reduced = work.apply(
+    sutton,
+    { ...state, givesZ: true },
+    { ...fields, sg: 'sg', tpr: temperature, denseTpr: temperature, denseZ: pressure },
+  );
+  return chooseZ(
+    work,
+    { ...reduced, omega: null, isLiquid: false, saturation: null },
+    { pressure, temperature },
+  ).z;
 }
+
+export const gravityZPlacing = (z: number, sg: number): Placing => ({ fit: 'zGravity', at: [z, sg] });

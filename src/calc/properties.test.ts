@@ -11,6 +11,7 @@ const MAY_BE_NEGATIVE = {
   hydrateTemp: -459.67,
   t2: -459.67,
   t2s: -459.67,
+  hydrateEstimate: -459.67,
   margin: -Infinity,
   drop: -Infinity,
   mu: -Infinity,

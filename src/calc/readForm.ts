@@ -43,13 +43,12 @@ export function readForm(form: ToolForm): FormReading {
     if (input.share) reading.total ??= 0;
     if (input.withinSpan) Object.assign(context, form.tool.frame?.(form.chosen, reading.inputs));
     if (!input.required && !isFilled(form, input.key)) continue;
-    if (input.replacedBy && isFilled(form, input.replacedBy)) continue;
 
     const read = readInput(input, form, reading);
     if ('value' in read) {
       reading.inputs[input.key] = read.value;
       if (input.share) reading.total = (reading.total ?? 0) + read.value;
-    } else reading.faults[input.key] = read;
+    } else if (!input.replacedBy || !isFilled(form, input.replacedBy)) reading.faults[input.key] = read;
   }
   return reading;
 }

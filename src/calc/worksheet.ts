@@ -1,4 +1,4 @@
-import type { FieldFault, RangeFinding } from '@/domain/findings';
+import type { FieldFault, RangeFinding, Spread } from '@/domain/findings';
 import type { Apply, Method, MethodDef } from '@/domain/methodDef';
 import type { ToolWork } from '@/domain/toolDef';
 import { checkRange } from './checkRanges';
@@ -13,6 +13,7 @@ export interface Worksheet {
   faults: Record<string, FieldFault>;
   labels: Record<string, string>;
   notes: string[];
+  spreads: Spread[];
   handOffWarning: string | null;
 }
 
@@ -24,6 +25,7 @@ export function blankWorksheet(): Worksheet {
     faults: {},
     labels: {},
     notes: [],
+    spreads: [],
     handOffWarning: null,
   };
 }
@@ -69,6 +71,7 @@ export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): Too
     apply: applier((key) => (isInput(key) ? key : undefined)),
     applyFor: (output, method, args) => run(method, args, () => undefined, output),
     refuse,
+    likely: (output, placing, withError) => void sheet.spreads.push({ output, ...placing, withError }),
     lead: (method) => void (sheet.main = method),
     reject: (input, error) => {
       sheet.faults[input] = { error };

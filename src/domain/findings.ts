@@ -1,5 +1,6 @@
 import type { MethodDef, ValidityRange } from './methodDef';
 import type { ToolResult } from './result';
+import type { Placing } from './studies';
 import type { PlantLimit } from './toolDef';
 
 /** Why a field cannot be used: a sentence, or a hard limit in engine units. */
@@ -16,6 +17,7 @@ export interface RangeFinding {
   method: MethodDef;
   range: ValidityRange;
   side: 'below' | 'above';
+  /** As the plain quantity, where the range has one. */
   value: number;
   limit: number;
   inputKey: string | undefined;
@@ -31,8 +33,11 @@ export interface LimitFinding {
   limit: number;
 }
 
-/** °F: a temperature that clears its limit by no more than this may not really clear it. */
-export const NEAR_MARGIN = 5;
+/** An output that has a likely range. */
+export interface Spread extends Placing {
+  output: string;
+  withError?: (error: number) => number;
+}
 
 /** A result in numbers. Its sentences still hold `amount()` figures. */
 export interface Assessment extends Pick<
@@ -50,6 +55,7 @@ export interface Assessment extends Pick<
   | 'context'
   | 'handOffWarning'
 > {
+  spreads: readonly Spread[];
   faults: Record<string, FieldFault>;
   outside: readonly RangeFinding[];
   /** Ranges that qualify one output alone. */

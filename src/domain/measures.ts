@@ -45,6 +45,7 @@ export const MEASURES = {
   linearMass: offering('linearMass', ['lb/ft', 'kg/m'], 'kg/m'),
   duty: offering('duty', ['MMBtu/h', 'ton', 'kW'], 'kW'),
   time: offering('time', ['min', 's', 'h']),
+  seconds: offering('time', ['s']),
   speed: offering('speed', ['ft/s', 'm/s'], 'm/s'),
   concentration: { ...offering('concentration', ['vol%', 'ppm']), commaIsDecimalIn: ['vol%'] },
   weightPercent: small('weightPercent', '%'),

@@ -4,8 +4,13 @@ import type { StudyId } from './studies';
 /** `published`: the method's authors or the product specification state it. `checked`: it is this app's own. */
 export type RangeKind = 'published' | 'checked';
 
+/** A value that an operator would not know, such as Tpr. Multiplied by the value `by`, it is the plain quantity `as`. */
+export interface Restatable<Key extends string = string, By extends string = string> extends Quantity<Key> {
+  plain?: { as: Quantity; by: By; holdsFor: string };
+}
+
 /** Holds while a value is strictly on one side of a limit. */
-export interface RangeCondition<Key extends string = string> extends Quantity<Key> {
+export interface RangeCondition<Key extends string = string> extends Restatable<Key> {
   side: 'under' | 'over';
   limit: number;
 }
@@ -29,7 +34,7 @@ export interface RangeLimits<Key extends string = string, Switch extends string 
 
 /** Limits on one of a method's arguments or results. A null value means that the range does not apply. */
 export interface ValidityRange<Key extends string = string, Switch extends string = string>
-  extends Quantity<Key>, RangeLimits<Key, Switch> {
+  extends Restatable<Key, Key>, RangeLimits<Key, Switch> {
   kind: RangeKind;
 }
 

@@ -1,3 +1,5 @@
+import type { LikelyFit } from './likelyFit';
+import fits from './likelyFits.json';
 import figures from './studyFigures.json';
 
 /** A comparison of the engine with reference answers. `npm run accuracy` writes its figures. */
@@ -21,6 +23,9 @@ export interface StudyFigures {
   lowest: number;
   highest: number;
   ruleOfThumbMean?: number;
+  /** Where it has a likely range: how often that held on rows that its fit had not seen, and its mean width. */
+  heldPercent?: number;
+  width?: number;
 }
 
 const NEQSIM = 'NeqSim 3.24 (SRK-CPA)';
@@ -57,7 +62,7 @@ const STUDIES = {
   deepMethanol: inhibitorStudy('Depression by methanol, at Nielsen–Bucklin’s strength'),
   vapourLoss: { subject: 'Methanol lost to the gas', against: NEQSIM_FLOOR, measure: 'percent' },
   dose: {
-    subject: 'Total methanol with the usual margin, on ordinary lines',
+    subject: 'Total methanol, with the usual margin',
     against: NEQSIM_FLOOR,
     measure: 'percent',
   },
@@ -87,7 +92,6 @@ const STUDIES = {
     against: 'CoolProp 7.1.0, with condensation',
     measure: 'percent',
   },
-  z: zStudy('Z from an analysis, by either method'),
   zKareem: zStudy('Z from an analysis, by Kareem'),
   zVirial: zStudy('Z from an analysis, by the virial equation'),
   zGravity: zStudy('Z of sweet gas from its gravity'),
@@ -97,4 +101,15 @@ export type StudyId = keyof typeof STUDIES;
 
 export function findStudy(id: StudyId): Study & StudyFigures {
   return { ...STUDIES[id], ...(figures as Record<StudyId, StudyFigures>)[id] };
+}
+
+/** The studies whose tables give a likely range. */
+export type FitId = keyof typeof fits;
+
+export const LIKELY_FITS: Record<FitId, LikelyFit> = fits;
+
+/** Where a case falls in one of those tables. */
+export interface Placing {
+  fit: FitId;
+  at: readonly number[];
 }

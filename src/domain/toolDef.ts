@@ -1,6 +1,7 @@
 import type { IconName } from './icons';
 import type { Quantity } from './measures';
 import type { Method, MethodDef, MethodWork } from './methodDef';
+import type { Placing } from './studies';
 import type { UnitContext } from './units';
 
 export type GroupId = 'hydrates' | 'pressureTemp' | 'volumesFlow' | 'reference';
@@ -55,7 +56,7 @@ export interface InputField<Key extends string = string> extends Quantity<Key> {
 export interface InputLinks<Key extends string = string, Options = Chosen> {
   /** Shown only while these options are chosen. */
   shownFor?: Options;
-  /** Ignored while this other input is filled in. */
+  /** Not needed while this other input is filled in: a fault in it then counts as empty. */
   replacedBy?: Key;
   rules?: readonly InputRule<Key>[];
 }
@@ -114,6 +115,8 @@ export interface PlantLimit<Input extends string = string, Key extends string = 
   nearHeading?: string;
   /** The input to mark. */
   input: Input;
+  /** A word or two that puts it on the scale under the headline. */
+  mark?: string;
   /** What reads "not checked" while that input is empty. */
   name?: string;
 }
@@ -143,6 +146,8 @@ export interface ToolWork<
     method: Method<Args, Out, Checked>,
     args: NoInfer<Args>,
   ) => Out;
+  /** Gives an output a likely range. `withError` is for one that does not simply carry the table's own error. */
+  likely: (output: Output, placing: Placing, withError?: (error: number) => number) => void;
   /** Makes a method that ran the main one, in place of the first of the tool's `methods`. */
   lead: (method: MethodDef) => void;
   /** An error on a field, found only by working the case out. It returns NaN. */

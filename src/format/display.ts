@@ -7,6 +7,8 @@ import { ESTIMATE_FIGURES, upToFigures } from './number';
 /** Everything that decides the units in which a tool's numbers are printed. */
 export interface Display extends FormFields {
   context: UnitContext;
+  /** Given on a result, whose flags follow the units that it is shown in. */
+  outputs?: readonly Measure[];
 }
 
 /** A number in the unit that the user sees. */
@@ -36,10 +38,13 @@ function showResult(value: number, measure: Measure, display: Display): Shown {
   );
 }
 
-/** In the unit of the input with this key if there is one, and otherwise as a result. */
+/** In the unit of an output of its kind, or else of the input with its key, or else of the unit system. */
 export function showQuantity(value: number, of: Quantity, display: Display): Shown {
   const input = display.inputs.find(({ key, dimension }) => key === of.key && dimension === of.dimension);
-  return input
+  const isShownAsResult = display.outputs?.some(
+    ({ dimension, defaultUnit }) => dimension === of.dimension && defaultUnit === of.defaultUnit,
+  );
+  return input && !isShownAsResult
     ? showIn(value, of.dimension, entryOf(display, input).unit, display.context)
     : showResult(value, of, display);
 }

@@ -1,24 +1,28 @@
-import { NEAR_MARGIN, type LimitFinding, type RangeFinding } from '@/domain/findings';
+import type { Assessment, LimitFinding, RangeFinding } from '@/domain/findings';
 import { amount } from '@/domain/measures';
 import type { ResultFlag } from '@/domain/result';
 import type { OutputDef } from '@/domain/toolDef';
 import { inUserUnits, type Display } from './display';
 import { conditionText, originOf, printPair, RANGE_HEADINGS } from './flagText';
 
-const NEAR_CONSEQUENCE = `A margin of ${amount(NEAR_MARGIN, 'difference')} or less is inside the method’s error.`;
+const NEAR_CONSEQUENCE = 'That gap is inside the method’s error.';
 
-export function rangeFlag(found: RangeFinding, display: Display): ResultFlag {
-  const { method, range, side, value, limit, inputKey } = found;
+export function rangeFlag(found: RangeFinding, inputs: Assessment['inputs'], display: Display): ResultFlag {
+  const { method, range, side, value, limit, inputKey = '' } = found;
+  const isTyped = Math.abs((inputs[inputKey] ?? NaN) - value) < 1e-9 * (1 + Math.abs(value));
+  const shown = { ...(range.plain?.as ?? range), key: isTyped ? inputKey : range.key };
   const [valueText, limitText] = printPair(
-    range,
+    shown,
     [
-      { value, origin: originOf(range.key, display) },
-      { value: limit, origin: 'limit' },
+      { value, origin: isTyped ? 'typed' : 'estimate' },
+      { value: limit, origin: range.plain ? 'estimate' : 'limit' },
     ],
     display,
   );
-  const reach = side === 'below' ? 'down to' : 'up to';
-  const finding = `${range.lead ?? `${range.label} is`} ${valueText}; ${range.kind} ${reach} ${limitText}${conditionText(range, display)}.`;
+  const reach = `${range.kind} ${side === 'below' ? 'down to' : 'up to'} ${limitText}`;
+  const known = range.when?.filter(({ plain }) => !plain) ?? [];
+  const scope = range.plain ? ` for ${range.plain.holdsFor}` : conditionText(known, display);
+  const finding = `${range.lead ?? `${shown.label} is`} ${valueText}; ${reach}${scope}.`;
   return {
     key: [method.id, range.key, range.kind, ...(range.when ?? []).map(({ key }) => key)].join('.'),
     kind: range.kind,
@@ -26,7 +30,7 @@ export function rangeFlag(found: RangeFinding, display: Display): ResultFlag {
     finding,
     message: `${finding} ${inUserUnits(range[side] ?? '', display)}`,
     quantityKey: range.key,
-    inputKey,
+    inputKey: found.inputKey,
   };
 }
 
@@ -65,6 +69,6 @@ export function limitFlag(
 
 /** A range that qualifies one row, as a note on the result. */
 export function asideNote(found: RangeFinding, rows: readonly OutputDef[], display: Display): string {
-  const { heading, message } = rangeFlag(found, display);
+  const { heading, message } = rangeFlag(found, {}, display);
   return `${rows.find(({ key }) => key === found.outputKey)?.label}: ${heading.toLowerCase()}. ${message}`;
 }

@@ -1,6 +1,6 @@
 import { isFilled } from '@/domain/form';
 import type { Quantity } from '@/domain/measures';
-import type { RangeKind, ValidityRange } from '@/domain/methodDef';
+import type { RangeCondition, RangeKind } from '@/domain/methodDef';
 import { printShown, showQuantity, withUnit, type Display, type Shown } from './display';
 import { ESTIMATE_FIGURES, EXACT_FIGURES, roundToFigures, toFigures } from './number';
 
@@ -53,10 +53,10 @@ export function printLimit(limit: number, of: Quantity, display: Display): strin
 }
 
 /** " when outlet temperature is under −40 °F", or nothing. */
-export function conditionText({ when }: ValidityRange, display: Display): string {
-  const clauses = when?.map((condition) => {
-    const label = condition.label.replace(/^[A-Z](?=[a-z]{3})/, (initial) => initial.toLowerCase());
+export function conditionText(when: readonly RangeCondition[], display: Display): string {
+  const clauses = when.map((condition) => {
+    const label = condition.label.replace(/^[A-Z](?!pr)(?=[a-z]{2})/, (initial) => initial.toLowerCase());
     return `${label} is ${condition.side} ${printLimit(condition.limit, condition, display)}`;
   });
-  return clauses ? ` when ${clauses.join(' and ')}` : '';
+  return clauses.length > 0 ? ` when ${clauses.join(' and ')}` : '';
 }

@@ -1,4 +1,5 @@
 import type { MethodDef, RangeKind, ValidityRange } from '@/domain/methodDef';
+import { LIKELY_FITS } from '@/domain/studies';
 import { inUserUnits, type Display } from './display';
 import { conditionText, printLimit } from './flagText';
 import { studyDetail } from './studyText';
@@ -41,7 +42,7 @@ export function describeRange(range: ValidityRange, display: Display): RangeText
       : [range.below ?? range.above];
   return {
     label: range.label,
-    limits: `${range.kind === 'published' ? 'Published' : 'Checked'} ${span}${conditionText(range, display)}`,
+    limits: `${range.kind === 'published' ? 'Published' : 'Checked'} ${span}${conditionText(range.when ?? [], display)}`,
     details: [range.scope, ...beyond].flatMap((text) => (text ? inUserUnits(text, display) : [])),
   };
 }
@@ -49,4 +50,17 @@ export function describeRange(range: ValidityRange, display: Display): RangeText
 export function describeAccuracy({ accuracy }: MethodDef, display: Display): string[] {
   if (accuracy.kind !== 'measured') return [accuracy.statement];
   return accuracy.studies.flatMap(studyDetail).map((line) => inUserUnits(line, display));
+}
+
+const WHAT_LIKELY_MEANS = [
+  'A result’s likely range holds the reference answer in at least 95 of 100 cases like yours. So about one time in twenty, or less, the answer is outside it.',
+  'It covers the method’s own error, and nothing else. A wrong input, such as a gauge reading, Cd or efficiency, is not in it. The references are computer models, not plant measurements.',
+  'There is none outside the method’s ranges, or for a kind of case that was not measured.',
+];
+
+/** Empty for a method with no likely range. */
+export function explainLikely({ accuracy }: MethodDef): readonly string[] {
+  return accuracy.kind === 'measured' && accuracy.studies.some((id) => id in LIKELY_FITS)
+    ? WHAT_LIKELY_MEANS
+    : [];
 }

@@ -24,13 +24,13 @@ function fieldMessages(
 
 /** The one step that puts the engine's findings into the user's words and units. */
 export function inWords(
-  { faults, outside, asides, crossed, ...assessment }: Assessment,
+  { faults, outside, asides, crossed, spreads, ...assessment }: Assessment,
   form: ToolForm,
 ): ToolResult {
   const { outputs, rows, methods, context } = assessment;
   const display = { ...form, context };
   const localised = (text: string): string => inUserUnits(text, display);
-  const rangeFlags = outside.map((found) => rangeFlag(found, display));
+  const rangeFlags = outside.map((found) => rangeFlag(found, assessment.inputs, display));
   const [headline] = rows;
   return {
     ...assessment,
@@ -42,6 +42,9 @@ export function inWords(
     flags: [...crossed.map((found) => limitFlag(found, asides, display)), ...rangeFlags],
     outOfRange: rangeFlags.map(({ key }) => key),
     constraints: assessment.constraints.map(localised),
-    notes: [...asides.map((found) => asideNote(found, rows, display)), ...assessment.notes.map(localised)],
+    notes: [
+      ...asides.slice(0, 1).map((found) => asideNote(found, rows, display)),
+      ...assessment.notes.map(localised),
+    ],
   };
 }

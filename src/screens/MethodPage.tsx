@@ -7,7 +7,13 @@ import { SourceRow } from '@/components/result/SourceRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import { findMethod } from '@/calc/methods';
 import { inUserUnits } from '@/format/display';
-import { describeAccuracy, describeRange, methodTitle, rangeLegend } from '@/format/methodText';
+import {
+  describeAccuracy,
+  describeRange,
+  explainLikely,
+  methodTitle,
+  rangeLegend,
+} from '@/format/methodText';
 import { useDisplay } from '@/state/useDisplay';
 import type { Tone } from '@/theme/palettes';
 import type { TypeStep } from '@/theme/typography';
@@ -44,6 +50,7 @@ export function MethodPage({ methodId, toolId }: { methodId: string; toolId?: st
   if (!method) return <NotFoundPage />;
 
   const { constraints, notes = [] } = method;
+  const likely = explainLikely(method);
   const localised = (lines: readonly string[]): string[] => lines.map((line) => inUserUnits(line, display));
   return (
     <Page>
@@ -75,6 +82,11 @@ export function MethodPage({ methodId, toolId }: { methodId: string; toolId?: st
           <Lines lines={localised(constraints)} />
           <Lines lines={localised(notes)} tone="inkQuiet" />
         </Section>
+        {likely.length > 0 && (
+          <Section title="What “likely” means">
+            <Lines lines={likely} />
+          </Section>
+        )}
         <Section title="Measured error">
           <Lines lines={describeAccuracy(method, display)} />
         </Section>

@@ -1,7 +1,8 @@
-import { evaluateTool } from '@/calc';
+import { evaluateTool } from '@/calc/evaluate';
+import { TOOLS, type ToolId } from '@/calc/tools';
+import { buildForm, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import { INITIAL_SETTINGS, type CalcSettings } from '@/domain/settings';
-import { TOOLS, type ToolId } from '@/calc/tools';
 import type { ToolValues } from '@/domain/toolDef';
 
 /** Fields by key: a value in the field's default unit, an option id, or a value with its unit. */
@@ -18,6 +19,11 @@ function valuesOf(toolId: ToolId, fields: Fields): ToolValues {
 
 export function run(toolId: ToolId, fields: Fields = {}, settings: Partial<CalcSettings> = {}): ToolResult {
   return evaluateTool(toolId, valuesOf(toolId, fields), { ...INITIAL_SETTINGS, ...settings });
+}
+
+/** For the engine's steps before the words. */
+export function formOf(toolId: ToolId, fields: Fields): ToolForm {
+  return buildForm(TOOLS[toolId], valuesOf(toolId, fields), INITIAL_SETTINGS);
 }
 
 export const psia = (value: number): [number, string] => [value, 'psia'];

@@ -2,7 +2,7 @@ import { STANDARD_PSIA } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked } from '../declare/ranges';
-import { PURGE, type Purging } from './purging';
+import { BEYOND_THE_NITROGEN, PURGE, type Purging } from './purging';
 
 export const cyclePurge = defineMethod({
   ...PURGE,
@@ -24,9 +24,15 @@ export const cyclePurge = defineMethod({
       Math.ceil(Math.log((cf - floor) / (c0 - floor)) / Math.log(leftPerCycle) - 1e-9),
     );
     const nitrogen = (cycles * volume * (charge - vent)) / STANDARD_PSIA;
-    return { cycles, residual: floor + (c0 - floor) * leftPerCycle ** cycles, nitrogen };
+    return {
+      isTakenAsPure: impurity === null,
+      cycles,
+      residual: floor + (c0 - floor) * leftPerCycle ** cycles,
+      nitrogen,
+    };
   },
   validity: [
+    BEYOND_THE_NITROGEN,
     checked(quantity('charge', 'Charge pressure', 'pressure'), {
       max: 2015,
       above: 'Nitrogen is no longer close to an ideal gas, so each cycle dilutes less than shown.',

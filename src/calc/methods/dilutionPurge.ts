@@ -1,6 +1,6 @@
 import { STANDARD_PSIA } from '@/domain/constants';
 import { defineMethod } from '../declare/defineMethod';
-import { PURGE, type Purging } from './purging';
+import { BEYOND_THE_NITROGEN, PURGE, type Purging } from './purging';
 
 export const dilutionPurge = defineMethod({
   ...PURGE,
@@ -12,7 +12,12 @@ export const dilutionPurge = defineMethod({
   compute: ({ volume, c0, cf, impurity, atmosphere }: Purging & { atmosphere: number }) => {
     const changes = Math.log((c0 - (impurity ?? 0)) / (cf - (impurity ?? 0)));
     const purgeVolume = volume * changes;
-    return { purgeVolume, changes, nitrogen: (purgeVolume * atmosphere) / STANDARD_PSIA };
+    return {
+      isTakenAsPure: impurity === null,
+      purgeVolume,
+      changes,
+      nitrogen: (purgeVolume * atmosphere) / STANDARD_PSIA,
+    };
   },
-  validity: [],
+  validity: [BEYOND_THE_NITROGEN],
 });

@@ -1,10 +1,11 @@
 import { R_VOLUME } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { gasTemperature, published, TYPED_Z } from '../declare/ranges';
-import { molarMassOf, rankine, speedPerMmscfd } from '../physics';
+import { checked, GAS_TEMPERATURE, NO_LIGHTER_THAN_METHANE, published } from '../declare/ranges';
+import { molarMassOf, rankine, speedOfSound, speedPerMmscfd } from '../physics';
+import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from './typedZ';
 
-interface PipeFlow {
+interface PipeFlow extends ZInUse {
   /** MMSCFD */
   flow: number;
   /** ft */
@@ -15,9 +16,10 @@ interface PipeFlow {
   temperature: number;
   sg: number;
   c: number;
-  z: number;
-  typedZ: number | null;
 }
+
+/** Used only to tell how near the gas is to the speed of sound. */
+const USUAL_K = 1.28;
 
 export const erosional = defineMethod({
   id: 'erosional',
@@ -35,19 +37,34 @@ export const erosional = defineMethod({
     'd: density, lb/ft³; M: molar mass',
     'C: erosional constant, always in field units',
   ],
-  compute: ({ flow, id, pressure, temperature, sg, c, z }: PipeFlow) => {
+  compute: ({ flow, id, pressure, temperature, sg, c, z, typedZ }: PipeFlow) => {
     const perFlow = speedPerMmscfd(id, pressure, temperature, z);
     const density = (pressure * molarMassOf(sg)) / (z * R_VOLUME * rankine(temperature));
     const limit = c / Math.sqrt(density);
-    return { velocity: flow * perFlow, erosional: limit, maxFlow: limit / perFlow };
+    const velocity = flow * perFlow;
+    const mach = velocity / speedOfSound(USUAL_K, z, temperature, sg);
+    return {
+      velocity,
+      erosional: limit,
+      maxFlow: limit / perFlow,
+      mach,
+      ...testTypedZ(typedZ, sg, pressure, temperature),
+    };
   },
   validity: [
     published(quantity('c', 'Erosional constant C', 'unitless'), {
       max: 250,
       above: 'The limit shown is higher than the standard supports.',
     }),
-    gasTemperature('temperature', 'Temperature'),
-    TYPED_Z,
+    NO_LIGHTER_THAN_METHANE,
+    checked(quantity('mach', 'Mach number', 'unitless'), {
+      max: 0.5,
+      lead: 'The gas would move at Mach',
+      above:
+        'A line cannot carry this flow at this pressure for long. Check the pressure, flow and diameter.',
+    }),
+    GAS_TEMPERATURE,
+    ...TYPED_Z_RANGES,
   ],
   constraints: [
     'Dry gas with no solids.',

@@ -1,10 +1,10 @@
 import { FREEZING } from '@/domain/constants';
 import { amount, quantity } from '@/domain/measures';
-import type { Method, MethodDef } from '@/domain/methodDef';
+import type { Method, MethodDef, ValidityRange } from '@/domain/methodDef';
 import { unitDef, WATER_LB_PER_GAL } from '@/domain/units';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, published } from '../declare/ranges';
-import { fallsShort } from '../tolerance';
+import { exceeds, fallsShort } from '../tolerance';
 
 interface Injection {
   /** °F */
@@ -15,6 +15,8 @@ interface Injection {
   lean: number;
   /** wt% to hold in the water phase, if that is more than the depression needs. */
   rich: number | null;
+  /** °F at the coldest point, if known. */
+  temperature: number | null;
 }
 
 export interface Dose {
@@ -25,6 +27,7 @@ export interface Dose {
   rate: number;
   lbPerGal: number;
   leanMargin: number;
+  mayBeCold: boolean;
 }
 
 type Particulars<Id> = Pick<MethodDef, 'constraints' | 'notes' | 'accuracy'> & {
@@ -33,6 +36,7 @@ type Particulars<Id> = Pick<MethodDef, 'constraints' | 'notes' | 'accuracy'> & {
   molarMass: number;
   maxWtPct: number;
   aboveMax: string;
+  leanRanges: readonly ValidityRange<'lean', 'mayBeCold'>[];
   /** kg/m³ at 68 °F, at each of `STRENGTHS`. */
   densities: readonly number[];
 };
@@ -67,6 +71,9 @@ export const LEAN_MARGIN = checked(
   },
 );
 
+/** °F: above this no strength of glycol freezes. */
+const GLYCOL_STAYS_LIQUID = 15;
+
 export const METHANOL_MAX_WT_PCT = 25;
 
 export const INHIBITOR_ARTICLE =
@@ -76,9 +83,10 @@ function hammerschmidt<Id extends string>({
   molarMass,
   maxWtPct,
   aboveMax,
+  leanRanges,
   densities,
   ...particulars
-}: Particulars<Id>): Method<Injection, Dose, 'wtPct' | 'leanMargin'> & { id: Id } {
+}: Particulars<Id>): Method<Injection, Dose, 'wtPct' | 'leanMargin' | 'lean'> & { id: Id } {
   const inhibitor = particulars.variant;
   return defineMethod({
     name: 'Hammerschmidt',
@@ -95,7 +103,7 @@ function hammerschmidt<Id extends string>({
       'C: strength as injected, wt%',
       'Water is 8.337 lb/gal. Solution densities are at 68 °F, from the CRC Handbook, 102nd ed.',
     ],
-    compute: ({ depression, water, lean, rich }: Injection): Dose => {
+    compute: ({ depression, water, lean, rich, temperature }: Injection): Dose => {
       const wtPct = (100 * molarMass * depression) / (2335 + molarMass * depression);
       const held = Math.max(wtPct, rich ?? 0);
       const massRate = solutionMass(water, held, lean);
@@ -106,6 +114,7 @@ function hammerschmidt<Id extends string>({
         rate: massRate / lbPerGal,
         lbPerGal,
         leanMargin: leanMarginOf(lean, held),
+        mayBeCold: temperature === null || !exceeds(temperature, GLYCOL_STAYS_LIQUID),
       };
     },
     validity: [
@@ -115,6 +124,7 @@ function hammerschmidt<Id extends string>({
         above: aboveMax,
       }),
       LEAN_MARGIN,
+      ...leanRanges,
     ],
     citation: 'Hammerschmidt (1939), Gas 15(5), 30, as given in the GPSA Engineering Data Book, section 20.',
     shortCitation: 'Hammerschmidt, 1939',
@@ -132,6 +142,7 @@ export const hammerschmidtMethanol = hammerschmidt({
   molarMass: 32,
   maxWtPct: METHANOL_MAX_WT_PCT,
   aboveMax: 'Above that it under-doses, so the total uses Nielsen–Bucklin’s strength.',
+  leanRanges: [],
   densities: [998.2, 966.6, 934.7, 915.6, 894.4, 871.5, 846.8, 820.4, 791.7],
   constraints: [
     'Vapour-phase losses are not included in Hammerschmidt’s rate, and are often the larger part. The total adds them.',
@@ -148,7 +159,15 @@ export const hammerschmidtGlycol = hammerschmidt({
   variant: 'glycol',
   molarMass: 62,
   maxWtPct: 60,
-  aboveMax: 'Above that it under-doses.',
+  aboveMax: 'Above that the dose can be off either way, and may be too little.',
+  leanRanges: [
+    checked(quantity('lean', 'Lean glycol strength', 'weightPercent'), {
+      max: 85,
+      only: 'mayBeCold',
+      above: 'Glycol this strong can freeze in the cold, and plug the injection line.',
+      scope: `Unless the coldest temperature is given, and is above ${amount(GLYCOL_STAYS_LIQUID, 'temperature')}.`,
+    }),
+  ],
   densities: [998.2, 1024.1, 1051.4, 1064.5, 1076.5, 1088, 1098, 1107, 1113.3],
   constraints: [
     'Plants circulate more than the minimum, to hold a rich strength.',

@@ -2,12 +2,13 @@ import { amount, quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import {
   checked,
-  gasTemperature,
   GRAVITY,
   HEAT_RATIO,
   INLET_PRESSURE,
   naturalGasGravity,
+  NOT_COMPARED,
   reducedTemperature,
+  tabled,
   under,
 } from '../declare/ranges';
 import { fahrenheit, rankine } from '../physics';
@@ -25,6 +26,11 @@ interface Expansion {
   sg: number;
 }
 
+export function expandedTemperature({ p1, t1, p2, efficiency, k }: Expansion): { t2: number; t2s: number } {
+  const t2s = fahrenheit(rankine(t1) * (p2 / p1) ** ((k - 1) / k));
+  return { t2: t1 - (efficiency / 100) * (t1 - t2s), t2s };
+}
+
 const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
 
 export const isentropic = defineMethod({
@@ -39,54 +45,65 @@ export const isentropic = defineMethod({
     'k: ideal-gas heat capacity ratio',
     'E: isentropic efficiency, as a fraction',
   ],
-  compute: ({ p1, t1, p2, efficiency, k, sg }: Expansion) => {
-    const t2s = fahrenheit(rankine(t1) * (p2 / p1) ** ((k - 1) / k));
+  compute: (given: Expansion) => {
+    const { tpc } = suttonCriticals(given.sg);
     return {
-      t2: t1 - (efficiency / 100) * (t1 - t2s),
-      t2s,
-      pressureRatio: p1 / p2,
-      inletTpr: rankine(t1) / suttonCriticals(sg).tpc,
+      ...expandedTemperature(given),
+      pressureRatio: given.p1 / given.p2,
+      tpc,
+      inletTpr: rankine(given.t1) / tpc,
     };
   },
   validity: [
     checked(quantity('pressureRatio', 'Pressure ratio (inlet ÷ outlet)', 'unitless'), {
+      min: 1.3,
       max: 5,
-      above: 'The error grows with the ratio.',
+      below: NOT_COMPARED,
+      above: 'The error grows with the ratio, either way.',
     }),
     checked(quantity('efficiency', 'Efficiency', 'percent'), {
       min: 70,
       max: 92,
-      below: 'A poor expander cools partly like a JT valve, which is left out, so the result reads warm.',
+      below:
+        'A poor expander cools partly like a JT valve, which is left out, so the real outlet can be colder.',
       above: 'That is more than expanders usually reach; check the number.',
     }),
-    checked(INLET_PRESSURE, { max: 1415, above: 'Gas this dense is far from ideal, so the error grows.' }),
+    checked(INLET_PRESSURE, {
+      min: 150,
+      max: 1415,
+      below: NOT_COMPARED,
+      above: 'Gas this dense is far from ideal, and the real outlet can be much colder or warmer.',
+    }),
     naturalGasGravity('The outlet may be far off.'),
-    checked(reducedTemperature('inletTpr', 'Inlet Tpr'), {
+    checked(reducedTemperature('inletTpr', 'Inlet Tpr', 'Inlet temperature'), {
       min: 1.05,
       below: 'The inlet is likely to be liquid or close to it, and the result is for gas only.',
     }),
     checked(HEAT_RATIO, {
       min: 1.25,
       max: 1.35,
-      below: 'For natural gas the result then reads warm.',
-      above: 'The result reads far too cold. Use the ideal-gas value, about 1.3, not a simulator’s Cp/Cv.',
+      below: 'For natural gas the real outlet can then be much colder.',
+      above: 'The outlet can be far off. Use the ideal-gas value, about 1.3, not a simulator’s Cp/Cv.',
     }),
-    gasTemperature('t1', 'Inlet temperature'),
-    checked(OUTLET, { min: -160, below: 'Methane itself may condense, which holds the real outlet warmer.' }),
+    tabled(quantity('t1', 'Inlet temperature', 'temperature'), -75, 140),
+    checked(OUTLET, {
+      min: -160,
+      below: 'Methane itself may condense, and the outlet can be far off either way.',
+    }),
     checked(GRAVITY, {
       min: 0.58,
       when: [under(OUTLET, -40)],
-      below: `For very lean, cold gas the result can read ${amount(40, 'difference')} warm.`,
+      below: `For very lean, cold gas the result can read ${amount(32, 'difference')} warm.`,
     }),
     checked(GRAVITY, {
       max: 0.7,
       when: [under(OUTLET, -20)],
-      above: 'Rich gas condenses at this temperature, which the method leaves out.',
+      above:
+        'Rich gas condenses at this temperature, which the method leaves out, so it can be far off either way.',
     }),
   ],
   constraints: [
     'Ideal gas; liquid is not calculated.',
-    `The real outlet can be ${amount(25, 'difference')} colder.`,
     'Not for checking metal-temperature or freezing limits.',
   ],
   notes: [

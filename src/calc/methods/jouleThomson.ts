@@ -1,7 +1,14 @@
-import { amount } from '@/domain/measures';
+import { amount, quantity } from '@/domain/measures';
 import type { MethodWork, ValidityRange } from '@/domain/methodDef';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, INLET_PRESSURE, naturalGasGravity, reducedTemperature } from '../declare/ranges';
+import {
+  checked,
+  INLET_PRESSURE,
+  naturalGasGravity,
+  NOT_COMPARED,
+  reducedTemperature,
+  tabled,
+} from '../declare/ranges';
 import { rankine, type CriticalPoint } from '../physics';
 import { exceeds, fallsShort } from '../tolerance';
 import { heatCapacityOverR, KAREEM_2014, kareemHeat, LOWEST_PPR, LOWEST_TPR } from './kareemHeat';
@@ -40,12 +47,13 @@ function march({ sg, p1, t1, p2 }: Throttling, { tpc, ppc }: CriticalPoint): num
   return degF;
 }
 
-function allGas<Key extends string>(key: Key, name: string): ValidityRange<NoInfer<Key>, never> {
-  return checked(reducedTemperature(key, name), {
+function allGas<Key extends string>(
+  key: Key,
+  end: string,
+): ValidityRange<NoInfer<Key> | 'tpc', never> & { key: NoInfer<Key> } {
+  return checked(reducedTemperature(key, `${end} Tpr`, `${end} temperature`), {
     min: 1.2,
-    max: 3,
-    below: `The gas is cold enough for liquids, and the outlet can be ${amount(20, 'difference')} off.`,
-    above: 'The gas is hotter than the correlations cover.',
+    below: `The gas is cold enough for liquids, and the outlet can read ${amount(33, 'difference')} warm or ${amount(20, 'difference')} cold.`,
   });
 }
 
@@ -65,15 +73,19 @@ export const jouleThomson = defineMethod({
   compute: (given: Throttling, { apply, refuse }: MethodWork<keyof Throttling>) => {
     const { sg, p1, t1 } = given;
     // Each part is checked at the inlet. The outlet's own range covers the way down.
-    const inlet = apply(sutton, { sg, pressure: p1, temperature: t1 }, { tpr: 't1' });
+    const inlet = apply(
+      sutton,
+      { sg, pressure: p1, temperature: t1, givesZ: false },
+      { tpr: 't1', pressure: 'p1', temperature: 't1', denseTpr: 't1', denseZ: 'p1' },
+    );
     apply(
       kareemHeat,
       { sg, pressure: p1, gasIn: t1, gasOut: t1, isChiller: false },
-      { outletTpr: 't1', pressure: 'p1', gasIn: 't1' },
+      { outletTpr: 't1', pressure: 'p1', gasIn: 't1', gasOut: 't1' },
     );
     apply(
       kareemZ,
-      { tpr: inlet.tpr, ppr: Math.max(inlet.ppr, LOWEST_PPR), omega: null },
+      { ...inlet, ppr: Math.max(inlet.ppr, LOWEST_PPR), omega: null },
       { tpr: 't1', ppr: 'p1', omega: null },
     );
 
@@ -82,13 +94,19 @@ export const jouleThomson = defineMethod({
       : exceeds(inlet.ppr, 15)
         ? refuse('No result: the correlations break down at this inlet pressure.')
         : march(given, inlet);
-    return { t2, inletTpr: inlet.tpr, outletTpr: rankine(t2) / inlet.tpc };
+    return { t2, tpc: inlet.tpc, inletTpr: inlet.tpr, outletTpr: rankine(t2) / inlet.tpc };
   },
   validity: [
     naturalGasGravity('The cooling may be far off.'),
-    allGas('inletTpr', 'Inlet Tpr'),
-    allGas('outletTpr', 'Outlet Tpr'),
-    checked(INLET_PRESSURE, { max: 2015, above: 'Above that the real outlet is colder.' }),
+    allGas('inletTpr', 'Inlet'),
+    allGas('outletTpr', 'Outlet'),
+    tabled(quantity('t1', 'Inlet temperature', 'temperature'), 0, 160),
+    checked(INLET_PRESSURE, {
+      min: 100,
+      max: 2015,
+      below: NOT_COMPARED,
+      above: 'Above that the real outlet can be much colder.',
+    }),
   ],
   constraints: ['The inlet is all gas, with no liquid.'],
   notes: [

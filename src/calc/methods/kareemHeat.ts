@@ -1,7 +1,14 @@
 import { quantity } from '@/domain/measures';
 import type { MethodWork } from '@/domain/methodDef';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, gasTemperature, GRAVITY, reducedTemperature } from '../declare/ranges';
+import {
+  checked,
+  GRAVITY,
+  NO_LIGHTER_THAN_METHANE,
+  NOT_COMPARED,
+  reducedTemperature,
+  tabled,
+} from '../declare/ranges';
 import { sutton } from './sutton';
 
 export const KAREEM_2014 = {
@@ -69,33 +76,45 @@ export const kareemHeat = defineMethod({
     'Duty in Btu/h; n: gas flow, lbmol/h; Tin, Tout: °F. The mean is over 8 points.',
   ],
   compute: ({ sg, pressure, gasIn, gasOut }: Cooling, { apply }: MethodWork<keyof Cooling>) => {
-    const { tpc, tpr, ppr } = apply(sutton, { sg, pressure, temperature: gasOut }, { tpr: 'gasOut' });
+    const { tpc, tpr, ppr } = apply(
+      sutton,
+      { sg, pressure, temperature: gasOut, givesZ: false },
+      { tpr: 'gasOut', temperature: 'gasOut', denseTpr: 'gasOut', denseZ: 'pressure' },
+    );
     let sum = 0;
     for (let i = 0; i < MIDPOINTS; i += 1) {
       const at = tpr + ((i + 0.5) * (gasIn - gasOut)) / MIDPOINTS / tpc;
       sum += heatCapacityOverR(sg, tpc, Math.max(at, LOWEST_TPR), Math.max(ppr, LOWEST_PPR));
     }
-    return { meanCpOverR: sum / MIDPOINTS, outletTpr: tpr };
+    return { meanCpOverR: sum / MIDPOINTS, tpc, outletTpr: tpr };
   },
   validity: [
     checked(GRAVITY, {
       min: 0.55,
       max: 0.62,
-      below: 'That is lighter than methane, so not natural gas.',
-      above: 'Richer gas condenses in the chiller, and the duty can read 45 % low.',
+      below: NO_LIGHTER_THAN_METHANE.below,
+      above:
+        'Richer gas condenses in the chiller, and the duty can read 24 % low, or more for gas richer than 0.66.',
       ...IN_A_CHILLER,
     }),
-    checked(reducedTemperature('outletTpr', 'Outlet Tpr'), {
+    checked(reducedTemperature('outletTpr', 'Outlet Tpr', 'Gas outlet temperature'), {
       min: 1.2,
-      below: 'The gas is cold enough to condense, so the real duty is higher.',
+      below: 'The gas is cold enough to condense, so the real duty can be higher.',
       ...IN_A_CHILLER,
     }),
     checked(quantity('pressure', 'Gas pressure', 'pressure'), {
+      min: 150,
       max: 1215,
-      above: 'The heat capacity of dense gas is less certain, and so is the duty.',
+      below: NOT_COMPARED,
+      above: 'The heat capacity of dense gas is less certain, and the duty can be off either way.',
       ...IN_A_CHILLER,
     }),
-    { ...gasTemperature('gasIn', 'Gas inlet temperature'), ...IN_A_CHILLER },
+    { ...tabled(quantity('gasIn', 'Gas inlet temperature', 'temperature'), 10, 120), ...IN_A_CHILLER },
+    checked(quantity('gasOut', 'Gas outlet temperature', 'temperature'), {
+      min: -35,
+      below: 'Colder gas is likelier to condense, so the real duty can be higher.',
+      ...IN_A_CHILLER,
+    }),
   ],
   constraints: [],
   notes: ['A chiller’s duty covers cooling the gas only, not condensing any of it.'],

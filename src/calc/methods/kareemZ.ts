@@ -1,6 +1,7 @@
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, over, PPR, published, TPR } from '../declare/ranges';
+import type { ReducedState } from '../physics';
 import { REDUCED_SYMBOLS, Z_NOTES } from './zText';
 
 /** NaN where the fit has no solution. Whole powers are multiplied out, since a letdown calls this 64 times. */
@@ -39,15 +40,15 @@ export const kareemZ = defineMethod({
     'G = 1.88453 + 3.05921 t',
   ],
   symbols: ['t = 1/Tpr; x = t × Ppr; u = (1 − t)²', ...REDUCED_SYMBOLS],
-  compute: ({ tpr, ppr }: { tpr: number; ppr: number; omega: number | null }) => ({
+  compute: ({ tpr, ppr }: ReducedState & { omega: number | null }) => ({
     z: kareemCompressibility(tpr, ppr),
   }),
   validity: [
     published(TPR, {
       min: 1.15,
       max: 3,
-      below: 'The gas is close to turning liquid, and Z can be far off.',
-      above: 'The fit was not made for gas this hot or this light, so Z is less certain.',
+      below: 'The gas is close to turning liquid, and Z can be far off either way.',
+      above: 'The fit was not made for gas this hot or this light, so Z can be off either way.',
     }),
     published(PPR, {
       min: 0.2,
@@ -58,7 +59,7 @@ export const kareemZ = defineMethod({
     checked(quantity('omega', 'Acentric factor (how unlike methane the gas is)', 'unitless'), {
       max: 0.09,
       when: [over(PPR, 1)],
-      above: 'The fit is for natural gas, so Z is less certain.',
+      above: 'The fit is for natural gas, so Z can be off either way.',
       scope: 'In Gas properties.',
     }),
   ],

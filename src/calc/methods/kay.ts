@@ -1,7 +1,18 @@
 import { AIR_MOLAR_MASS } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, over, PPR, published, TPR, under } from '../declare/ranges';
+import {
+  checked,
+  NOT_COMPARED,
+  over,
+  PPR,
+  PRESSURE,
+  published,
+  tabled,
+  TEMPERATURE,
+  TPR,
+  under,
+} from '../declare/ranges';
 import { testForLiquid, type Constituent } from '../liquidTests';
 import { reducedState, type CriticalPoint } from '../physics';
 
@@ -27,8 +38,7 @@ function wichertAzizCriticals({ tpc, ppc }: CriticalPoint, co2: number, h2s: num
   return { tpc: tpc - shift, ppc: (ppc * (tpc - shift)) / (tpc + h2s * (1 - h2s) * shift) };
 }
 
-const NOT_COMPARED = 'Z was not compared with a reference there, and can be off either way.';
-const BEYOND_THE_DATA = 'The acid-gas correction has no data there, so Z is less certain.';
+const BEYOND_THE_DATA = 'The acid-gas correction has no data there, so Z can be off either way.';
 const DENSE_MIXTURES = {
   when: [over(PPR, 1)],
   only: 'isGasMixture',
@@ -95,6 +105,8 @@ export const kay = defineMethod({
       above: 'In a gas this heavy or cold, even a trace means liquids are likely.',
       scope: 'For a mixture.',
     }),
+    checked(PRESSURE, { max: 3000, above: NOT_COMPARED }),
+    tabled(TEMPERATURE, -40, 250),
     checked(quantity('He', 'Helium', 'molePercent'), { max: 5, above: NOT_COMPARED }),
     checked(quantity('H2', 'Hydrogen', 'molePercent'), { max: 20, above: NOT_COMPARED }),
     checked(quantity('O2', 'Oxygen', 'molePercent'), { max: 2, above: NOT_COMPARED }),
@@ -119,7 +131,7 @@ export const kay = defineMethod({
   notes: [
     'Component values are from CoolProp 7.1.0, with C6+ taken as hexane. A single gas keeps its own values.',
   ],
-  accuracy: { kind: 'measured', studies: ['z'] },
+  accuracy: { kind: 'measured', studies: ['zKareem', 'zVirial'] },
   citation:
     'Kay (1936), Ind. Eng. Chem. 28, 1014–1019. Wichert & Aziz (1972), Hydrocarbon Processing 51(5), 119–122.',
   shortCitation: 'Kay, 1936; Wichert & Aziz, 1972',

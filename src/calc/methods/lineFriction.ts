@@ -1,6 +1,7 @@
-import { quantity } from '@/domain/measures';
+import { amount, quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, over, published } from '../declare/ranges';
+import { exceeds, fallsShort } from '../tolerance';
 
 interface Pipeline {
   /** ft */
@@ -16,7 +17,7 @@ const ROUGHNESS = 0.0007 / 12;
 const cubic = (x: number, c0: number, c1: number, c2: number, c3: number): number =>
   c0 + x * (c1 + x * (c2 + x * c3));
 
-const AREA_RATIO = quantity('areaRatio', 'Line area ÷ effective vent area', 'unitless');
+const AREA_RATIO = quantity('areaRatio', 'The line’s area ÷ the vent’s effective area', 'unitless');
 
 export const lineFriction = defineMethod({
   id: 'lineFriction',
@@ -47,7 +48,12 @@ export const lineFriction = defineMethod({
       cubic(u, 0.24175, -12.637, 56.772, -88.351),
       cubic(u, -0.054856, 2.6258, -8.9593, 12.139),
     );
-    return { correction: Math.max(1, correction), areaRatio: 1 / u, resistance };
+    return {
+      correction: Math.max(1, correction),
+      areaRatio: 1 / u,
+      resistance,
+      lengthPerResistance: length / resistance,
+    };
   },
   validity: [
     published(AREA_RATIO, {
@@ -59,10 +65,20 @@ export const lineFriction = defineMethod({
       when: [over(quantity('correction', 'The friction correction', 'unitless'), 1.1)],
       above: 'The fit has no data for a vent this small, so the time can be off either way.',
     }),
-    checked(quantity('resistance', 'Line resistance (f L/ID)', 'unitless'), {
-      max: 7000,
-      above: 'The line is very long for its bore, and the time can be far off either way.',
-    }),
+    checked(
+      {
+        ...quantity('resistance', 'Line resistance (f L/ID)', 'unitless'),
+        plain: {
+          as: quantity('length', 'Length', 'lineLength'),
+          by: 'lengthPerResistance',
+          holdsFor: 'this bore',
+        },
+      },
+      {
+        max: 7000,
+        above: 'The line is very long for its bore, and the time can be far off either way.',
+      },
+    ),
   ],
   constraints: ['One vent at one end; a plug valve or a long stack takes longer.'],
   accuracy: { kind: 'measured', studies: ['pipeline'] },
@@ -73,3 +89,19 @@ export const lineFriction = defineMethod({
     'https://www.cheresources.com/invision/blog/4/entry-356-natural-gas-pipeline-blowdown-time-calculation/',
   linkNote: 'The link is an explanatory article, not the original paper.',
 });
+
+/** The reference table's ends. Beyond them the method applies, but its error was not measured. */
+export function isLikeMeasuredLines({
+  sg,
+  p1,
+  t1,
+  target,
+}: Record<'sg' | 'p1' | 't1' | 'target', number>): boolean {
+  const within = (value: number, min: number, max: number): boolean =>
+    !fallsShort(value, min) && !exceeds(value, max);
+  return sg <= 0.68 && within(p1, 150, 1400) && within(t1, 40, 110) && target / p1 <= 0.51;
+}
+
+export const NO_LINE_LIKE_IT =
+  'No likely range: for pipelines it was measured only with gravity up to 0.68, from ' +
+  `${amount(150, 'absolutePressure')} to ${amount(1400, 'absolutePressure')} and ${amount(40, 'temperature')} to ${amount(110, 'temperature')}, down to half the pressure or less.`;

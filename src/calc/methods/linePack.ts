@@ -1,8 +1,9 @@
 import { defineMethod } from '../declare/defineMethod';
-import { gasTemperature, TYPED_Z } from '../declare/ranges';
+import { GAS_TEMPERATURE } from '../declare/ranges';
 import { circleArea, scfPerCubicFoot } from '../physics';
+import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from './typedZ';
 
-interface Line {
+interface Line extends ZInUse {
   /** ft */
   id: number;
   length: number;
@@ -10,8 +11,7 @@ interface Line {
   pressure: number;
   /** °F */
   temperature: number;
-  z: number;
-  typedZ: number | null;
+  sg: number | null;
 }
 
 export const linePack = defineMethod({
@@ -26,16 +26,24 @@ export const linePack = defineMethod({
     'T: temperature, °R',
     'Z: compressibility factor, typed or estimated from gravity',
   ],
-  compute: ({ id, length, pressure, temperature, z }: Line) => {
+  compute: ({ id, length, pressure, temperature, sg, z, typedZ }: Line) => {
     const actual = circleArea(id) * length;
-    return { actual, standard: actual * scfPerCubicFoot(pressure, temperature, z) };
+    return {
+      actual,
+      standard: actual * scfPerCubicFoot(pressure, temperature, z),
+      ...testTypedZ(typedZ, sg, pressure, temperature),
+    };
   },
-  validity: [gasTemperature('temperature', 'Temperature'), TYPED_Z],
+  validity: [GAS_TEMPERATURE, ...TYPED_Z_RANGES],
   constraints: [
     'Gas only, at one pressure and temperature along the line.',
     'Total inventory, including the gas left at zero gauge pressure.',
   ],
-  accuracy: { kind: 'exact', statement: 'The formula is exact for the Z used.' },
+  accuracy: {
+    kind: 'exact',
+    statement:
+      'The formula is exact for the Z used. An estimated Z brings its own error: see Sutton’s pseudo-criticals.',
+  },
   citation: 'Menon, Gas Pipeline Hydraulics (2005).',
   shortCitation: 'Menon, 2005',
   sourceUrl: 'https://midstreamcalculator.com/engineering/pipe-volume-fundamentals.html',

@@ -1,7 +1,8 @@
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, gasTemperature, GRAVITY, HEAT_RATIO, TYPED_Z } from '../declare/ranges';
+import { checked, HEAT_RATIO, naturalGasGravity, NOT_COMPARED, tabled } from '../declare/ranges';
 import { circleArea, scfPerCubicFoot, speedOfSound } from '../physics';
+import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from './typedZ';
 
 interface Discharge {
   /** Vessel volume ÷ (Cd × orifice area × speed of sound at the start), in s. */
@@ -26,10 +27,14 @@ function throatMach(k: number, psia: number, back: number): number {
   return Math.sqrt((2 / (k - 1)) * ((psia / back) ** ((k - 1) / k) - 1));
 }
 
+/** Mass flux through the orifice, as a share of the vessel's density × its speed of sound. */
+const fluxAt = (k: number, mach: number): number =>
+  mach / (1 + ((k - 1) * mach * mach) / 2) ** ((k + 1) / (2 * (k - 1)));
+
 /** Seconds to fall to a target in psia, choked at first and then subsonic. */
 function botrosTime({ timeScale, k, start, back }: Discharge, target: number, adiabatic: boolean): number {
   const e = (k - 1) / (2 * k);
-  const tau = timeScale / (2 / (k + 1)) ** ((k + 1) / (2 * (k - 1)));
+  const tau = timeScale / fluxAt(k, 1);
   const unchokes = Math.min(start, Math.max(target, back * ((k + 1) / 2) ** (k / (k - 1))));
   const choked = adiabatic
     ? ((2 * tau) / (k - 1)) * ((start / unchokes) ** e - 1)
@@ -45,7 +50,7 @@ function botrosTime({ timeScale, k, start, back }: Discharge, target: number, ad
   return choked + timeScale * scale * tail;
 }
 
-interface Vessel {
+interface Vessel extends ZInUse {
   /** ft³ */
   volume: number;
   /** ft */
@@ -58,8 +63,6 @@ interface Vessel {
   t1: number;
   sg: number;
   k: number;
-  z: number;
-  typedZ: number | null;
 }
 
 export const orificeDischarge = defineMethod({
@@ -86,11 +89,12 @@ export const orificeDischarge = defineMethod({
     'Isothermal: s = k, n = (3 − k)/(2(k − 1))',
     'Adiabatic: s = (P1/Pb)^e, n = (2 − k)/(k − 1)',
   ],
-  compute: ({ volume, orifice, cd, p1, back, t1, sg, k, z }: Vessel) => {
+  compute: ({ volume, orifice, cd, p1, back, t1, sg, k, z, typedZ }: Vessel) => {
     const timeScale = volume / (cd * circleArea(orifice) * speedOfSound(k, z, t1, sg));
-    const mach = Math.min(1, throatMach(k, p1, back));
-    const flux = mach / (1 + ((k - 1) * mach * mach) / 2) ** ((k + 1) / (2 * (k - 1)));
+    const flux = fluxAt(k, Math.min(1, throatMach(k, p1, back)));
     return {
+      ...testTypedZ(typedZ, sg, p1, t1),
+      timeConstant: timeScale / fluxAt(k, 1),
       /** MMSCFD */
       peakFlow: ((volume * scfPerCubicFoot(p1, t1, z) * flux) / timeScale) * (86400 / 1e6),
       timeTo: (target: number, adiabatic: boolean): number =>
@@ -98,16 +102,24 @@ export const orificeDischarge = defineMethod({
     };
   },
   validity: [
-    checked(quantity('p1', 'Start pressure', 'pressure'), {
-      max: 1515,
-      above: 'Z changes a great deal on the way down, and the method holds it fixed.',
+    checked(quantity('timeConstant', 'Time constant', 'seconds'), {
+      min: 2,
+      lead: 'The pressure would fall by two thirds in about',
+      below: 'The opening is very wide for this volume. Check the orifice and its unit.',
     }),
+    naturalGasGravity('It may hold liquid, and the time can be off either way.'),
+    checked(quantity('p1', 'Start pressure', 'pressure'), {
+      min: 100,
+      max: 1515,
+      below: NOT_COMPARED,
+      above: 'Z changes a great deal on the way down, so the time can be off either way.',
+    }),
+    tabled(quantity('t1', 'Start temperature', 'temperature'), 20, 140),
+    ...TYPED_Z_RANGES,
     checked(quantity('z', 'Z at the start', 'unitless'), {
       min: 0.7,
-      below: 'Gas this dense may drop liquid as it cools, so the time is less certain.',
+      below: 'Gas this dense may drop liquid as it cools, so the time can be off either way.',
     }),
-    { ...TYPED_Z, min: undefined, below: undefined },
-    checked(GRAVITY, { max: 1, above: 'Gas this heavy may hold liquid, which takes longer to blow down.' }),
     checked(HEAT_RATIO, {
       min: 1.1,
       max: 1.41,
@@ -118,7 +130,6 @@ export const orificeDischarge = defineMethod({
       min: 0.6,
       below: 'That is lower than for a plain orifice, so something else may be limiting the flow.',
     }),
-    gasTemperature('t1', 'Start temperature'),
   ],
   constraints: ['Gas only, inflow shut off, no fire.', 'Cold metal is not checked.'],
   notes: [

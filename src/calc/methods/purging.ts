@@ -1,5 +1,6 @@
-import { amount } from '@/domain/measures';
+import { amount, quantity } from '@/domain/measures';
 import type { MethodDef } from '@/domain/methodDef';
+import { checked } from '../declare/ranges';
 
 export interface Purging {
   /** ft³ */
@@ -31,3 +32,11 @@ export const PURGE: Omit<MethodDef, 'id' | 'name' | 'estimates' | 'equations' | 
   sourceUrl: 'https://studylib.net/doc/5835378/inerting-purging-operations',
   linkNote: 'The link is a set of course notes based on the book, not the book.',
 };
+
+export const BEYOND_THE_NITROGEN = checked(quantity('cf', 'Target concentration', 'concentration'), {
+  min: 0.01,
+  only: 'isTakenAsPure',
+  below:
+    'Plant nitrogen may hold more oxygen than that, and then no amount reaches the target. Enter its oxygen under More inputs.',
+  scope: 'While no oxygen in the nitrogen is entered.',
+});

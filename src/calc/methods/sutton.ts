@@ -1,6 +1,20 @@
+import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, naturalGasGravity, TPR } from '../declare/ranges';
+import {
+  checked,
+  GRAVITY,
+  naturalGasGravity,
+  NOT_COMPARED,
+  over,
+  PRESSURE,
+  reducedTemperature,
+  tabled,
+  TEMPERATURE,
+  TPR,
+} from '../declare/ranges';
 import { reducedState, type CriticalPoint } from '../physics';
+import { kareemCompressibility } from './kareemZ';
+import { suitsVirial } from './virialZ';
 
 export interface GravityState {
   sg: number;
@@ -14,6 +28,14 @@ export function suttonCriticals(sg: number): CriticalPoint {
   return { tpc: 120.1 + 429 * sg - 62.9 * sg * sg, ppc: 671.1 + 14 * sg - 34.3 * sg * sg };
 }
 
+/** Above this gravity and pressure, a gas under this Tpr may be partly liquid. */
+export const RICH_GAS = { sg: 0.72, psia: 700, tpr: 1.25 };
+
+const DENSE =
+  'Gas this dense may be partly liquid, which gravity alone cannot tell, so Z can be far off either way.';
+
+const FOR_Z = { only: 'givesZ', scope: 'Where it gives Z.' } as const;
+
 export const sutton = defineMethod({
   id: 'sutton',
   name: 'Sutton 2007 pseudo-criticals',
@@ -21,14 +43,30 @@ export const sutton = defineMethod({
   estimates: 'The critical temperature and pressure of a natural gas known only by its gravity, for Z.',
   equations: ['Tpc = 120.1 + 429 SG − 62.9 SG²', 'Ppc = 671.1 + 14 SG − 34.3 SG²'],
   symbols: ['Tpc: pseudo-critical temperature, °R', 'Ppc: pseudo-critical pressure, psia', 'SG: gas gravity'],
-  compute: ({ sg, pressure, temperature }: GravityState) =>
-    reducedState(suttonCriticals(sg), pressure, temperature),
+  compute: ({ sg, pressure, temperature, givesZ }: GravityState & { givesZ: boolean }) => {
+    const state = reducedState(suttonCriticals(sg), pressure, temperature);
+    const isDense = givesZ && !suitsVirial(state.tpr, state.ppr, 0);
+    return {
+      ...state,
+      denseTpr: state.tpr,
+      denseZ: isDense ? kareemCompressibility(state.tpr, state.ppr) : null,
+    };
+  },
   validity: [
     naturalGasGravity('For nitrogen, air, acid gas or any other gas, type Z.'),
     checked(TPR, {
       min: 1.15,
       below: 'The gas is cold enough for liquids, which gravity alone cannot predict.',
     }),
+    checked(reducedTemperature('denseTpr', 'Tpr', 'Temperature'), {
+      min: RICH_GAS.tpr,
+      when: [over(PRESSURE, RICH_GAS.psia), over(GRAVITY, RICH_GAS.sg)],
+      below: DENSE,
+      ...FOR_Z,
+    }),
+    checked(quantity('denseZ', 'Estimated Z', 'unitless'), { min: 0.6, below: DENSE, ...FOR_Z }),
+    checked(PRESSURE, { max: 3000, above: NOT_COMPARED, ...FOR_Z }),
+    { ...tabled(TEMPERATURE, -40, 250), ...FOR_Z },
   ],
   constraints: ['For sweet natural gas, with N2 + CO2 under 5 %.'],
   notes: [

@@ -1,6 +1,6 @@
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, gasTemperature } from '../declare/ranges';
+import { checked, GAS_TEMPERATURE, NO_LIGHTER_THAN_METHANE } from '../declare/ranges';
 import { lbmolPerHour, molarMassOf, speedOfSound, speedPerMmscfd } from '../physics';
 
 interface Tip {
@@ -41,11 +41,13 @@ export const tipMach = defineMethod({
     return { mach: velocity / sound, velocity, massRate, maxFlow: (limit * sound) / perFlow };
   },
   validity: [
+    NO_LIGHTER_THAN_METHANE,
     checked(quantity('mach', 'Tip Mach number', 'unitless'), {
       max: 1,
-      above: 'The tip chokes at Mach 1 and builds back pressure, so the real gas is not this fast.',
+      above:
+        'The tip chokes at Mach 1 and builds back pressure in the flare header, which this does not work out.',
     }),
-    gasTemperature('temperature', 'Temperature'),
+    GAS_TEMPERATURE,
   ],
   constraints: ['An open pipe tip.', 'Does not check radiation, flame stability or permit velocity limits.'],
   notes: ['Mach 0.5 is the guidance for short emergency peaks, and 0.2 for continuous flow.'],

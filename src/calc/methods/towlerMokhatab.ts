@@ -1,6 +1,15 @@
 import { amount, quantity } from '@/domain/measures';
+import type { Placing } from '@/domain/studies';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, GRAVITY, published } from '../declare/ranges';
+import {
+  checked,
+  GRAVITY,
+  NO_LIGHTER_THAN_METHANE,
+  NOT_COMPARED,
+  PRESSURE,
+  published,
+  tabled,
+} from '../declare/ranges';
 
 export const towlerMokhatab = defineMethod({
   id: 'towlerMokhatab',
@@ -20,26 +29,35 @@ export const towlerMokhatab = defineMethod({
       below: 'The chart has no line for a gas this light.',
       above: 'The chart has no line for a gas this heavy.',
     }),
+    NO_LIGHTER_THAN_METHANE,
     checked(GRAVITY, {
       min: 0.59,
-      below: `For very lean gas the result can read ${amount(15, 'difference')} high.`,
+      max: 0.9,
+      above: NOT_COMPARED,
+      below: `The result can be off either way. For very lean gas it mostly reads high, by up to ${amount(17, 'difference')}.`,
     }),
     checked(quantity('hydrateTemp', 'Hydrate temperature', 'temperature'), {
       min: 32,
       max: 65,
       below: 'Free water freezes first, so ice can plug the line before hydrate does.',
-      above: `Up here the result can read ${amount(11, 'difference')} high.`,
+      above: `Up here the result can read ${amount(2.5, 'difference')} low, or ${amount(11, 'difference')} high.`,
     }),
+    tabled(PRESSURE, 100, 1500),
   ],
   constraints: [
     'Assumes sweet natural gas; no free water chemistry effects.',
     'H2S raises the real hydrate temperature.',
   ],
-  notes: ['No published pressure range could be confirmed, so the limits are set on the result instead.'],
+  notes: ['No published pressure range could be confirmed.'],
   accuracy: { kind: 'measured', studies: ['hydrate'] },
   citation:
     'Towler & Mokhatab (2005), Hydrocarbon Processing 84(4), 61–62. Chart: Katz (1945), Trans. AIME 160, 140–149.',
   shortCitation: 'Towler & Mokhatab, 2005',
   sourceUrl: 'https://doi.org/10.22108/gpj.2018.112052.1036',
   linkNote: 'The link is a review of these chart fits, not the original paper.',
+});
+
+export const hydratePlacing = (pressure: number, sg: number): Placing => ({
+  fit: 'hydrate',
+  at: [sg, pressure],
 });

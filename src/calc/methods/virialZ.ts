@@ -2,11 +2,10 @@ import { quantity } from '@/domain/measures';
 import type { MethodWork } from '@/domain/methodDef';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, reducedTemperature } from '../declare/ranges';
+import type { ReducedState } from '../physics';
 import { REDUCED_SYMBOLS, Z_NOTES } from './zText';
 
-interface Vapour {
-  tpr: number;
-  ppr: number;
+interface Vapour extends ReducedState {
   omega: number;
   /** A test of the analysis has already found it liquid. */
   isLiquid: boolean;
@@ -19,6 +18,13 @@ export function pitzerAbbottCompressibility(tpr: number, ppr: number, omega: num
   return 1 + ((0.083 - 0.422 / tpr ** 1.6 + omega * (0.139 - 0.172 / tpr ** 4.2)) * ppr) / tpr;
 }
 
+/** Where this equation is used in place of Kareem's. */
+export function suitsVirial(tpr: number, ppr: number, omega: number): boolean {
+  return tpr < 1.05 || ((ppr < 0.2 || tpr < 1.15) && pitzerAbbottCompressibility(tpr, ppr, omega) >= 0.8);
+}
+
+export const isLiquidLike = (tpr: number, z: number): boolean => tpr < 1.05 && !(z >= 0.7);
+
 export const virialZ = defineMethod({
   id: 'virialZ',
   name: 'Pitzer–Abbott virial Z',
@@ -28,7 +34,7 @@ export const virialZ = defineMethod({
   symbols: ['w: acentric factor, taken as 0 when only gravity is known', ...REDUCED_SYMBOLS],
   compute: ({ tpr, ppr, omega, isLiquid, saturation }: Vapour, { refuse }: MethodWork<keyof Vapour>) => {
     const z = pitzerAbbottCompressibility(tpr, ppr, omega);
-    if (!isLiquid && (tpr >= 1.05 || z >= 0.7)) return { z, liquidTpr: null };
+    if (!isLiquid && !isLiquidLike(tpr, z)) return { z, liquidTpr: null };
     return {
       z: refuse(
         'No result: at this pressure and temperature the fluid is liquid or close to it, and has no Z.',
@@ -38,10 +44,10 @@ export const virialZ = defineMethod({
   },
   validity: [
     checked(quantity('z', 'Z by this method', 'unitless'), {
-      min: 0.8,
-      below: 'The vapour is dense or close to turning liquid, and Z reads high.',
+      min: 0.85,
+      below: 'The vapour is dense or close to turning liquid, and Z can be far off, usually high.',
     }),
-    checked(reducedTemperature('liquidTpr', 'Tpr of the dense fluid'), {
+    checked(reducedTemperature('liquidTpr', 'Tpr of a dense fluid', 'Temperature'), {
       min: 1.05,
       below: 'At this pressure the fluid is liquid or close to it.',
       scope: 'Where the equation gives under 0.70, or over half of a mixture is liquid. There is then no Z.',

@@ -1,9 +1,11 @@
+import { quantity } from '@/domain/measures';
 import { zFromGravity } from '../chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, heatRatioInput, input, optional, output, Z_INPUT } from '../declare/inputs';
-import { lineFriction } from '../methods/lineFriction';
+import { isLikeMeasuredLines, lineFriction, NO_LINE_LIKE_IT } from '../methods/lineFriction';
 import { orificeDischarge } from '../methods/orificeDischarge';
 import { sutton } from '../methods/sutton';
+import { typedZBlame } from '../methods/typedZ';
 import { circleArea, scfPerCubicFoot } from '../physics';
 
 const VESSEL = { shownFor: { system: 'vessel' } } as const;
@@ -87,6 +89,17 @@ export const blowdown = defineTool({
     output('vented', 'Gas vented', 'standardVolume'),
     output('peakFlow', 'Peak rate', 'standardFlow'),
   ],
+  limits: [
+    {
+      id: 'design',
+      subject: quantity('p1', 'Start pressure', 'pressure'),
+      against: { key: 'design', label: 'your design pressure' },
+      flagsWhen: 'above',
+      heading: 'Start is above design pressure',
+      consequence: 'Check both numbers: the system should never hold that much.',
+      input: 'design',
+    },
+  ],
   methods: ({ system }, isFilled) => [
     ...(system === 'pipeline' ? [lineFriction] : []),
     orificeDischarge,
@@ -100,7 +113,11 @@ export const blowdown = defineTool({
       given.z ?? zFromGravity(work, { sg, pressure, temperature: t1 }, { pressure: 'p1', temperature: 't1' });
     const z = zAt(p1);
     const volume = given.system === 'vessel' ? given.volume : circleArea(given.id) * given.length;
-    const discharge = work.apply(orificeDischarge, { ...given, volume, z, typedZ: given.z }, { typedZ: 'z' });
+    const discharge = work.apply(
+      orificeDischarge,
+      { ...given, volume, z, typedZ: given.z },
+      { ...typedZBlame('t1'), timeConstant: 'orifice' },
+    );
     const friction =
       given.system === 'vessel'
         ? 1
@@ -109,6 +126,12 @@ export const blowdown = defineTool({
     const adiabatic = given.system === 'vessel' && given.mode === 'adiabatic';
     if (given.system === 'pipeline') work.relabel('time', 'Time to target, at the far end');
     else work.relabel('otherTime', adiabatic ? 'If isothermal' : 'If adiabatic');
+
+    const fall = target / p1;
+    if (given.system === 'vessel')
+      work.likely('time', { fit: adiabatic ? 'blowdownAdiabatic' : 'blowdownIsothermal', at: [fall, p1] });
+    else if (isLikeMeasuredLines(given)) work.likely('time', { fit: 'pipeline', at: [friction, fall] });
+    else work.note(NO_LINE_LIKE_IT);
 
     const halfDesign = ((design ?? NaN) + atmosphere) / 2;
     const passesHalf = halfDesign >= back && halfDesign < p1;

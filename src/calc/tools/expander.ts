@@ -1,6 +1,9 @@
 import { defineTool } from '../declare/defineTool';
 import { BELOW_INLET, gravityInput, heatRatioInput, input, output } from '../declare/inputs';
-import { isentropic } from '../methods/isentropic';
+import { expandedTemperature, isentropic } from '../methods/isentropic';
+
+/** The error was measured at this k, and the real outlet does not move with the one typed. */
+const MEASURED_K = 1.3;
 
 export const expander = defineTool({
   id: 'expander',
@@ -21,5 +24,10 @@ export const expander = defineTool({
     output('t2s', 'Outlet at 100 % efficiency', 'temperature'),
   ],
   methods: () => [isentropic],
-  compute: (given, { apply }) => apply(isentropic, given, { pressureRatio: 'p2', inletTpr: 't1', t2: null }),
+  compute: (given, { apply, likely }) => {
+    const outlet = apply(isentropic, given, { pressureRatio: 'p2', inletTpr: 't1', t2: 't1' });
+    const asMeasured = expandedTemperature({ ...given, k: MEASURED_K }).t2;
+    likely('t2', { fit: 'expander', at: [given.sg, given.p1 - given.p2] }, (error) => asMeasured + error);
+    return outlet;
+  },
 });

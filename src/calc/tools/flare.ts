@@ -37,6 +37,7 @@ export const flare = defineTool({
       flagsWhen: 'above',
       heading: 'Above your Mach limit',
       consequence: 'The flame can lift off or blow out.',
+      mark: 'Limit',
       input: 'flow',
     },
   ],

@@ -1,3 +1,4 @@
+import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
 import { hammerschmidtGlycol } from '../methods/hammerschmidt';
@@ -32,7 +33,18 @@ export const glycol = defineTool({
     ...DEMAND_OUTPUTS,
     output('massRate', 'Mass rate', 'dailyMass'),
   ],
-  limits: [TYPED_TOO_LOW],
+  limits: [
+    TYPED_TOO_LOW,
+    {
+      id: 'rich',
+      subject: quantity('rich', 'Your rich strength', 'weightPercent'),
+      against: { key: 'wtPct', label: 'the strength needed' },
+      flagsWhen: 'below',
+      heading: 'Rich strength too weak',
+      consequence: 'It would not stop hydrates, so the rate shown is the minimum instead.',
+      input: 'rich',
+    },
+  ],
   methods: (_, isFilled) => [hammerschmidtGlycol, ...demandMethods(isFilled)],
   compute: (given, work) => {
     const demand = demandOf(given, work);

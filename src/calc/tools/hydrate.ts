@@ -1,8 +1,9 @@
 import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, optional, output } from '../declare/inputs';
+import { isNaturalGas } from '../declare/ranges';
 import { EMPTIED, sendTo } from '../declare/sendTo';
-import { towlerMokhatab } from '../methods/towlerMokhatab';
+import { hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
@@ -41,13 +42,19 @@ export const hydrate = defineTool({
       consequence: 'With free water, the line can plug.',
       nearHeading: 'Close to hydrate temperature',
       input: 'temperature',
+      mark: 'Line',
       name: 'Hydrate risk',
     },
   ],
   handOffs: [sendTo(methanol, THE_LINE), sendTo(glycol, THE_LINE)],
   methods: () => [towlerMokhatab],
-  compute: ({ pressure, sg, temperature }, { apply }) => {
-    const { hydrateTemp } = apply(towlerMokhatab, { pressure, sg }, { hydrateTemp: 'pressure' });
+  compute: ({ pressure, sg, temperature }, { apply, likely }) => {
+    const { hydrateTemp } = apply(
+      towlerMokhatab,
+      { pressure, sg },
+      { hydrateTemp: isNaturalGas(sg) ? 'pressure' : 'sg' },
+    );
+    likely('hydrateTemp', hydratePlacing(pressure, sg));
     return { hydrateTemp, margin: temperature === null ? null : temperature - hydrateTemp };
   },
 });

@@ -7,7 +7,7 @@ import { jouleThomson } from '../methods/jouleThomson';
 import { kareemHeat } from '../methods/kareemHeat';
 import { kareemZ } from '../methods/kareemZ';
 import { sutton } from '../methods/sutton';
-import { towlerMokhatab } from '../methods/towlerMokhatab';
+import { hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
@@ -65,6 +65,7 @@ export const letdown = defineTool({
     {
       ...BELOW,
       id: 'mdmt',
+      mark: 'MDMT',
       against: { key: 'mdmt', label: 'your MDMT' },
       heading: 'Below your MDMT',
       consequence: 'Steel this cold can turn brittle.',
@@ -75,6 +76,7 @@ export const letdown = defineTool({
     {
       ...BELOW,
       id: 'coldSteel',
+      mark: 'Steel',
       against: { value: ORDINARY_MDMT, label: 'a usual rating for carbon steel' },
       appliesTo: ({ mdmt }) => mdmt === null,
       heading: 'Colder than ordinary steel’s rating',
@@ -85,6 +87,7 @@ export const letdown = defineTool({
     {
       ...BELOW,
       id: 'hydrateTemp',
+      mark: 'Hydrates',
       against: { key: 'hydrateTemp', label: 'your hydrate temperature' },
       heading: 'Below your hydrate temperature',
       consequence: CAN_PLUG,
@@ -94,6 +97,7 @@ export const letdown = defineTool({
     {
       ...BELOW,
       id: 'hydrateEstimate',
+      mark: 'Hydrates',
       against: ESTIMATE,
       appliesTo: ({ hydrateTemp, hydrateEstimate }) =>
         hydrateTemp === null && Number(hydrateEstimate) >= FREEZING,
@@ -105,6 +109,7 @@ export const letdown = defineTool({
     {
       ...BELOW,
       id: 'staleHydrateTemp',
+      mark: 'Wet gas',
       against: ESTIMATE,
       appliesTo: ({ hydrateTemp, hydrateEstimate }) =>
         hydrateTemp !== null && Number(hydrateEstimate) - hydrateTemp > STALE_GAP,
@@ -116,6 +121,7 @@ export const letdown = defineTool({
     {
       ...BELOW,
       id: 'freezing',
+      mark: 'Ice',
       against: { value: FREEZING, label: 'freezing' },
       appliesTo: ({ hydrateTemp, hydrateEstimate }) => Number(hydrateTemp ?? hydrateEstimate) < FREEZING,
       heading: 'Water can freeze',
@@ -126,10 +132,12 @@ export const letdown = defineTool({
   ],
   handOffs: [sendTo(methanol, AT_THE_OUTLET), sendTo(glycol, AT_THE_OUTLET)],
   methods: () => [jouleThomson, sutton, kareemHeat, kareemZ, towlerMokhatab],
-  compute: (given, { apply, applyFor }) => {
+  compute: (given, { apply, applyFor, likely }) => {
     const { p1, t1, p2, sg } = given;
     const { t2 } = apply(jouleThomson, given, { inletTpr: 't1', outletTpr: 'p2' });
     const { hydrateTemp } = applyFor('hydrateEstimate', towlerMokhatab, { pressure: p2, sg });
+    likely('t2', { fit: 'letdown', at: [t1 - t2, p1] });
+    likely('hydrateEstimate', hydratePlacing(p2, sg));
     return { t2, drop: t1 - t2, hydrateEstimate: hydrateTemp, mu: (t1 - t2) / (p1 - p2) };
   },
 });

@@ -1,9 +1,10 @@
-import { zFromGravity } from '../chooseZ';
+import { gravityZPlacing, zFromGravity } from '../chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
 import { sendTo } from '../declare/sendTo';
 import { linePack } from '../methods/linePack';
 import { sutton } from '../methods/sutton';
+import { typedZBlame } from '../methods/typedZ';
 import { blowdown } from './blowdown';
 import { purge } from './purge';
 
@@ -19,7 +20,7 @@ export const linefill = defineTool({
     input('pressure', 'Pressure', 'pressure', [500, 3500], { signed: true }),
     input('temperature', 'Temperature', 'temperature', [60, 15]),
     Z_INPUT,
-    { ...gravityInput(0.65), replacedBy: 'z', hint: 'Used only while Z is empty.' },
+    { ...gravityInput(0.65), replacedBy: 'z', hint: 'Estimates Z, or checks a typed one.' },
   ],
   outputs: [
     output('actual', 'Actual volume', 'volume'),
@@ -40,13 +41,18 @@ export const linefill = defineTool({
   ],
   methods: (_, isFilled) => [linePack, ...(isFilled('z') ? [] : [sutton])],
   compute: (given, work) => {
+    const sg = given.sg ?? NaN;
     const z =
-      given.z ??
-      zFromGravity(
-        work,
-        { ...given, sg: given.sg ?? NaN },
-        { pressure: 'pressure', temperature: 'temperature' },
-      );
-    return { ...work.apply(linePack, { ...given, z, typedZ: given.z }, { typedZ: 'z' }), z };
+      given.z ?? zFromGravity(work, { ...given, sg }, { pressure: 'pressure', temperature: 'temperature' });
+    const { actual, standard } = work.apply(
+      linePack,
+      { ...given, z, typedZ: given.z },
+      typedZBlame('temperature'),
+    );
+    if (given.z === null) {
+      work.likely('z', gravityZPlacing(z, sg));
+      work.likely('standard', gravityZPlacing(z, sg), (ratio) => standard / ratio);
+    }
+    return { actual, standard, z };
   },
 });

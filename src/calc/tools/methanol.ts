@@ -61,7 +61,7 @@ export const methanol = defineTool({
     const driver = given.depression === null ? 'temperature' : 'depression';
     const dose = work.apply(
       hammerschmidtMethanol,
-      { ...demand, lean, rich: null },
+      { ...demand, lean, rich: null, temperature },
       { wtPct: driver, leanMargin: 'lean' },
     );
 

@@ -74,7 +74,7 @@ export const propane = defineTool({
   methods: ({ mode }) => (mode === 'gas' ? [latentHeat, kareemHeat, sutton] : [latentHeat]),
   constraints: ({ mode }) =>
     mode === 'gas' ? ['Duty covers cooling the gas only, not condensing any of it.'] : [],
-  compute: (given, { apply, reject }) => {
+  compute: (given, { apply, reject, likely }) => {
     const duty =
       given.mode === 'duty'
         ? given.duty
@@ -85,6 +85,9 @@ export const propane = defineTool({
     const { netCooling, ...rates } = apply(latentHeat, { ...given, duty }, {});
     if (netCooling <= 0)
       reject('liquid', 'Too warm: all of it would flash across the valve and cool nothing.');
+    if (given.mode === 'gas')
+      for (const key of ['duty', 'boiloff', 'circulation'] as const)
+        likely(key, { fit: 'chiller', at: [given.pressure, given.gasOut] });
     return { ...rates, duty };
   },
 });

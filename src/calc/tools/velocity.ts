@@ -1,9 +1,10 @@
 import { quantity } from '@/domain/measures';
-import { zFromGravity } from '../chooseZ';
+import { gravityZPlacing, zFromGravity } from '../chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
 import { erosional } from '../methods/erosional';
 import { sutton } from '../methods/sutton';
+import { typedZBlame } from '../methods/typedZ';
 
 const VELOCITY = quantity('velocity', 'Gas velocity', 'speed');
 
@@ -38,12 +39,21 @@ export const velocity = defineTool({
       flagsWhen: 'above',
       heading: 'Above the erosional limit',
       consequence: 'Bends and fittings can wear.',
+      nearHeading: 'Close to the erosional limit',
+      mark: 'Limit',
       input: 'flow',
     },
   ],
   methods: (_, isFilled) => [erosional, ...(isFilled('z') ? [] : [sutton])],
   compute: (given, work) => {
     const z = given.z ?? zFromGravity(work, given, { pressure: 'pressure', temperature: 'temperature' });
-    return { ...work.apply(erosional, { ...given, z, typedZ: given.z }, { typedZ: 'z' }), z };
+    if (given.z === null)
+      for (const key of ['velocity', 'z'] as const) work.likely(key, gravityZPlacing(z, given.sg));
+    // Near atmospheric, a flow that is too fast more likely comes from the pressure than from the flow.
+    const mach = given.pressure < 2 * given.atmosphere ? 'pressure' : 'flow';
+    return {
+      ...work.apply(erosional, { ...given, z, typedZ: given.z }, { ...typedZBlame('temperature'), mach }),
+      z,
+    };
   },
 });

@@ -48,7 +48,9 @@ function ChoiceRow({ choice }: { choice: ChoiceDef }): ReactElement {
 }
 
 export function ChoiceRows(): ReactElement[] {
-  return useOpenTool(({ form }) => form.choices).map((choice) => <ChoiceRow key={choice.key} choice={choice} />);
+  return useOpenTool(({ form }) => form.choices).map((choice) => (
+    <ChoiceRow key={choice.key} choice={choice} />
+  ));
 }
 
 const styles = StyleSheet.create({ label: { marginHorizontal: GAP.tight, marginBottom: -GAP.hair } });

@@ -1,0 +1,90 @@
+import { amount, quantity } from '@/domain/measures';
+import { checked, isNaturalGas, reducedTemperature } from '../declare/ranges';
+import { reducedState } from '../physics';
+import { exceeds } from '../tolerance';
+import { kareemCompressibility } from './kareemZ';
+import { RICH_GAS, suttonCriticals } from './sutton';
+import { isLiquidLike, pitzerAbbottCompressibility, suitsVirial } from './virialZ';
+
+/** What a method that takes a Z needs in order to judge a typed one. */
+export interface ZInUse {
+  z: number;
+  /** Null where `z` was estimated, and so has been checked by its own methods. */
+  typedZ: number | null;
+}
+
+interface TypedZTests {
+  /** % from the estimate. */
+  zMismatch: number | null;
+  tpc: number;
+  /** Each is the Tpr, where its test applies. */
+  liquidTpr: number | null;
+  naturalTpr: number | null;
+  richTpr: number | null;
+}
+
+/** Gravity here only judges the typed Z, and no number on the result comes from it. */
+export function testTypedZ(
+  typedZ: number | null,
+  sg: number | null,
+  psia: number,
+  degF: number,
+): TypedZTests {
+  if (typedZ === null || sg === null)
+    return { zMismatch: null, tpc: NaN, liquidTpr: null, naturalTpr: null, richTpr: null };
+  const { tpc, tpr, ppr } = reducedState(suttonCriticals(sg), psia, degF);
+  const virial = pitzerAbbottCompressibility(tpr, ppr, 0);
+  const isLiquid = isLiquidLike(tpr, virial);
+  const estimate = suitsVirial(tpr, ppr, 0) ? virial : kareemCompressibility(tpr, ppr);
+  return {
+    zMismatch: isNaturalGas(sg) && !isLiquid ? 100 * Math.abs(typedZ / estimate - 1) : null,
+    tpc,
+    liquidTpr: isLiquid ? tpr : null,
+    naturalTpr: isNaturalGas(sg) ? tpr : null,
+    richTpr: isNaturalGas(sg) && exceeds(sg, RICH_GAS.sg) && exceeds(psia, RICH_GAS.psia) ? tpr : null,
+  };
+}
+
+export const TYPED_Z_RANGES = [
+  checked(quantity('typedZ', 'Typed Z', 'unitless'), {
+    min: 0.5,
+    max: 1.3,
+    below: 'A Z this low suggests a dense fluid or liquid, and the result is for gas only.',
+    above: 'That is unusually high for plant gas; check the number.',
+  }),
+  checked(quantity('zMismatch', 'Gap between the typed and the estimated Z', 'percent'), {
+    max: 10,
+    lead: 'The typed Z differs from the estimate for this gravity by',
+    above: 'Check Z and the gravity, or empty Z to have it estimated.',
+    scope: 'With a typed Z, and a gravity of 0.55 to 0.9.',
+  }),
+  checked(reducedTemperature('liquidTpr', 'Tpr of a dense fluid', 'Temperature'), {
+    min: 1.05,
+    below:
+      'At this pressure a hydrocarbon of this gravity is liquid or close to it, and the result is for gas only.',
+    scope: 'With a typed Z, where the virial equation gives under 0.70.',
+  }),
+  checked(reducedTemperature('naturalTpr', 'Tpr', 'Temperature'), {
+    min: 1.15,
+    below: 'The gas is cold enough for liquids, and the result is for gas only.',
+    scope: 'With a typed Z, and a gravity of 0.55 to 0.9.',
+  }),
+  checked(reducedTemperature('richTpr', 'Tpr', 'Temperature'), {
+    min: RICH_GAS.tpr,
+    below: 'Rich gas this dense may be partly liquid, and the result is for gas only.',
+    scope: `With a typed Z, a gravity of ${RICH_GAS.sg} to 0.9, and over ${amount(RICH_GAS.psia, 'absolutePressure')}.`,
+  }),
+] as const;
+
+/** The fields behind those ranges, given the tool's own key for its temperature. */
+export function typedZBlame<const Key extends string>(
+  temperature: Key,
+): { typedZ: 'z'; zMismatch: 'z'; liquidTpr: Key; naturalTpr: Key; richTpr: Key } {
+  return {
+    typedZ: 'z',
+    zMismatch: 'z',
+    liquidTpr: temperature,
+    naturalTpr: temperature,
+    richTpr: temperature,
+  };
+}
