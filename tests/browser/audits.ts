@@ -1,8 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 /** Contrast under 7:1 at any text size, and missing or wrong roles and names. */
 export async function accessFaults(page: Page): Promise<string[]> {
+  // The double-tap cover hides from axe whatever is under it.
+  await expect(page.getByTestId('tap-cover')).toHaveCount(0);
   await page.evaluate(axe.source);
   return page.evaluate(async () => {
     const checker = (window as unknown as { axe: typeof axe }).axe;

@@ -34,7 +34,10 @@ test('on a short screen the flag stays in view while typing, and the bar leads t
   await app.reads('result-bar', /Estimate only.*°F.*isentropic.*Outside checked range/);
   await expect(page.getByTestId('result-bar')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('input-p2')).toBeInViewport({ ratio: 1 });
-  await page.getByTestId('result-bar').getByRole('button').tap();
+  await page
+    .getByTestId('result-bar')
+    .getByText(/^Outside checked range/)
+    .tap();
   await expect(page.getByTestId('result-value')).toBeInViewport();
   await expect(page.getByTestId('flag-checked')).toBeInViewport();
   await app.lacks('result-bar');
@@ -50,7 +53,7 @@ test('a minus from the ± key survives the digits typed after it', async ({ app,
 
 test('a screen reader hears a new flag once, not at every key', async ({ app, page }) => {
   await app.launch('/tool/methanol');
-  for (const depression of ['30', '30.5', '', '31']) await type(app, { depression });
+  for (const depression of ['30', '30.5', '30..', '31']) await type(app, { depression });
   await expect(page.locator('[aria-live]')).toHaveText(/^Outside published range\. Needs 29\.1 wt%[^O]*$/);
 });
 

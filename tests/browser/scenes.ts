@@ -41,6 +41,22 @@ export const SCENES: Record<string, Record<string, Scene>> = {
       await app.tap('Mixture');
       await type(app, { C1: '85' });
     }),
+    threeLimits: at('/tool/letdown', (app) => type(app, { t1: '45', p2: '30', hydrateTemp: '5' })),
+    wholeDose: at('/tool/methanol', async (app) => {
+      await app.tap('More inputs');
+      await type(app, { temperature: '30', inletTemp: '90', condensate: '700' });
+    }),
+    pipeline: at('/tool/blowdown', (app) => app.tap('Pipeline')),
+    transmitter: at('/tool/vessel', async (app) => {
+      await app.tap('More inputs');
+      await type(app, { spanLow: '1', spanHigh: '4' });
+    }),
+    tooFast: at('/tool/velocity', (app) => type(app, { flow: '2000' }), SI),
+    tiny: at('/tool/converter', async (app) => {
+      await app.tap('Length');
+      await type(app, { length: '1e-40' });
+    }),
+    huge: at('/tool/converter', (app) => type(app, { pressure: '1e12' })),
     toast: at('/tool/flare', (app) => app.tap('Reset inputs')),
   },
   sheets: {
@@ -50,6 +66,11 @@ export const SCENES: Record<string, Record<string, Scene>> = {
     schedules: at('/tool/pipe', (app) => app.tapId('choice-schedule')),
     units: at('/tool/converter', (app) => app.tapId('unit-pressure')),
     handOff: at('/tool/pipe', (app) => app.tap('Use in…')),
+    flaggedHandOff: at('/tool/letdown', async (app) => {
+      await type(app, { t1: '60' });
+      await app.tap('Use in…');
+    }),
+    methodList: at('/tool/letdown', (app) => app.tapId('methods')),
     term: at('/tool/glossary', (app) => app.tap('API')),
     clearAll: at('/settings', (app) => app.tap('Clear all remembered inputs')),
   },

@@ -41,7 +41,8 @@ export const acceptance: Journeys = {
     await app.lacks('flag-published');
     await type(app, { depression: '30', water: '5' });
     await app.reads('flag-published', /Outside published range.*Needs 29.1 wt%; published up to 25 wt%/);
-    await app.reads('result-value', '109');
+    await app.reads('output-rate', '109 gal/d');
+    await app.reads('result-value', /^\d{3}$/);
   },
 
   'check 4: the hydrate result carries the sweet-gas constraint': async (app) => {

@@ -2,8 +2,10 @@ import { acceptance } from './acceptance';
 import { calculators } from './calculators';
 import { disclaimer } from './disclaimer';
 import { entries } from './entries';
+import { handOffs } from './handOffs';
 import type { Journeys } from './operator';
 import { referenceTools } from './referenceTools';
+import { resultCard } from './resultCard';
 import { searching } from './searching';
 
 export const JOURNEYS: Journeys = {
@@ -11,6 +13,8 @@ export const JOURNEYS: Journeys = {
   ...disclaimer,
   ...entries,
   ...calculators,
+  ...resultCard,
+  ...handOffs,
   ...referenceTools,
   ...searching,
 };

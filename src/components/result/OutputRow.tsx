@@ -40,7 +40,7 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
   const isStacked = scale > LARGE_TEXT_SCALE;
   const unitCell = isStacked ? undefined : { minWidth: unitWidth * scale };
   return (
-    <View style={isStacked ? undefined : styles.row}>
+    <View style={[!isStacked && styles.row, (isStacked || !row.hasChip) && styles.spaced]}>
       <AppText
         type="label"
         tone="inkQuiet"
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: GAP.tight,
   },
+  spaced: { paddingVertical: GAP.hair },
   name: { flexGrow: 1, flexShrink: 1 },
   reading: {
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
 import { TARGET } from '@/theme/metrics';
@@ -17,10 +18,17 @@ function widthOfUnits({ outputs, result }: OpenTool): number {
 }
 
 /** Every output but the first. */
-export function OutputRows(): ReactElement[] {
+export function OutputRows(): ReactElement | null {
   const { keys, unitWidth } = useOpenTool((open) => ({
     keys: open.result.rows.slice(1).map(({ key }) => key),
     unitWidth: widthOfUnits(open),
   }));
-  return keys.map((key, at) => <OutputRow key={key} index={at + 1} unitWidth={unitWidth} />);
+  if (keys.length === 0) return null;
+  return (
+    <View>
+      {keys.map((key, at) => (
+        <OutputRow key={key} index={at + 1} unitWidth={unitWidth} />
+      ))}
+    </View>
+  );
 }

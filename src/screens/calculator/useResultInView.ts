@@ -17,16 +17,22 @@ type OnLayout = (event: LayoutChangeEvent) => void;
 /** Room under the active field for its error line. */
 const FIELD_MARGIN = 40;
 
-/** The page's header, the panel's padding and the headline, at their smallest. */
-const LEAST_SURROUNDINGS = 165;
+/** Least heights. `surroundings` is the page's header, the panel's padding and the headline. */
+const LEAST = {
+  surroundings: 170,
+  field: TARGET.main + GAP.tight,
+  choice: TARGET.least + GAP.tight,
+  line: 23,
+};
 
 /** Known before any layout, so that a long form opens with its bar in the first frame. */
 function cannotFit(tool: ToolDef): boolean {
-  const { inputs } = currentResult(tool).form;
-  const fields = inputs.filter(({ folded }) => !folded).length;
-  const rows = fields + (fields < inputs.length ? 1 : 0);
-  const choices = tool.choices?.length ?? 0;
-  const least = rows * (TARGET.main + GAP.tight) + choices * (TARGET.least + GAP.tight) + LEAST_SURROUNDINGS;
+  const { inputs, choices } = currentResult(tool).form;
+  const fields = inputs.filter(({ folded }) => !folded);
+  const rows = fields.length + (fields.length < inputs.length ? 1 : 0);
+  const lines =
+    [...fields, ...choices].filter(({ hint }) => hint).length + (choices.length > 1 ? choices.length : 0);
+  const least = LEAST.surroundings + rows * LEAST.field + choices.length * LEAST.choice + lines * LEAST.line;
   return least > Dimensions.get('window').height;
 }
 

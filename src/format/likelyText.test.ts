@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { printLikely } from './likelyText';
+import { roundToFigures } from './number';
+
+test.each([
+  [27.6, 33.2, '27 to 34'],
+  [-25.4, -13.6, '−26 to −13'],
+  [8.17, 9.96, '8.1 to 10.0'],
+  [3312, 3549, '3,300 to 3,600'],
+  [0.29, 0.57, '0.29 to 0.57'],
+  [0.9012, 0.9088, '0.901 to 0.909'],
+  [96.3, 103.2, '96 to 104'],
+  [-0.034, 5.21, '−0.1 to 5.3'],
+  [-7.7, -0.02, '−7.7 to 0'],
+  [0, 12.5, '0 to 13'],
+])('%d to %d is printed as %s', (low, high, text) => {
+  expect(printLikely({ low, high }, '°F')).toBe(`Likely ${text} °F`);
+});
+
+test('a range with no width is not printed', () => {
+  expect(printLikely({ low: 0, high: 0 }, 'ft/s')).toBeUndefined();
+});
+
+test('the printed ends differ, and hold the range and any estimate in it as it is printed', () => {
+  const thousandths = (min, max) => fc.integer({ min, max }).map((count) => count / 1000);
+  fc.assert(
+    fc.property(thousandths(-5e5, 5e7), thousandths(1, 1e6), (low, width) => {
+      const high = low + width;
+      const [from, to] = printLikely({ low, high }, '')
+        .replace(/Likely |,/g, '')
+        .replace(/−/g, '-')
+        .split(' to ')
+        .map(Number);
+      expect(from).toBeLessThan(to);
+      expect(from).toBeLessThanOrEqual(Math.min(low, roundToFigures(low, 3)) + 1e-6);
+      expect(to).toBeGreaterThanOrEqual(Math.max(high, roundToFigures(high, 3)) - 1e-6);
+    }),
+  );
+});

@@ -1,0 +1,56 @@
+import { tapEach, type, type Journeys } from './operator';
+
+export const resultCard: Journeys = {
+  'the methanol dose counts what the gas takes': async (app) => {
+    await app.launch('/tool/methanol');
+    for (const chip of ['pressure', 'water', 'water']) await app.tapId(`unit-${chip}`);
+    await app.reads('unit-pressure', /^psia/);
+    await app.reads('unit-water', /^lb\/d/);
+    await type(app, { flow: '12.2', pressure: '830', temperature: '35.6', depression: '26.4', water: '21' });
+    await app.reads('result-value', /^(5[5-9]|60)\.\d$/);
+    // 21 lb/d of water at 26.6 wt% takes 7.60 lb/d, at 6.6 lb/gal.
+    await app.reads('output-rate', '1.15 gal/d');
+    await app.reads('methods', /Hammerschmidt.*Moshfeghian/);
+  },
+
+  'a letdown warns of hydrates without being asked': async (app) => {
+    await app.launch('/tool/letdown');
+    await app.lacks('flag-limit');
+    await type(app, { p1: '800', t1: '60', p2: '400', sg: '0.65' });
+    await app.reads('result-value', '31.3');
+    await app.reads('result-panel', /31\.3.*Hydrates can form.*Temperature drop/);
+    await app.reads('output-hydrateEstimate', '50.4 °F');
+  },
+
+  'one row names every method, and opens each': async (app) => {
+    await app.launch('/tool/letdown');
+    await app.reads('methods', /^Real-gas JT coefficient\s*with Sutton.*Kareem/);
+    await app.tapId('methods');
+    await app.tapId('method-sutton');
+    await app.seesNo('Methods behind this result');
+    await app.sees(/pseudo-critical/i);
+    await app.tap('Back');
+    await app.sees('Joule–Thomson letdown');
+  },
+
+  'an analysis is cleared in one action, which can be undone, and its total counts helium': async (app) => {
+    await app.launch('/tool/gas');
+    await app.tapId('choice-gas');
+    await tapEach(app, 'Mixture', 'More inputs');
+    await type(app, { He: '0.18', pressure: '650' });
+    await app.reads('total', 'Total 100.18 mol%');
+    await app.tap('Clear analysis');
+    await app.reads('total', 'Total 0 mol%');
+    await app.holds('input-He', '');
+    await app.holds('input-pressure', '650');
+    await app.tap('Undo');
+    await app.holds('input-He', '0.18');
+    await type(app, { C1: '86.82' });
+    await app.reads('result-value', /^0\.\d{3}$/);
+  },
+
+  'each of several choices has a label': async (app) => {
+    await app.launch('/tool/blowdown');
+    await app.reads('page', /System\s*Vessel.*Model\s*Isothermal/);
+  },
+};
