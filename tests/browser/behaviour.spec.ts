@@ -64,3 +64,31 @@ test('the system theme is followed until one is chosen', async ({ app, page }) =
   await app.tap('Switch to light theme');
   expect(await app.pageColour()).toBe('#EAF0F8');
 });
+
+test('the scale draws the estimate between its limits, and says so in words', async ({ app, page }) => {
+  await app.launch('/tool/letdown');
+  await type(app, { p1: '800', t1: '60', p2: '400', sg: '0.65', mdmt: '-20' });
+  const scale = page.getByTestId('result-scale');
+  await expect(scale).toHaveAccessibleName(
+    /^Outlet temperature 31\.3 °F\. Likely .*Above .*MDMT −20 °F.*Below .*Hydrates 50\.4 °F/,
+  );
+  const [, band, mdmt, hydrates, dot] = await scale
+    .locator('> :first-child > *')
+    .evaluateAll((parts) => parts.map((part) => part.getBoundingClientRect().toJSON() as DOMRect));
+  const middle = (box?: DOMRect) => (box ? box.x + box.width / 2 : NaN);
+  const share = (middle(dot) - middle(mdmt)) / (middle(hydrates) - middle(mdmt));
+  expect(Math.abs(share - (31.3 + 20) / (50.4 + 20))).toBeLessThan(0.01);
+  expect(band?.left).toBeLessThan(middle(dot));
+  expect(band?.right).toBeGreaterThan(middle(dot));
+});
+
+test('the numbers under the headline stand in one column', async ({ app, page }) => {
+  for (const toolId of ['methanol', 'blowdown', 'flare', 'gas', 'pipe']) {
+    await app.launch(`/tool/${toolId}`);
+    await app.reads('result-panel', /Estimate only/);
+    const edges = await page
+      .getByTestId(/^output-/)
+      .evaluateAll((rows) => rows.map((row) => (row.firstElementChild ?? row).getBoundingClientRect().right));
+    expect(Math.max(...edges) - Math.min(...edges), toolId).toBeCloseTo(0, 0);
+  }
+});

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { tapEach, type, type Journeys } from './operator';
 
 export const resultCard: Journeys = {
@@ -20,6 +21,55 @@ export const resultCard: Journeys = {
     await app.reads('result-value', '31.3');
     await app.reads('result-panel', /31\.3.*Hydrates can form.*Temperature drop/);
     await app.reads('output-hydrateEstimate', '50.4 °F');
+  },
+
+  'a likely range follows the headline’s unit, is copied, and goes when a range flag is raised': async (
+    app,
+  ) => {
+    await app.launch('/tool/letdown');
+    await type(app, { p1: '800', t1: '60', p2: '400', sg: '0.65' });
+    // The estimate is 31.3 °F, or −0.4 °C.
+    await app.reads('result-likely', /^Likely 2\d to 3[2-9]\s°F$/);
+    await app.tapId('result-unit');
+    await app.reads('result-likely', /^Likely −\d\.\d to \d\.\d\s°C$/);
+    await app.tap('Copy result');
+    assert.match(await app.clipboard(), /Outlet temperature: -0\.\d+ °C\. Likely -\d\.\d to \d\.\d °C/);
+    await type(app, { p1: '3000' });
+    await app.reads('result-panel', /Outside checked range/);
+    await app.lacks('result-likely');
+  },
+
+  'a limit inside the likely range is flagged, though the estimate clears it': async (app) => {
+    await app.launch('/tool/letdown');
+    await type(app, { p1: '2000', t1: '34', p2: '900', sg: '0.599', mdmt: '-20' });
+    await app.reads('result-value', /^−1[34]\.\d$/);
+    await app.reads('result-panel', /Close to your MDMT/);
+  },
+
+  'Line fill’s exact volume has no range, and its standard volume has': async (app) => {
+    await app.launch('/tool/linefill');
+    await app.reads('result-panel', /88\.4(?!.*Likely.*Standard volume).*Standard volume.*Likely/);
+    await app.reads('result-likely', /^Likely 3,\d\d0 to 3,\d\d0\sscf$/);
+    await type(app, { z: '0.92' });
+    await app.lacks('result-likely');
+  },
+
+  'the scale shows the plant’s limits in order, and only beside a value': async (app) => {
+    await app.launch('/tool/letdown');
+    await type(app, { p1: '800', t1: '60', p2: '400', sg: '0.65', mdmt: '-20' });
+    await app.reads('result-scale', /^MDMT −20\s°F.*Hydrates 50\.4\s°F$/);
+    await type(app, { p1: '' });
+    await app.lacks('result-scale');
+    await app.relaunch('/tool/hydrate');
+    await app.lacks('result-scale');
+    await type(app, { temperature: '70' });
+    await app.reads('result-scale', /70\s°F$/);
+    await app.relaunch('/tool/flare');
+    await app.reads('result-scale', /0\.5$/);
+    await app.relaunch('/tool/velocity');
+    await app.reads('result-scale', /\d\sft\/s$/);
+    await app.relaunch('/tool/blowdown');
+    await app.lacks('result-scale');
   },
 
   'one row names every method, and opens each': async (app) => {
