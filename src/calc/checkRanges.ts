@@ -36,3 +36,12 @@ export function checkRange(
   const limit = (side === 'below' ? min : max) ?? NaN;
   return { side, value: restated(value, range, readings), limit: restated(limit, range, readings) };
 }
+
+/** One cause raises one flag of each kind, however many methods see it. */
+export function distinct(findings: readonly RangeFinding[]): RangeFinding[] {
+  const causes = findings.map(({ range, side, inputKey }) => {
+    const { dimension, label } = range.plain?.as ?? range;
+    return [range.kind, side, dimension, dimension === 'unitless' ? label : (inputKey ?? label)].join();
+  });
+  return findings.filter((_, at) => causes.indexOf(causes[at] ?? '') === at);
+}

@@ -30,6 +30,10 @@ export function blankWorksheet(): Worksheet {
   };
 }
 
+export function hasAnswer({ refusal, faults }: Worksheet): boolean {
+  return refusal === undefined && Object.keys(faults).length === 0;
+}
+
 /** The tool's input behind one of the caller's keys. */
 type InputBehind = (key: string) => string | undefined;
 
