@@ -53,7 +53,7 @@ export function limitFlag(
   const showsGap = subject.dimension === 'temperature' && gap >= 1;
   const meaning = isNear
     ? [NEAR_CONSEQUENCE]
-    : [...(showsGap ? [`That is ${amount(gap, 'difference')} below it.`] : []), rule.consequence];
+    : [...(showsGap ? [`${subject.label} is ${amount(gap, 'difference')} below it.`] : []), rule.consequence];
   const [doubt] = asides.filter(({ outputKey }) => 'key' in against && outputKey === against.key);
   const doubts = doubt ? [`That estimate is outside its ${doubt.range.kind} range.`] : [];
   return {
@@ -69,6 +69,6 @@ export function limitFlag(
 
 /** A range that qualifies one row, as a note on the result. */
 export function asideNote(found: RangeFinding, rows: readonly OutputDef[], display: Display): string {
-  const { heading, message } = rangeFlag(found, {}, display);
-  return `${rows.find(({ key }) => key === found.outputKey)?.label}: ${heading.toLowerCase()}. ${message}`;
+  const { heading, finding } = rangeFlag(found, {}, display);
+  return `${rows.find(({ key }) => key === found.outputKey)?.label}: ${heading.toLowerCase()}. ${finding}`;
 }

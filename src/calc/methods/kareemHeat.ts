@@ -59,7 +59,7 @@ const IN_A_CHILLER = { only: 'isChiller', scope: 'For chiller duty.' } as const;
 export const kareemHeat = defineMethod({
   id: 'kareemHeat',
   name: 'Kareem 2014 heat capacity',
-  shortName: 'Kareem 2014',
+  shortName: 'Kareem Cp',
   estimates: 'The heat capacity of natural gas from its gravity, for chiller duty and the JT coefficient.',
   equations: [
     'cp0 = (25.9033 − 10.9602 SG) + (0.21517 SG − 0.068687) K + (8.6387e-5 − 1.3337e-4 SG) K² + (3.1474e-8 SG − 2.8396e-8) K³',

@@ -26,7 +26,7 @@ export function kareemCompressibility(tpr: number, ppr: number): number {
 export const kareemZ = defineMethod({
   id: 'kareemZ',
   name: 'Kareem 2016 Z',
-  shortName: 'Kareem 2016',
+  shortName: 'Kareem Z',
   estimates: 'The compressibility factor Z of a gas at plant and pipeline pressure.',
   equations: [
     'Z = D (1 + y + y² − y³) / ((D + E y² − F y^G) (1 − y)³)',

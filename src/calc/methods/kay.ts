@@ -48,6 +48,7 @@ const DENSE_MIXTURES = {
 export const kay = defineMethod({
   id: 'kay',
   name: 'Kay’s rule with Wichert–Aziz',
+  shortName: 'Kay · Wichert–Aziz',
   estimates: 'The molar mass, gravity and pseudo-critical point of a gas from its analysis.',
   equations: [
     'M, Tpc, Ppc and w are mole averages of the components’ values',

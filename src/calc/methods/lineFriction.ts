@@ -22,7 +22,6 @@ const AREA_RATIO = quantity('areaRatio', 'The line’s area ÷ the vent’s effe
 export const lineFriction = defineMethod({
   id: 'lineFriction',
   name: 'Weiss–Botros–Jungowski line friction',
-  shortName: 'Weiss–Botros–Jungowski',
   estimates: 'How much longer the far end of a pipeline takes to blow down than a vessel of the same volume.',
   equations: [
     'Time = Cf × the vessel’s isothermal time',

@@ -68,6 +68,7 @@ interface Vessel extends ZInUse {
 export const orificeDischarge = defineMethod({
   id: 'orificeDischarge',
   name: 'Orifice discharge from a vessel',
+  shortName: 'Orifice discharge',
   estimates: 'The time for a vessel of gas to fall to a target pressure through an orifice.',
   equations: [
     'G = (2/(k + 1))^((k + 1)/(2(k − 1)))',

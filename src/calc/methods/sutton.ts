@@ -39,7 +39,7 @@ const FOR_Z = { only: 'givesZ', scope: 'Where it gives Z.' } as const;
 export const sutton = defineMethod({
   id: 'sutton',
   name: 'Sutton 2007 pseudo-criticals',
-  shortName: 'Sutton 2007',
+  shortName: 'Sutton',
   estimates: 'The critical temperature and pressure of a natural gas known only by its gravity, for Z.',
   equations: ['Tpc = 120.1 + 429 SG − 62.9 SG²', 'Ppc = 671.1 + 14 SG − 34.3 SG²'],
   symbols: ['Tpc: pseudo-critical temperature, °R', 'Ppc: pseudo-critical pressure, psia', 'SG: gas gravity'],

@@ -11,6 +11,8 @@ import {
   tabled,
 } from '../declare/ranges';
 
+export const H2S_RAISES_IT = 'H2S raises the real hydrate temperature.';
+
 export const towlerMokhatab = defineMethod({
   id: 'towlerMokhatab',
   name: 'Katz chart (Towler–Mokhatab fit)',
@@ -44,11 +46,8 @@ export const towlerMokhatab = defineMethod({
     }),
     tabled(PRESSURE, 100, 1500),
   ],
-  constraints: [
-    'Assumes sweet natural gas; no free water chemistry effects.',
-    'H2S raises the real hydrate temperature.',
-  ],
-  notes: ['No published pressure range could be confirmed.'],
+  constraints: ['Assumes sweet natural gas; no free water chemistry effects.'],
+  notes: [H2S_RAISES_IT, 'No published pressure range could be confirmed.'],
   accuracy: { kind: 'measured', studies: ['hydrate'] },
   citation:
     'Towler & Mokhatab (2005), Hydrocarbon Processing 84(4), 61–62. Chart: Katz (1945), Trans. AIME 160, 140–149.',

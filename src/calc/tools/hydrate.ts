@@ -3,7 +3,7 @@ import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, optional, output } from '../declare/inputs';
 import { isNaturalGas } from '../declare/ranges';
 import { EMPTIED, sendTo } from '../declare/sendTo';
-import { hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
+import { H2S_RAISES_IT, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
@@ -27,7 +27,7 @@ export const hydrate = defineTool({
   ],
   outputs: [
     output('hydrateTemp', 'Hydrate temperature', 'temperature'),
-    output('margin', 'Margin above hydrate temperature', 'difference', {
+    output('margin', 'Margin of the line', 'difference', {
       onlyWith: ['temperature'],
       anySign: true,
     }),
@@ -48,6 +48,7 @@ export const hydrate = defineTool({
   ],
   handOffs: [sendTo(methanol, THE_LINE), sendTo(glycol, THE_LINE)],
   methods: () => [towlerMokhatab],
+  constraints: () => [H2S_RAISES_IT],
   compute: ({ pressure, sg, temperature }, { apply, likely }) => {
     const { hydrateTemp } = apply(
       towlerMokhatab,

@@ -109,13 +109,12 @@ export const letdown = defineTool({
     {
       ...BELOW,
       id: 'staleHydrateTemp',
-      mark: 'Wet gas',
+      mark: 'Estimate',
       against: ESTIMATE,
       appliesTo: ({ hydrateTemp, hydrateEstimate }) =>
         hydrateTemp !== null && Number(hydrateEstimate) - hydrateTemp > STALE_GAP,
       heading: 'Hydrates can form in wet gas',
-      consequence:
-        'Your hydrate temperature is much lower, which is right only for dry or inhibited gas. If it is from another case, empty it.',
+      consequence: 'Yours is right only for dry or inhibited gas; otherwise empty it.',
       input: 'hydrateTemp',
     },
     {

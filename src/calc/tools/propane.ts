@@ -11,7 +11,7 @@ const FROM_GAS = { shownFor: { mode: 'gas' } } as const;
 const LIQUID_PROPANE = { min: -100, excludesMin: false, max: 200 };
 
 const CHILLER_PRESSURE = {
-  ...quantity('chillerPressure', 'Propane pressure in the chiller', 'absolutePressure'),
+  ...quantity('chillerPressure', 'Pressure in the chiller', 'absolutePressure'),
   units: MEASURES.pressure.units,
 };
 
@@ -56,7 +56,7 @@ export const propane = defineTool({
   ],
   outputs: [
     output('boiloff', 'Propane boiled in the chiller', 'hourlyMass'),
-    output('circulation', 'Propane circulated, with flash', 'hourlyMass', { inBar: true }),
+    output('circulation', 'Circulated, with flash', 'hourlyMass', { inBar: true }),
     output('duty', 'Duty', 'duty'),
     CHILLER_PRESSURE,
   ],
