@@ -46,6 +46,7 @@ export const glycol = defineTool({
     },
   ],
   methods: (_, isFilled) => [hammerschmidtGlycol, ...demandMethods(isFilled)],
+  constraints: () => ['Salt and poor mixing are not counted.'],
   compute: (given, work) => {
     const demand = demandOf(given, work);
     const driver = given.depression === null ? 'temperature' : 'depression';
