@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import { GAS_COMPONENTS } from '@/domain/gasComponents';
 import { STD_CONDITIONS, UNIT_SYSTEMS, type CalcSettings } from '@/domain/settings';
 import type { InputDef, ToolDef, ToolValues } from '@/domain/toolDef';
 import { fromEngine, toEngine, unitContext } from '@/domain/units';
@@ -8,6 +7,14 @@ import { fromEngine, toEngine, unitContext } from '@/domain/units';
 export function between(low: number, high: number): fc.Arbitrary<number> {
   return fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((step) => low + ((high - low) * step) / 1e6);
 }
+
+/** Ordinary sales gas, and an ordinary line of it. */
+export const ordinaryGas = { sg: between(0.58, 0.75) };
+export const ordinaryLine = fc.record({
+  ...ordinaryGas,
+  pressure: between(0, 1200),
+  temperature: between(40, 140),
+});
 
 export const anySettings: fc.Arbitrary<CalcSettings> = fc.record({
   unitSystem: fc.constantFrom(...UNIT_SYSTEMS),
@@ -50,9 +57,9 @@ export function anyCase(tool: ToolDef): fc.Arbitrary<ToolCase> {
       numbers: fc.record(Object.fromEntries(numbers)),
     } as never)
     .map((drawn) => {
-      const total = GAS_COMPONENTS.reduce((sum, { id }) => sum + (drawn.numbers[id] ?? 0), 0);
-      const shares =
-        total > 0 ? GAS_COMPONENTS.map(({ id }) => [id, 100 * ((drawn.numbers[id] ?? 0) / total)]) : [];
+      const parts = tool.inputs.filter(({ share }) => share).map(({ key }) => key);
+      const total = parts.reduce((sum, key) => sum + (drawn.numbers[key] ?? 0), 0);
+      const shares = total > 0 ? parts.map((key) => [key, 100 * ((drawn.numbers[key] ?? 0) / total)]) : [];
       return { ...drawn, numbers: { ...drawn.numbers, ...Object.fromEntries(shares) } };
     });
 }

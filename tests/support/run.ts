@@ -27,3 +27,7 @@ export function formOf(toolId: ToolId, fields: Fields): ToolForm {
 }
 
 export const psia = (value: number): [number, string] => [value, 'psia'];
+
+export const SI = { unitSystem: 'si', stdCondition: 'si' } as const;
+
+export const flagKeys = ({ flags }: ToolResult): string[] => flags.map(({ key }) => key);

@@ -1,13 +1,13 @@
-import type { Checked } from '@/calc/readEntry';
 import { blankWorksheet, workOn } from '@/calc/worksheet';
+import type { RangeFinding } from '@/domain/findings';
 import type { Method } from '@/domain/methodDef';
 
-/** One method on its own: what it returns, and the keys of the values outside its ranges. */
+/** One method on its own: what it returns, and the values outside its ranges. */
 export function runMethod<Args, Out, Checked extends string>(
   method: Method<Args, Out, Checked>,
   args: Args,
-): { out: Out; outside: string[] } {
+): { out: Out; outside: RangeFinding[]; refusal: string | undefined } {
   const sheet = blankWorksheet();
   const out = workOn(sheet, () => false).applyFor('', method, args);
-  return { out, outside: sheet.outside.map(({ range }) => range.key) };
+  return { out, outside: sheet.outside, refusal: sheet.refusal };
 }

@@ -1,0 +1,21 @@
+import { expectNear } from '@tests/support/expectNear';
+import { runMethod } from '@tests/support/runMethod';
+import { testRanges } from '@tests/support/testRanges';
+import { bukacek } from './bukacek';
+
+const COOLING = { inletPressure: 1000, inletTemp: 100, pressure: 900, temperature: 40 };
+
+test.each([
+  [1000, 100, 60.4],
+  [900, 40, 9.748],
+  [500, 20, 6.955],
+])('gas at %d psia and %d °F holds %d lb/MMscf', (inletPressure, inletTemp, held) => {
+  expectNear(runMethod(bukacek, { ...COOLING, inletPressure, inletTemp }).out.held, held, 1e-4);
+});
+
+test('what the cold gas cannot hold condenses, and warming takes none back', () => {
+  expect(runMethod(bukacek, COOLING).out.condenses).toBeCloseTo(60.4 - 9.748, 1);
+  expect(runMethod(bukacek, { ...COOLING, temperature: 120 }).out.condenses).toBe(0);
+});
+
+testRanges(bukacek, COOLING, ['published inletTemp from 60 to 460']);

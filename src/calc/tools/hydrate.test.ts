@@ -1,0 +1,112 @@
+import * as fc from 'fast-check';
+import { between } from '@tests/support/arbitraries';
+import { handedTo } from '@tests/support/handOver';
+import { psia, run } from '@tests/support/run';
+import { fieldsIn } from '@tests/support/tableRows';
+import {
+  testFieldErrors,
+  testLimits,
+  testMarks,
+  testOrdinaryConditions,
+  testSlips,
+  testTrends,
+} from '@tests/support/testTool';
+import { readTable } from '../../../reference/table';
+
+// The hydrate temperature here is 54.85 °F.
+const GAS = { pressure: psia(500), sg: 0.7 };
+
+test('500 psia at gravity 0.7', () => {
+  const { outputs } = run('hydrate', { ...GAS, temperature: 70 });
+  expect(outputs.hydrateTemp).toBeCloseTo(54.85, 2);
+  expect(outputs.margin).toBeCloseTo(15.15, 2);
+});
+
+test('with no line temperature the risk reads "not checked"', () => {
+  expect(run('hydrate')).toMatchObject({
+    notes: ['Hydrate risk: not checked.'],
+    marks: [],
+    outputs: { margin: null },
+  });
+  expect(run('hydrate', { temperature: 70 })).toMatchObject({
+    notes: [],
+    marks: [{ label: 'Line', value: 70, flagged: false }],
+  });
+});
+
+testFieldErrors('hydrate', [
+  [{ pressure: -20 }, 'pressure', 'Must be above −14.6959 psig (a perfect vacuum).'],
+  [{ pressure: [-101.325, 'kPag'] }, 'pressure', 'Must be above −101.325 kPag (a perfect vacuum).'],
+  [{ pressure: psia(15001) }, 'pressure', 'Must be at most 15,000 psia.'],
+  [{ pressure: '1,200' }, 'pressure', '1200 or 1.2?'],
+  [{ pressure: '20,000' }, 'pressure', '20000 or 20?'],
+  [{ pressure: [600, 'furlong'] }, 'pressure', /unit/],
+  [{ sg: '' }, 'sg', 'Enter a number.'],
+  [{ sg: 0.059 }, 'sg', 'Must be at least 0.06.'],
+  [{ sg: 3.01 }, 'sg', 'Must be at most 3.'],
+  [{ temperature: [-273.15, 'degC'] }, 'temperature', 'Must be above −273.15 °C (absolute zero).'],
+  [{ temperature: 1501 }, 'temperature', 'Must be at most 1,500 °F.'],
+]);
+
+test('a result under absolute zero is withheld', () => {
+  expect(run('hydrate', { pressure: psia(1e-20) })).toMatchObject({
+    value: null,
+    error: 'Cannot compute with these inputs.',
+  });
+});
+
+const FORMS = 'Hydrates can form: temperature';
+const CLOSE = 'Close to hydrate temperature: temperature';
+const { value: estimate, likely } = run('hydrate', GAS);
+const clear = Math.max(estimate + 5, likely.hydrateTemp.high + 2);
+
+testLimits('hydrate', [
+  [{ ...GAS, temperature: 54.8 }, [FORMS]],
+  [{ ...GAS, temperature: estimate }, [FORMS]],
+  [{ ...GAS, temperature: 54.9 }, [CLOSE]],
+  [{ ...GAS, temperature: 59.8 }, [CLOSE]],
+  [{ ...GAS, temperature: clear }, [CLOSE]],
+  [{ ...GAS, temperature: clear + 0.01 }, []],
+]);
+
+testMarks('hydrate', [
+  [{ pressure: 90 }, 'hydrateTemp', 'pressure'],
+  [{ pressure: 1400 }, 'hydrateTemp', 'pressure'],
+  [{ sg: 0.065 }, 'hydrateTemp', 'sg'],
+]);
+
+testSlips('hydrate', [['gravity lighter than methane', { sg: 0.065 }, 'checked', 'sg', { sg: 0.65 }]]);
+
+const TABLE = readTable('wide/hydrate').map((row) => ({
+  fields: fieldsIn(row, { pressure: 'p_psia', sg: 'sg' }),
+  real: row.number('t_f'),
+}));
+
+test('a line at the real hydrate temperature is always flagged', () => {
+  expect(
+    TABLE.filter(({ fields, real }) => run('hydrate', { ...fields, temperature: real }).flags.length === 0),
+  ).toEqual([]);
+});
+
+test.each(['methanol', 'glycol'])('%s gets the line as typed, and an empty depression', (to) => {
+  expect(handedTo(to, 'hydrate', { pressure: [55, 'barg'], sg: 0.7, temperature: [4, 'degC'] })).toEqual({
+    depression: ['', 'degF'],
+    pressure: ['55', 'barg'],
+    temperature: ['4', 'degC'],
+    sg: '0.7',
+  });
+});
+
+test('hydrate risk leads to a methanol rate with no number typed twice', () => {
+  const line = handedTo('methanol', 'hydrate', { ...GAS, temperature: 40 });
+  const { outputs, flags } = run('methanol', { depression: 3, ...line });
+  expect(outputs.depression).toBeCloseTo(54.85 - 40 + 5, 2);
+  expect(flags).toEqual([]);
+});
+
+testTrends('hydrate', [
+  ['pressure', 200, 900, 'rises'],
+  ['sg', 0.6, 0.75, 'rises'],
+]);
+
+testOrdinaryConditions('hydrate', fc.record({ pressure: between(200, 900), sg: between(0.6, 0.75) }));

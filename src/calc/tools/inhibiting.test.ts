@@ -1,0 +1,102 @@
+import * as fc from 'fast-check';
+import { between } from '@tests/support/arbitraries';
+import { expectNear } from '@tests/support/expectNear';
+import { psia, run } from '@tests/support/run';
+import { testFieldErrors, testLimits, testMarks, testSlips } from '@tests/support/testTool';
+
+// The hydrate temperature at the default 600 psig and gravity 0.65 is 56.01 °F, so 42 °F needs 14.01 °F.
+describe.each(['methanol', 'glycol'])('%s', (tool) => {
+  test('an empty depression is what the line needs, plus the margin', () => {
+    expect(run(tool).outputs.depression).toBeCloseTo(19.01, 2);
+    expect(run(tool, { margin: 0 }).outputs.depression).toBeCloseTo(14.01, 2);
+    expect(run(tool, { depression: 20, margin: 'x' })).toMatchObject({
+      fieldErrors: {},
+      outputs: { depression: 20 },
+    });
+  });
+
+  test('where water freezes before hydrate forms, the depression is from 32 °F', () => {
+    expect(run(tool, { pressure: 50, temperature: 20 }).outputs.depression).toBeCloseTo(17, 9);
+  });
+
+  test('a warm line takes nothing, and is never called safe', () => {
+    const { value, notes, flags } = run(tool, { temperature: 61.1 });
+    expect([value, flags]).toEqual([0, []]);
+    expect(notes.join()).toMatch('warmer than the estimated hydrate temperature plus the margin');
+    expect(notes.join()).not.toMatch(/safe/i);
+    expect(run(tool, { temperature: 61 }).notes.join()).not.toMatch('warmer');
+    expect(run(tool, { depression: 0 }).notes.join()).not.toMatch('warmer');
+  });
+
+  test('water that condenses from the inlet is dosed with the free water', () => {
+    // Bukacek gives 60.40 and 9.748 lb/MMscf at the two ends.
+    const line = { flow: 10, pressure: psia(900), temperature: 40, depression: 24 };
+    const { outputs } = run(tool, {
+      ...line,
+      water: [100, 'lb/d'],
+      inletTemp: 100,
+      inletPressure: psia(1000),
+    });
+    expectNear(outputs.condensed, 506.52, 2e-4);
+    expectNear(outputs.rate, run(tool, { ...line, water: [606.52, 'lb/d'] }).outputs.rate, 2e-4);
+  });
+
+  test.each([
+    [{ inletTemp: 90, flow: '' }, 'Condensed water is not counted: enter the gas flow.'],
+    [{}, 'Condensed water is not counted: enter the temperature'],
+    [{ depression: 20, pressure: '' }, 'The depression is not checked against the line'],
+  ])('%j drops only what needs the empty field, and says so', (fields, note) => {
+    const { value, notes } = run(tool, fields);
+    expect(value).toBeGreaterThan(0);
+    expect(notes.join()).toMatch(note);
+  });
+
+  test('a colder line never lowers the strength', () => {
+    const line = fc.record({
+      pressure: between(0, 2500),
+      sg: between(0.55, 0.9),
+      flow: fc.constantFrom(5, ''),
+    });
+    fc.assert(
+      fc.property(line, between(-40, 90), between(0, 15), (fields, warm, fall) => {
+        const [before, after] = [warm, warm - fall].map((temperature) => {
+          const { outputs } = run(tool, { ...fields, temperature, lean: 100 });
+          return outputs.strength ?? outputs.wtPct;
+        });
+        expect(after).toBeGreaterThanOrEqual(before);
+      }),
+    );
+  });
+
+  testFieldErrors(tool, [
+    [{ water: -1 }, 'water', 'Must be at least 0 bbl/d.'],
+    [{ depression: 301 }, 'depression', 'Must be at most 300 °F.'],
+    [{ pressure: '' }, 'pressure', 'Enter the pressure, or type a depression.'],
+    [{ temperature: '' }, 'temperature', 'Enter the coldest temperature, or type a depression.'],
+    [{ pressure: -15 }, 'pressure', /vacuum/],
+    [{ temperature: -500 }, 'temperature', /absolute zero/],
+    [{ flow: -1 }, 'flow', 'Must be at least 0 MMSCFD.'],
+    [{ inletTemp: -500 }, 'inletTemp', /absolute zero/],
+    [{ inletPressure: -15 }, 'inletPressure', /vacuum/],
+    [{ margin: '' }, 'margin', 'Enter a number.'],
+    [{ margin: -1 }, 'margin', 'Must be at least 0 °F.'],
+    [{ lean: 10 }, 'lean', /^Too weak/],
+  ]);
+
+  testLimits(tool, [
+    [{ depression: 14 }, ['Depression too small for this line: depression']],
+    [{ depression: 14.02 }, []],
+    [{ depression: 1, temperature: '' }, []],
+  ]);
+
+  testMarks(tool, [
+    [{ depression: 60 }, 'wtPct', 'depression'],
+    [{ temperature: 0 }, 'wtPct', 'temperature'],
+    [{ lean: tool === 'glycol' ? 36 : 24 }, 'leanMargin', 'lean'],
+    [{ pressure: 1400 }, 'hydrateTemp', 'pressure'],
+    [{ sg: 0.065 }, 'hydrateTemp', 'sg'],
+    [{ inletTemp: 50 }, 'inletTemp', 'inletTemp'],
+  ]);
+
+  testSlips(tool, [['gravity lighter than methane', { sg: 0.065 }, 'checked', 'sg', { sg: 0.65 }]]);
+});

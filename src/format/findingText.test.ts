@@ -1,0 +1,82 @@
+import { expectNear } from '@tests/support/expectNear';
+import { psia, run, SI } from '@tests/support/run';
+
+const messages = (...args) => run(...args).flags.map(({ heading, message }) => `${heading}: ${message}`);
+
+test('a flag gives the value, the limit and which way the answer errs, and the value stays', () => {
+  expect(run('methanol', { depression: 30 })).toMatchObject({
+    value: expect.any(Number),
+    outOfRange: [expect.any(String)],
+    flags: [
+      {
+        kind: 'published',
+        heading: 'Outside published range',
+        message:
+          'Needs 29.1 wt%; published up to 25 wt%. Above that it under-doses, so the total uses Nielsen–Bucklin’s strength.',
+        inputKey: 'depression',
+      },
+    ],
+  });
+});
+
+test('digits are added until the value differs from its limit', () => {
+  expect(messages('methanol', { depression: 24.33 })[0]).toMatch('Needs 25.01 wt%; published up to 25 wt%');
+  expect(messages('expander', { p1: 1400.4, p2: 500 })[0]).toMatch('1,400.4 psig; checked up to 1,400 psig');
+});
+
+test('flags and constraints speak the user’s units', () => {
+  const [inField, inSi] = [{}, SI].map((settings) =>
+    Number(
+      messages('hydrate', { sg: 0.57 }, settings)[0].match(
+        settings === SI ? /([\d.]+) °C/ : /([\d.]+) °F/,
+      )[1],
+    ),
+  );
+  expectNear(inSi, inField / 1.8, 0.03);
+  expect(messages('blowdown', { p1: [110, 'bara'] })[0]).toMatch('110 bara; checked up to 104.5 bara');
+  expect(run('glycol', {}, SI).constraints).toContain('Very strong glycol can freeze: pure EG at −12.8 °C.');
+});
+
+test('a flag is in the unit that the result is shown in, whatever was typed', () => {
+  // The outlet is 33.66 °F, or 0.92 °C.
+  const letdown = { p1: psia(1000), t1: 80, p2: psia(300), mdmt: 50 };
+  const inCelsius = { 'result:degF': ['field', 'degC'] };
+  expect(messages('letdown', { ...letdown, ...inCelsius })[0]).toMatch(
+    /is 0\.92\d °C; your MDMT is 10 °C\. That is 9\.1 °C below/,
+  );
+  expect(messages('letdown', { ...letdown, mdmt: [10, 'degC'] })[0]).toMatch(
+    'is 33.7 °F; your MDMT is 50 °F. That is 16 °F below',
+  );
+  expect(messages('hydrate', { temperature: 50, ...inCelsius })[0]).toMatch(
+    'The line is 10 °C; the hydrate temperature is 13.3 °C',
+  );
+  expect(messages('velocity', { flow: 80, z: 0.88, 'result:ft/s': ['field', 'm/s'] })[0]).toMatch(
+    /23\.\d m\/s.*17\.\d m\/s/,
+  );
+});
+
+test('a reduced value is given as the temperature or pressure that it stands for', () => {
+  // For gravity 0.65, Tpr 1.15 is −31.44 °F and Ppr 15 is 9,986 psia.
+  expect(messages('linefill', { pressure: 20, temperature: -35 })[0]).toMatch(
+    'Temperature is −35 °F; checked down to −31.4 °F for this gas.',
+  );
+  expect(messages('linefill', { pressure: psia(11000) }).join()).toMatch(
+    'Pressure is 11,000 psia; published up to 9,990 psia for this gas.',
+  );
+});
+
+test('a range under a condition names the condition', () => {
+  expect(messages('expander', { sg: 0.57 })[0]).toMatch(
+    '0.57; checked down to 0.58 when outlet temperature is under −40 °F.',
+  );
+});
+
+test('a near limit says that the gap is inside the error, and not what crossing it does', () => {
+  expect(messages('hydrate', { temperature: 58 })[0]).toMatch(
+    /56\.0 °F\. That gap is inside the method’s error\.$/,
+  );
+});
+
+test('the app’s own limits are never called published', () => {
+  expect(messages('expander', { k: 1.6 }).join()).not.toMatch(/published/i);
+});

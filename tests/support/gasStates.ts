@@ -1,0 +1,37 @@
+import type { Fields } from './run';
+import type { RangeCase } from './testRanges';
+
+// The published formulas, written apart from the engine, to reach a limit from the outside.
+export const suttonTpc = (sg: number): number => 120.1 + 429 * sg - 62.9 * sg ** 2;
+export const suttonPpc = (sg: number): number => 671.1 + 14 * sg - 34.3 * sg ** 2;
+export const degFAt = (tpr: number, sg: number): number => tpr * suttonTpc(sg) - 459.67;
+
+/** The virial equation's change in Z for each unit of Ppr, with no acentric factor. */
+export const virialSlope = (tpr: number): number => (0.083 - 0.422 / tpr ** 1.6) / tpr;
+
+/** A mixture of these parts alone. */
+export function analysis(parts: Record<string, number>): Fields {
+  return { gas: 'mixture', C1: '', C2: '', C3: '', nC4: '', N2: '', CO2: '', ...parts };
+}
+
+/** The ranges of a method that takes a typed Z, given its own keys for the state. */
+export function typedZCases(pressure: string, temperature: string): RangeCase[] {
+  const state = (typedZ: number, sg: number, psia: number, tpr: number): object => ({
+    z: typedZ,
+    typedZ,
+    sg,
+    [pressure]: psia,
+    [temperature]: degFAt(tpr, sg),
+  });
+  const estimate = 1 + virialSlope(1.4) * 0.1;
+  return [
+    'checked typedZ from 0.5 to 1.3',
+    [
+      'checked zMismatch to 10',
+      (gap: number) => state(estimate * (1 - gap / 100), 0.65, 0.1 * suttonPpc(0.65), 1.4),
+    ],
+    ['checked liquidTpr from 1.05', (tpr: number) => state(0.9, 1.5, 800, tpr)],
+    ['checked naturalTpr from 1.15', (tpr: number) => state(0.9, 0.65, 200, tpr)],
+    ['checked richTpr from 1.25', (tpr: number) => state(0.7, 0.8, 1000, tpr)],
+  ];
+}
