@@ -9,6 +9,8 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
       setupFiles: ['./tests/support/seed.ts'],
+      // Looking these up through the sandbox's global takes longer than the arithmetic.
+      sandboxInjectedGlobals: ['Math'],
     },
     ...['ios', 'android'].map((platform) => ({
       displayName: platform,

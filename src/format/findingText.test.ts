@@ -42,10 +42,10 @@ test('a flag is in the unit that the result is shown in, whatever was typed', ()
   const letdown = { p1: psia(1000), t1: 80, p2: psia(300), mdmt: 50 };
   const inCelsius = { 'result:degF': ['field', 'degC'] };
   expect(messages('letdown', { ...letdown, ...inCelsius })[0]).toMatch(
-    /is 0\.92\d °C; your MDMT is 10 °C\. That is 9\.1 °C below/,
+    /is 0\.92\d °C; your MDMT is 10 °C\. The outlet is 9\.1 °C below/,
   );
   expect(messages('letdown', { ...letdown, mdmt: [10, 'degC'] })[0]).toMatch(
-    'is 33.7 °F; your MDMT is 50 °F. That is 16 °F below',
+    'is 33.7 °F; your MDMT is 50 °F. The outlet is 16 °F below',
   );
   expect(messages('hydrate', { temperature: 50, ...inCelsius })[0]).toMatch(
     'The line is 10 °C; the hydrate temperature is 13.3 °C',

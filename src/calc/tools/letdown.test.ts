@@ -29,7 +29,7 @@ test('1000 psia and 80 °F to 300 psia', () => {
 test('800 to 400 psig at 60 °F ends 19 °F below the hydrate temperature', () => {
   expect(run('letdown', { p1: 800, t1: 60, p2: 400 })).toMatchObject({
     value: expect.closeTo(31, 0),
-    flags: [{ heading: 'Hydrates can form', message: expect.stringMatching('That is 19 °F below it') }],
+    flags: [{ heading: 'Hydrates can form', message: expect.stringMatching('The outlet is 19 °F below it') }],
   });
 });
 
@@ -105,7 +105,7 @@ test('the scale keeps three marks, and drops one that is not flagged first', () 
   const { marks } = run('letdown', { ...LETDOWN, t1: 75, hydrateTemp: 30, mdmt: -50 });
   expect(marks).toMatchObject([
     { label: 'Hydrates', value: 30, flagged: true },
-    { label: 'Wet gas', flagged: true },
+    { label: 'Estimate', flagged: true },
     { label: 'Ice', value: 32, flagged: true },
   ]);
 });
