@@ -65,16 +65,16 @@ export function typedUnits(form: ToolForm, result: ToolResult): UnitDef[] {
     .map((input) => unitDef(input.dimension, entryOf(form, input).unit));
 }
 
-/** The small print under the outputs: standard conditions, the result's own notes, and the atmosphere. */
+/** The small print under the outputs: the result's own notes, then one of the standard conditions and atmosphere. */
 export function noteLines(form: ToolForm, result: ToolResult, outputs: readonly OutputText[]): string[] {
   // The headline's label holds its base, as does every row of the converter.
   const labelled = form.tool.id === 'converter' ? outputs : outputs.slice(0, 1);
   const unitOf = ({ output, unit }: OutputText): UnitDef => unitDef(output.dimension, unit);
   const stated = labelled.map((output) => unitOf(output).base);
   const units = [...outputs.map(unitOf), ...typedUnits(form, result)];
-  return [
+  const basis = [
     ...baseLines(units.filter(({ base }) => !stated.includes(base))),
-    ...result.notes,
     ...(atmosphereMatters(form, result, outputs) ? [atmosphereLine(form.settings)] : []),
   ];
+  return basis.length > 0 ? [...result.notes, basis.join('\n')] : result.notes;
 }

@@ -9,9 +9,15 @@ import { AppText } from '../AppText';
 import { Live, LiveLine } from './Live';
 import { ResultUnit } from './ResultUnit';
 
-/** With less room than this, at normal text size, the number moves under its name. */
-const LEAST_NAME_WIDTH = 92;
 const LONG_NUMBER = 10;
+const LETTER_WIDTH = 8;
+
+/** Room for a name's longest word, and for the whole in about two lines. With less, the number moves under it. */
+function leastWidth(name: string): number {
+  return (
+    LETTER_WIDTH * Math.max(Math.min(name.length / 2, 12), ...name.split(' ').map(({ length }) => length))
+  );
+}
 
 interface Props {
   index: number;
@@ -44,7 +50,7 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
       <AppText
         type="label"
         tone="inkQuiet"
-        style={!isStacked && [styles.name, { flexBasis: LEAST_NAME_WIDTH * scale }]}
+        style={!isStacked && [styles.name, { flexBasis: leastWidth(label) * scale }]}
       >
         {label}
       </AppText>
@@ -108,6 +114,6 @@ const styles = StyleSheet.create({
   },
   number: { flexShrink: 1, maxWidth: '100%' },
   chip: { minWidth: 56, justifyContent: 'flex-start', paddingLeft: GAP.hair, paddingRight: 0 },
-  likely: { width: '100%', pointerEvents: 'none' },
+  likely: { width: '100%', marginBottom: GAP.hair, pointerEvents: 'none' },
   underChip: { marginTop: -GAP.snug },
 });

@@ -6,13 +6,15 @@ import { TARGET } from '@/theme/metrics';
 import { OutputRow } from './OutputRow';
 
 /** Generous widths at normal text size, so that the column needs no measuring. */
-const WIDTHS = { wideLetter: 13.5, letter: 9.5, space: 6, chipIcon: 22 };
+const WIDTHS = { wide: 13.5, usual: 10, narrow: 7, space: 6, chipIcon: 22 };
+
+const widthOf = (letter: string): number =>
+  /[A-Zmw%]/.test(letter) ? WIDTHS.wide : /[/°²³fil]/.test(letter) ? WIDTHS.narrow : WIDTHS.usual;
 
 function widthOfUnits({ outputs, result }: OpenTool): number {
   const widths = outputs.slice(1).map(({ output, unitLabel }) => {
-    const wide = unitLabel.match(/[A-Zmw%]/g)?.length ?? 0;
-    const words = WIDTHS.space + wide * WIDTHS.wideLetter + (unitLabel.length - wide) * WIDTHS.letter;
-    return ownsUnitChip(output, result.rows) ? words + WIDTHS.chipIcon : words;
+    const around = WIDTHS.space + (ownsUnitChip(output, result.rows) ? WIDTHS.chipIcon : 0);
+    return [...unitLabel].reduce((sum, letter) => sum + widthOf(letter), around);
   });
   return Math.max(TARGET.least, ...widths);
 }

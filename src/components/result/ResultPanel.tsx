@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { faultText, noteLines } from '@/format/statusText';
-import { useOpenTool, type OpenTool } from '@/state/openTool';
+import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Panel, Rule } from '../Panel';
@@ -38,7 +38,19 @@ function RuleUnlessFlagged(): ReactElement | null {
   return useOpenTool(({ result }) => result.flags.length > 0 || result.rows.length < 2) ? null : <Rule />;
 }
 
-const notesOf = ({ form, result, outputs }: OpenTool): string => noteLines(form, result, outputs).join('\n');
+function Notes(): ReactElement | null {
+  const notes = useOpenTool(({ form, result, outputs }) => noteLines(form, result, outputs));
+  if (notes.length === 0) return null;
+  return (
+    <View testID="result-status" style={styles.notes}>
+      {notes.map((note) => (
+        <AppText key={note} type="label" tone="inkQuiet">
+          {note}
+        </AppText>
+      ))}
+    </View>
+  );
+}
 
 interface Props {
   /** What stands above the flags. */
@@ -65,7 +77,7 @@ export function ResultPanel({ headline, onSummaryLayout, children }: Props): Rea
       </View>
       {children && <RuleUnlessFlagged />}
       {children}
-      <LiveLine testID="result-status" type="label" tone="inkQuiet" text={notesOf} />
+      <Notes />
       <Rule />
       <MethodsRow />
       <ConstraintNote />
@@ -79,4 +91,4 @@ export function ResultPanel({ headline, onSummaryLayout, children }: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: GAP.tight } });
+const styles = StyleSheet.create({ summary: { gap: GAP.tight }, notes: { gap: GAP.hair } });
