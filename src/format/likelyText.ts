@@ -9,10 +9,10 @@ const placeOf = (value: number): number => Math.floor(Math.log10(Math.abs(value)
 
 /** An end near zero, which its own figures would make falsely precise, stops at the second figure of the width. */
 function printEnd(end: number, figures: number, width: number, outward: 1 | -1): string {
-  const place = Math.max(placeOf(end) + 1 - figures, placeOf(width) - 1);
-  const step = 10 ** place;
+  const lastPlace = (value: number): number => Math.max(placeOf(value) + 1 - figures, placeOf(width) - 1);
+  const step = 10 ** lastPlace(end);
   const rounded = outward * Math.ceil((outward * end) / step - NOISE) * step;
-  return rounded === 0 ? '0' : toDecimals(rounded, Math.max(0, -place));
+  return rounded === 0 ? '0' : toDecimals(rounded, Math.max(0, -lastPlace(rounded)));
 }
 
 /** "Likely 27 to 34 °F": rounded outward to two figures, or three where two would not tell the ends apart. */

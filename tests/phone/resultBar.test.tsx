@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { Dimensions, ScrollView, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Dimensions, ScrollView, StyleSheet } from 'react-native';
 import { TOOLS } from '@/calc/tools';
 import { fieldOrder } from '@/screens/calculator/InputList';
 import { type } from '@tests/journeys/operator';
 import { phone } from './phoneOperator';
 
+const KEYPAD = { endCoordinates: { screenX: 0, screenY: 360, width: 360, height: 280 } };
 const USUAL = Dimensions.get('window');
 
 async function resize(height) {
@@ -29,13 +30,16 @@ test('no scroll event is dropped, which on Android takes a throttle under 17', a
   expect(screen.UNSAFE_getAllByType(ScrollView).at(-1).props.scrollEventThrottle).toBeLessThan(17);
 });
 
-test('in a short window the bar is one row, and keeps a flag’s heading alone', async () => {
+test('in a short window the bar has its keys beside it, and keeps a flag’s heading alone', async () => {
   await resize(760);
   await phone.launch('/tool/methanol');
   await type(phone, { depression: '30' });
   await phone.reads('result-bar', /Outside published range.*Needs 29\.1/);
   await resize(640);
-  await phone.reads('result-bar', /Estimate only.*Hammerschmidt.*Outside published range$/);
+  await act(async () =>
+    ['Will', 'Did'].forEach((tense) => DeviceEventEmitter.emit(`keyboard${tense}Show`, KEYPAD)),
+  );
+  await phone.reads('result-bar', /Estimate only.*Hammerschmidt.*Outside published rangeNextDone$/);
   expect(StyleSheet.flatten(screen.getByTestId('result-bar').props.style).flexDirection).toBe('row');
 });
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { printOutput, type OutputText } from '@/format/outputText';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
+import { useTextScale } from '@/theme/textScale';
 import type { TypeStep } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { LiveLine } from './Live';
@@ -15,15 +16,19 @@ function printHeadline({ outputs: [main] }: OpenTool): string {
   return hasChip(main) ? main.text : printOutput(main);
 }
 
-/** A long number is set smaller, since one broken over two lines reads as two numbers. */
-function typeFor({ length }: string): TypeStep {
-  return length <= 7 ? 'result' : length <= 10 ? 'display' : 'title';
+/** Under this width, at normal text size, a long number and the chip no longer share a line. */
+const NARROW_SCREEN = 360;
+
+/** A long number is set smaller, to stay whole and beside its unit. */
+function typeFor({ length }: string, isTight: boolean): TypeStep {
+  const longest = isTight ? { result: 4, display: 6 } : { result: 7, display: 10 };
+  return length <= longest.result ? 'result' : length <= longest.display ? 'display' : 'title';
 }
 
-function Value(): ReactElement {
+function Value({ isTight }: { isTight: boolean }): ReactElement {
   const text = useOpenTool(printHeadline);
   return (
-    <AppText testID="result-value" type={typeFor(text)} style={styles.value}>
+    <AppText testID="result-value" type={typeFor(text, isTight)} style={styles.value}>
       {text}
     </AppText>
   );
@@ -38,6 +43,7 @@ export function Headline(): ReactElement | null {
         chip: hasChip(row) && { output: row.output, unit: row.unit, unitLabel: row.unitLabel },
       },
   );
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN * useTextScale();
   if (!main) return null;
   return (
     <View>
@@ -45,7 +51,7 @@ export function Headline(): ReactElement | null {
         {main.label}
       </AppText>
       <View style={styles.row}>
-        <Value />
+        <Value isTight={isNarrow && !!main.chip} />
         {main.chip && <ResultUnit testID="result-unit" {...main.chip} />}
       </View>
       <LiveLine testID="result-likely" type="row" text={({ outputs }) => outputs[0]?.likely} />

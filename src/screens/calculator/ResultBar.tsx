@@ -10,6 +10,8 @@ import { BarSummary } from './BarSummary';
 
 /** In a window lower than this, the full bar and a keyboard leave no room for the field being typed in. */
 const SHORT_WINDOW = 700;
+/** In one narrower than this, two keys side by side would wrap every line of the summary. */
+const NARROW_WINDOW = 480;
 
 function putKeyboardAway(): void {
   guardTaps();
@@ -26,28 +28,34 @@ interface Props {
 export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const { width, height } = useWindowDimensions();
+  const isShort = height < SHORT_WINDOW;
   const showResult = (): void => {
     putKeyboardAway();
     onShowResult();
   };
-  const key = !isShort && styles.filling;
+  const hasKeysBeside = isShort && onNext !== undefined;
+  const key = !hasKeysBeside && styles.filling;
 
   return (
     <View
       testID="result-bar"
-      style={[styles.bar, isShort && styles.shortBar, { paddingBottom: GAP.tight + (onNext ? 0 : bottom) }]}
+      style={[
+        styles.bar,
+        hasKeysBeside && styles.shortBar,
+        { paddingBottom: GAP.tight + (onNext ? 0 : bottom) },
+      ]}
     >
       <Touch
         surface="bare"
         accessibilityHint="Shows the whole result"
-        style={[styles.summary, isShort && styles.filling]}
+        style={[styles.summary, hasKeysBeside && styles.filling]}
         onPress={showResult}
       >
         <BarSummary isShort={isShort} />
       </Touch>
       {onNext && (
-        <View style={[styles.keys, isShort && styles.closeKeys]}>
+        <View style={[styles.keys, hasKeysBeside && width < NARROW_WINDOW && styles.stackedKeys]}>
           <Touch surface="tonal" style={key} onPress={onNext}>
             <AppText type="compactStrong" tone="brandInk">
               Next
@@ -80,6 +88,6 @@ const useStyles = themedStyles((palette) => ({
   shortBar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GAP.tight },
   summary: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   keys: { flexDirection: 'row', gap: GAP.tight },
-  closeKeys: { gap: GAP.hair },
+  stackedKeys: { flexDirection: 'column', gap: GAP.hair },
   filling: { flex: 1 },
 }));
