@@ -1,6 +1,6 @@
 import { run } from '@tests/support/run';
 
-test.failing.each([
+test.each([
   ['expander', { p1: 1150, t1: 35, p2: 800, sg: 0.8 }, 't1'],
   ['letdown', { p1: 1150, t1: 58, p2: 1100, sg: 0.8 }, 't1'],
   ['linefill', { z: 0.65, sg: 0.065 }, 'sg'],

@@ -18,6 +18,10 @@ testRanges(isentropic, EXPANSION, [
   'checked p1 from 150 to 1415',
   'checked sg from 0.55 to 0.9',
   ['checked inletTpr from 1.05', (tpr) => ({ t1: degFAt(tpr, 0.62) })],
+  [
+    'checked inletTpr from 1.25 when p1 over 700 when sg over 0.72',
+    (tpr, p1, sg) => ({ t1: degFAt(tpr, sg), p1, sg }),
+  ],
   'checked k from 1.25 to 1.35',
   'checked t1 from -75 to 140',
   ['checked t2 from -160', leavingAt],

@@ -7,12 +7,13 @@ import {
   INLET_PRESSURE,
   naturalGasGravity,
   NOT_COMPARED,
+  over,
   reducedTemperature,
   tabled,
   under,
 } from '../declare/ranges';
 import { fahrenheit, rankine } from '../physics';
-import { suttonCriticals } from './sutton';
+import { DENSE, RICH_GAS, suttonCriticals } from './sutton';
 
 interface Expansion {
   /** psia */
@@ -78,6 +79,11 @@ export const isentropic = defineMethod({
     checked(reducedTemperature('inletTpr', 'Inlet Tpr', 'Inlet temperature'), {
       min: 1.05,
       below: 'The inlet is likely to be liquid or close to it, and the result is for gas only.',
+    }),
+    checked(reducedTemperature('inletTpr', 'Inlet Tpr', 'Inlet temperature'), {
+      min: RICH_GAS.tpr,
+      when: [over(INLET_PRESSURE, RICH_GAS.psia), over(GRAVITY, RICH_GAS.sg)],
+      below: DENSE,
     }),
     checked(HEAT_RATIO, {
       min: 1.25,

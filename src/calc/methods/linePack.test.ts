@@ -21,6 +21,7 @@ test('1000 ft of 4.026 in at 500 psig and 60 °F, with Z 0.92', () => {
 });
 
 testRanges(linePack, LINE, [
+  'checked sg from 0.55',
   'checked temperature from -150 to 500',
   ...typedZCases('pressure', 'temperature'),
 ]);

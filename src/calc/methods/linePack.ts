@@ -1,5 +1,5 @@
 import { defineMethod } from '../declare/defineMethod';
-import { GAS_TEMPERATURE } from '../declare/ranges';
+import { GAS_TEMPERATURE, NO_LIGHTER_THAN_METHANE } from '../declare/ranges';
 import { circleArea, scfPerCubicFoot } from '../physics';
 import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from './typedZ';
 
@@ -34,7 +34,7 @@ export const linePack = defineMethod({
       ...testTypedZ(typedZ, sg, pressure, temperature),
     };
   },
-  validity: [GAS_TEMPERATURE, ...TYPED_Z_RANGES],
+  validity: [NO_LIGHTER_THAN_METHANE, GAS_TEMPERATURE, ...TYPED_Z_RANGES],
   constraints: [
     'Gas only, at one pressure and temperature along the line.',
     'Total inventory, including the gas left at zero gauge pressure.',

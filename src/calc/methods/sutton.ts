@@ -31,8 +31,8 @@ export function suttonCriticals(sg: number): CriticalPoint {
 /** Above this gravity and pressure, a gas under this Tpr may be partly liquid. */
 export const RICH_GAS = { sg: 0.72, psia: 700, tpr: 1.25 };
 
-const DENSE =
-  'Gas this dense may be partly liquid, which gravity alone cannot tell, so Z can be far off either way.';
+export const DENSE =
+  'Gas this dense may be partly liquid, which gravity alone cannot tell, so the result can be far off either way.';
 
 const FOR_Z = { only: 'givesZ', scope: 'Where it gives Z.' } as const;
 
@@ -62,7 +62,6 @@ export const sutton = defineMethod({
       min: RICH_GAS.tpr,
       when: [over(PRESSURE, RICH_GAS.psia), over(GRAVITY, RICH_GAS.sg)],
       below: DENSE,
-      ...FOR_Z,
     }),
     checked(quantity('denseZ', 'Estimated Z', 'unitless'), { min: 0.6, below: DENSE, ...FOR_Z }),
     checked(PRESSURE, { max: 3000, above: NOT_COMPARED, ...FOR_Z }),

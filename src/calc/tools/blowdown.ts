@@ -116,7 +116,7 @@ export const blowdown = defineTool({
     const discharge = work.apply(
       orificeDischarge,
       { ...given, volume, z, typedZ: given.z },
-      { ...typedZBlame('t1'), timeConstant: 'orifice' },
+      { ...typedZBlame('t1'), timeConstant: 'orifice', z: given.z === null ? 'p1' : 'z' },
     );
     const friction =
       given.system === 'vessel'

@@ -49,6 +49,7 @@ export const linefill = defineTool({
       { ...given, z, typedZ: given.z },
       typedZBlame('temperature'),
     );
+    if (given.sg === null) work.note('The typed Z is not checked: that needs the gravity.');
     if (given.z === null) {
       work.likely('z', gravityZPlacing(z, sg));
       work.likely('standard', gravityZPlacing(z, sg), (ratio) => standard / ratio);
