@@ -31,6 +31,8 @@ const UNIT_WEIGHT = 0.3;
 
 const once = (terms: string[]): string => [...new Set(terms)].join(' ');
 
+const isNumber = (word: string = ''): boolean => /^\d+$/.test(word);
+
 const termsIn = (texts: readonly string[][]): string => once([...new Set(texts.flat())].flatMap(formsOf));
 
 function fieldsOf(description: Description): Record<Field, string> {
@@ -81,7 +83,7 @@ function readingsOf(word: string, isAlone: boolean): QueryCombination[] {
 
 /** The strictest reading that matches. A word counts for less if many items share it, or if it is a number's unit. */
 function readWord(words: readonly string[], at: number, index: MiniSearch): QueryCombination[] {
-  const weight = /^\d+$/.test(words[at - 1] ?? '') ? UNIT_WEIGHT : 1;
+  const weight = isNumber(words[at - 1]) ? UNIT_WEIGHT : 1;
   for (const reading of readingsOf(words[at] ?? '', words.length === 1)) {
     const items = index.search(reading).length;
     if (items > 0) return [{ queries: [reading], boostTerm: () => weight / Math.sqrt(items) }];
@@ -93,7 +95,8 @@ function readQuery(text: string, index: MiniSearch): QueryCombination {
   const words = wordsOf(text.slice(0, LONGEST_QUERY));
   return {
     queries: [
-      ...words.flatMap((_, at) => readWord(words, at, index)),
+      // Among other words, a number counts only in a phrase, such as "sch 40".
+      ...words.flatMap((word, at) => (isNumber(word) && words.length > 1 ? [] : readWord(words, at, index))),
       once(pairsOf(words)),
       { queries: [joined(words)], fields: ['phrases'] },
     ],

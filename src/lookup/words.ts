@@ -2,11 +2,12 @@ import { stem } from 'porter2';
 
 /** Words that say nothing about what is wanted. */
 const FILLER = new Set(
-  `a about after an and any are as at be before by calc calculate calculation calculator can do does find for from
-  get go going has have how i if in into is it its keep keeps many me much my need needed no not of on or our per should than that the
-  there this through to tool too use used we what whats when where which why will with work you your`.split(
-    /\s+/,
-  ),
+  `
+  a about after an and any are as at be before by calc calculate calculation calculator can check do does
+  find for from get go going has have how i if in into is it its keep keeps many me much my need needed no
+  not of on or our over per should than that the there this through to tool too use used we what whats when
+  where which why will with work you your
+  `.match(/\w+/g),
 );
 
 /** Other ways to write a word that the app uses. */

@@ -6,6 +6,7 @@ export const searching: Journeys = {
     await app.launch('/');
     for (const [phrase, toolId] of [
       ['hydrates', 'hydrate'],
+      ['frozen line', 'hydrate'],
       ['pipe velocity', 'velocity'],
       ['blowdwon valve', 'blowdown'],
       ['sch 40', 'pipe'],

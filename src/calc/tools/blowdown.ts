@@ -18,18 +18,14 @@ export const blowdown = defineTool({
   group: 'pressureTemp',
   name: 'Blowdown time',
   icon: 'timer-sand',
+  // prettier-ignore
   keywords: [
-    'depressure',
-    'depressuring',
-    'depressurize',
-    'depressurise',
-    'depressurization',
-    'bleed down',
-    'vent',
-    'BDV',
-    'ESD',
-    'orifice',
-    'API 521',
+    'depressure', 'depressuring', 'depressurize', 'depressurise', 'depressurization', 'bleed down', 'vent',
+    'BDV', 'ESD', 'orifice', 'API 521', 'blowdown valve', 'blow off', 'bleed off', 'pressure down',
+    'de-pressure', 'depressurizing', 'dump', 'vent time', 'how long', 'duration', 'gas vented', 'emissions',
+    'gas lost', 'emergency shutdown', 'restriction orifice', 'RO', '15 minutes', 'fire case',
+    'pipeline blowdown', 'depress', 'bleed', 'blow', 'leak down', 'drawdown', 'release', 'evacuate',
+    'de-inventory', 'vented volume', 'vent down', 'line friction',
   ],
   choices: [
     {

@@ -86,23 +86,12 @@ export const converter = defineTool({
   group: 'reference',
   name: 'Unit converter',
   icon: 'swap-horizontal',
+  // prettier-ignore
   keywords: [
-    'convert',
-    'conversion',
-    'units',
-    'metric',
-    'gauge',
-    'absolute',
-    'psi',
-    'kPa',
-    'bar',
-    'inH2O',
-    'Celsius',
-    'Fahrenheit',
-    'MMSCFD',
-    'e3m3',
-    'barrels',
-    'density',
+    'convert', 'conversion', 'units', 'metric', 'gauge', 'absolute', 'psi', 'kPa', 'bar', 'inH2O', 'Celsius',
+    'Fahrenheit', 'MMSCFD', 'e3m3', 'barrels', 'density', 'change units', 'imperial', 'SI', 'inches',
+    'inches of water', 'water column', 'mercury', 'mbar', 'vacuum', 'degrees', 'deg', 'centigrade', 'kelvin',
+    'Rankine', 'F to C', 'C to F', 'scf', 'Sm3', 'Mscf', 'Nm3',
   ],
   choices: [
     {

@@ -10,7 +10,12 @@ export const expander = defineTool({
   group: 'pressureTemp',
   name: 'Turboexpander',
   icon: 'fan',
-  keywords: ['expander', 'turbo', 'turbine', 'cryo', 'cryogenic', 'isentropic', 'efficiency'],
+  // prettier-ignore
+  keywords: [
+    'expander', 'turbo', 'turbine', 'cryo', 'cryogenic', 'isentropic', 'efficiency', 'turbo expander',
+    'expansion', 'discharge temperature', 'demethanizer', 'recompressor', 'cold box', 'exp', 'TEX', 'wheel',
+    'guide vanes', 'cryo unit', 'cryo plant',
+  ],
   inputs: [
     input('p1', 'Inlet pressure', 'pressure', [900, 6200]),
     input('t1', 'Inlet temperature', 'temperature', [-30, -35]),

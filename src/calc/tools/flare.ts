@@ -10,7 +10,12 @@ export const flare = defineTool({
   group: 'volumesFlow',
   name: 'Flare tip check',
   icon: 'fire',
-  keywords: ['flare rate', 'flaring', 'Mach', 'stack', 'relief', 'sonic', 'exit velocity', 'API 521'],
+  // prettier-ignore
+  keywords: [
+    'flare rate', 'flaring', 'Mach', 'stack', 'relief', 'sonic', 'exit velocity', 'API 521', 'flare velocity',
+    'tip speed', 'flame', 'lift-off', 'blowout', 'burner', 'flare capacity', 'PSV', 'noise', 'flare header',
+    'flare size', 'flare load', 'smokeless', 'vent stack',
+  ],
   usesAtmosphere: true,
   inputs: [
     input('flow', 'Flare rate', 'standardFlow', [20, 560]),

@@ -25,18 +25,14 @@ export const gas = defineTool({
   group: 'reference',
   name: 'Gas properties',
   icon: 'molecule',
+  // prettier-ignore
   keywords: [
-    'Z factor',
-    'compressibility',
-    'molar mass',
-    'molecular weight',
-    'MW',
-    'specific gravity',
-    'SG',
-    'analysis',
-    'composition',
-    'mixture',
-    'critical',
+    'Z factor', 'compressibility', 'molar mass', 'molecular weight', 'MW', 'specific gravity', 'SG',
+    'analysis', 'composition', 'mixture', 'critical', 'gas gravity', 'gas analysis', 'gas density',
+    'relative density', 'mole weight', 'mole percent', 'supercompressibility', 'deviation factor',
+    'chromatograph', 'GC', 'lab sample', 'components', 'sour gas', 'acid gas', 'helium', 'hydrogen',
+    'gravity', 'spec grav', 'real gas', 'gas mix', 'blend', 'Fpv', 'mole fraction', 'mol%', 'props', 'sample',
+    'CO2', 'H2S',
   ],
   choices: [
     {

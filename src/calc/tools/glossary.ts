@@ -5,7 +5,11 @@ export const glossary = defineTool({
   group: 'reference',
   name: 'Glossary',
   icon: 'book-open-variant',
-  keywords: ['terms', 'definitions', 'dictionary', 'abbreviations', 'acronyms', 'meaning'],
+  // prettier-ignore
+  keywords: [
+    'terms', 'definitions', 'dictionary', 'abbreviations', 'acronyms', 'meaning', 'define', 'terminology',
+    'jargon', 'vocabulary', 'stands for', 'explain', 'look up', 'words', 'help', 'lingo',
+  ],
   inputs: [],
   outputs: [],
   methods: () => [],

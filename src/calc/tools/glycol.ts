@@ -18,7 +18,11 @@ export const glycol = defineTool({
   group: 'hydrates',
   name: 'Ethylene glycol injection',
   icon: 'flask-outline',
-  keywords: ['MEG', 'EG', 'monoethylene', 'lean', 'rich', ...INHIBITOR_KEYWORDS],
+  // prettier-ignore
+  keywords: [
+    'MEG', 'EG', 'monoethylene', 'lean', 'rich', 'glycol pump', 'glycol circulation', 'reboiler', 'gpm',
+    'TEG', 'DEG', 'regen', ...INHIBITOR_KEYWORDS,
+  ],
   inputs: [
     ...LINE_INPUTS,
     input('lean', 'Lean glycol strength', 'weightPercent', 80),

@@ -19,7 +19,14 @@ export const hydrate = defineTool({
   group: 'hydrates',
   name: 'Hydrate temperature',
   icon: 'snowflake-thermometer',
-  keywords: ['freeze-off', 'freeze-up', 'freezing', 'ice', 'plug', 'formation', 'hydrate point', 'Katz'],
+  // prettier-ignore
+  keywords: [
+    'freeze-off', 'freeze-up', 'freezing', 'ice', 'plug', 'formation', 'hydrate point', 'Katz', 'frozen line',
+    'froze', 'freeze point', 'iced up', 'plugged line', 'blockage', 'slush', 'frost', 'winter',
+    'cold weather', 'hydrate curve', 'hydrate risk', 'ice in line', 'line freezing', 'frozen pipe',
+    'well freezing', 'icy', 'blocked', 'clogged', 'cold snap', 'ambient', 'overnight', 'frozen',
+    'freeze line',
+  ],
   inputs: [
     input('pressure', 'Pressure', 'pressure', [600, 4000]),
     gravityInput(0.65),

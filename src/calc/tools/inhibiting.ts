@@ -9,14 +9,11 @@ import { bukacek } from '../methods/bukacek';
 import { towlerMokhatab } from '../methods/towlerMokhatab';
 
 /** What the methanol and glycol tools share: how much depression the line needs, and for how much water. */
+// prettier-ignore
 export const INHIBITOR_KEYWORDS = [
-  'inhibitor',
-  'hydrate',
-  'freeze-off',
-  'dose',
-  'dosing',
-  'pump rate',
-  'depression',
+  'inhibitor', 'hydrate', 'freeze-off', 'dose', 'dosing', 'pump rate', 'depression', 'injection rate',
+  'inhibit', 'prevent hydrates', 'antifreeze', 'condensed water', 'water content', 'hydrate prevention',
+  'stop hydrates',
 ];
 
 export const LINE_INPUTS = [

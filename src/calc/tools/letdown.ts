@@ -36,16 +36,14 @@ export const letdown = defineTool({
   group: 'pressureTemp',
   name: 'Joule–Thomson letdown',
   icon: 'valve',
+  // prettier-ignore
   keywords: [
-    'JT',
-    'choke',
-    'valve',
-    'regulator',
-    'pressure drop',
-    'pressure cut',
-    'throttle',
-    'cooling',
-    'MDMT',
+    'JT', 'choke', 'valve', 'regulator', 'pressure drop', 'pressure cut', 'throttle', 'cooling', 'MDMT',
+    'JT valve', 'control valve', 'PCV', 'throttling', 'pressure reduction', 'reducing station',
+    'temperature drop', 'downstream', 'regulator freezing', 'valve freezing', 'auto-refrigeration',
+    'line heater', 'brittle', 'cold steel', 'expansion valve', 'reg', 'PRV', 'reducer', 'valve frost',
+    'sweating', 'wellhead', 'pressure loss', 'delta P', 'dP', 'LTS', 'Thompson', 'valve icing',
+    'temperature loss', 'choking', 'choke back', 'chill down',
   ],
   inputs: [
     input('p1', 'Inlet pressure', 'pressure', [800, 5500]),

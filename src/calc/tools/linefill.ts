@@ -13,7 +13,13 @@ export const linefill = defineTool({
   group: 'volumesFlow',
   name: 'Line fill',
   icon: 'pipe',
-  keywords: ['line pack', 'pipeline', 'pipe volume', 'inventory', 'gas loss'],
+  // prettier-ignore
+  keywords: [
+    'line pack', 'pipeline', 'pipe volume', 'inventory', 'gas loss', 'line volume', 'pipeline volume',
+    'gas in the line', 'gas in pipe', 'pipe capacity', 'pipe contents', 'holds', 'packing', 'pressure up',
+    'hydrotest', 'stored gas', 'volume of pipe', 'pack', 'gas inventory', 'line capacity', 'pipe fill',
+    'miles of pipe', 'segment', 'pig run', 'gallons per foot', 'displacement', 'barrels per mile', 'gas held',
+  ],
   inputs: [
     input('id', 'Inside diameter', 'diameter', [4.026, 102]),
     input('length', 'Length', 'lineLength', [1000, 300]),

@@ -26,7 +26,13 @@ export const methanol = defineTool({
   group: 'hydrates',
   name: 'Methanol injection',
   icon: 'water-plus-outline',
-  keywords: ['MeOH', 'alcohol', ...INHIBITOR_KEYWORDS],
+  // prettier-ignore
+  keywords: [
+    'MeOH', 'alcohol', 'meth', 'methyl', 'methanol pump', 'chemical injection', 'chemical pump', 'dosage',
+    'thaw', 'drip', 'quarts', 'strokes', 'vapour loss', 'condensate', 'Nielsen–Bucklin', 'gallons per day',
+    'litres per day', 'gal/d', 'gpd', 'alky', 'injection pump', 'Texsteam', 'chemical', 'tote', 'treat',
+    'water in gas', ...INHIBITOR_KEYWORDS,
+  ],
   inputs: [
     ...LINE_INPUTS,
     input('lean', 'Methanol strength', 'weightPercent', 100),

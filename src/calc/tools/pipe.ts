@@ -17,7 +17,13 @@ export const pipe = defineTool({
   group: 'reference',
   name: 'Pipe schedule',
   icon: 'circle-double',
-  keywords: ['NPS', 'Sch', 'ID', 'OD', 'wall thickness', 'pipe size', 'dimensions', 'bore', 'weight'],
+  // prettier-ignore
+  keywords: [
+    'NPS', 'Sch', 'ID', 'OD', 'wall thickness', 'pipe size', 'dimensions', 'bore', 'weight', 'pipe diameter',
+    'inside diameter', 'internal diameter', 'outer diameter', 'inch pipe', 'piping', 'pipe chart',
+    'pipe table', 'pipe spec', 'nominal bore', 'DN', 'extra heavy', 'extra strong', 'standard wall',
+    'stainless', 'weight per foot', 'diameter', 'thickness', 'wall', 'tubing', 'XH', 'cross section',
+  ],
   diagram: 'pipe',
   choices: [
     {

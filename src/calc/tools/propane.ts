@@ -20,7 +20,13 @@ export const propane = defineTool({
   group: 'pressureTemp',
   name: 'Propane refrigeration',
   icon: 'snowflake',
-  keywords: ['chiller', 'refrig', 'fridge', 'refrigerant', 'C3', 'duty', 'evaporator', 'tons', 'circulation'],
+  // prettier-ignore
+  keywords: [
+    'chiller', 'refrig', 'fridge', 'refrigerant', 'C3', 'duty', 'evaporator', 'tons', 'circulation',
+    'refrigeration load', 'cooling load', 'heat load', 'heat duty', 'chill', 'kettle', 'boil-off',
+    'economizer', 'propane loop', 'Btu', 'tonnage', 'refer unit', 'reefer', 'R-290', 'MRU', 'condenser',
+    'suction pressure',
+  ],
   usesAtmosphere: true,
   choices: [
     {

@@ -11,18 +11,12 @@ export const purge = defineTool({
   group: 'pressureTemp',
   name: 'Nitrogen purge',
   icon: 'gas-cylinder',
+  // prettier-ignore
   keywords: [
-    'N2',
-    'purging',
-    'inert',
-    'inerting',
-    'sweep',
-    'oxygen',
-    'O2',
-    'air free',
-    'gas free',
-    'LEL',
-    'cycles',
+    'N2', 'purging', 'inert', 'inerting', 'sweep', 'oxygen', 'O2', 'air free', 'gas free', 'LEL', 'cycles',
+    'nitrogen bottles', 'displace air', 'blanket', 'pad', 'flush', 'hot work', 'startup', 'explosive',
+    'flammable', 'pressure swing', 'purity', 'impurity', 'nitro', 'cylinders', 'six pack', 'truck',
+    'commissioning', 'hydrocarbon free', 'entry',
   ],
   usesAtmosphere: true,
   choices: [

@@ -13,7 +13,13 @@ export const velocity = defineTool({
   group: 'volumesFlow',
   name: 'Gas velocity',
   icon: 'speedometer',
-  keywords: ['erosion', 'erosional', 'speed', 'API 14E', 'line size', 'max flow', 'C factor'],
+  // prettier-ignore
+  keywords: [
+    'erosion', 'erosional', 'speed', 'API 14E', 'line size', 'max flow', 'C factor', 'pipe velocity',
+    'line velocity', 'how fast', 'line sizing', 'pipe sizing', 'undersized', 'too small', 'flow capacity',
+    'throughput', 'pipe flow', 'fps', 'feet per second', 'wear', 'washout', 'ft/s', 'm/s', 'fast', 'max rate',
+    'carry', 'gas flow', 'size for flow', 'flow rate', 'line speed', 'sand',
+  ],
   inputs: [
     input('flow', 'Gas flow', 'standardFlow', [20, 560]),
     input('id', 'Inside diameter', 'diameter', [6.065, 154]),

@@ -14,16 +14,13 @@ export const vessel = defineTool({
   group: 'volumesFlow',
   name: 'Vessel volume',
   icon: 'storage-tank-outline',
+  // prettier-ignore
   keywords: [
-    'KO drum',
-    'knockout',
-    'separator',
-    'scrubber',
-    'tank',
-    'bullet',
-    'accumulator',
-    'level',
-    'inventory',
+    'KO drum', 'knockout', 'separator', 'scrubber', 'tank', 'bullet', 'accumulator', 'level', 'inventory',
+    'tank gauge', 'tank level', 'tank volume', 'gauging', 'strapping', 'dip', 'sight glass',
+    'level transmitter', 'span', 'slug catcher', 'surge drum', 'flash tank', 'tower', 'storage', 'ullage',
+    'outage', 'innage', 'percent full', 'liquid inventory', 'capacity', 'drum', 'pot', 'sump', 'tank chart',
+    'level gauge', 'how full', 'contactor', 'treater', 'dished', 'liquid height',
   ],
   diagram: 'vessel',
   choices: [
