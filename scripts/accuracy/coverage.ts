@@ -1,55 +1,52 @@
-import type { FitId } from '@/domain/studies';
-import type { Fitted } from './fit';
+import meanBy from 'lodash/meanBy';
+import type { Verdict } from './fit';
+import { widePoints, type Point } from './points';
 import { overreaches } from './reach';
-import { WIDE_TABLES, widePoints, type WideName } from './wideTables';
+import { WIDE_TABLES, type WideName, type WideTable } from './wideTables';
 
 const LEAST_HELD_PERCENT = 95;
 
-/** How the likely range does over one table. */
-export interface Coverage {
-  name: string;
-  unit: string;
-  rows: number;
+type Verdicts = ReadonlyMap<Point, Verdict>;
+
+interface Holding {
   heldPercent: number;
   width: number;
-  maxWidth: number;
-  flaggedPercent: number;
-  maxFlaggedPercent: number;
-  faults: string[];
 }
 
-export function coverageOf(name: WideName, fitted: Record<FitId, Fitted>): Coverage {
-  const { maxWidth, maxFlaggedPercent } = WIDE_TABLES[name];
-  const points = widePoints(name);
-  const fits = [...new Set(points.flatMap(({ placing }) => placing?.fit ?? []))].map((id) => fitted[id]);
-  const unflagged = points.filter(({ isFlagged }) => !isFlagged).length;
-  // An unflagged row with no range counts as a miss.
-  const overall = (key: 'heldPercent' | 'width'): number =>
-    fits.reduce((sum, fit) => sum + fit[key] * fit.rows, 0) / unflagged;
-  const [heldPercent, width] = [overall('heldPercent'), overall('width')];
-  const flaggedPercent = 100 * (1 - unflagged / points.length);
-  const faults = [
-    ...(heldPercent >= LEAST_HELD_PERCENT ? [] : ['the likely range holds too few unseen answers']),
-    ...(width <= maxWidth ? [] : ['the likely range is too wide']),
-    ...(flaggedPercent <= maxFlaggedPercent ? [] : ['too many rows are flagged']),
-    ...overreaches(name),
-  ];
+/** Over the unflagged points. One with no range counts as a miss. */
+export function holdingOf(points: readonly Point[], verdicts: Verdicts): Holding {
+  const unflagged = points.filter(({ isFlagged }) => !isFlagged);
+  const judged = unflagged.flatMap((point) => verdicts.get(point) ?? []);
   return {
-    name,
-    unit: fits[0]?.fit.isRatio ? '%' : '°F',
-    rows: points.length,
-    heldPercent,
-    width,
-    maxWidth,
-    flaggedPercent,
-    maxFlaggedPercent,
-    faults,
+    heldPercent: (100 * judged.filter(({ isHeld }) => isHeld).length) / unflagged.length,
+    width: meanBy(judged, 'width'),
   };
 }
 
-/** Each fit must hold on its own too, so that a small one cannot hide behind a large one. */
-export function weakFits(fitted: Record<FitId, Fitted>): string[] {
-  return Object.entries(fitted).flatMap(([id, { heldPercent }]) =>
-    heldPercent >= LEAST_HELD_PERCENT ? [] : `${id}: its likely range holds too few unseen answers.`,
-  );
+export function holdsTooFew({ heldPercent }: Holding): string[] {
+  return heldPercent >= LEAST_HELD_PERCENT ? [] : ['the likely range holds too few unseen answers'];
+}
+
+/** How the likely range does over one table. */
+export interface Coverage extends Holding, WideTable {
+  name: WideName;
+  unit: string;
+  rows: number;
+  flaggedPercent: number;
+  faults: string[];
+}
+
+export function coverageOf(name: WideName, verdicts: Verdicts): Coverage {
+  const table: WideTable = WIDE_TABLES[name];
+  const points = widePoints(name);
+  const holding = holdingOf(points, verdicts);
+  const flaggedPercent = 100 * meanBy(points, ({ isFlagged }) => Number(isFlagged));
+  const faults = [
+    ...holdsTooFew(holding),
+    ...(holding.width <= table.maxWidth ? [] : ['the likely range is too wide']),
+    ...(flaggedPercent <= table.maxFlaggedPercent ? [] : ['too many rows are flagged']),
+    ...overreaches(name),
+  ];
+  const unit = table.reference.endsWith('_f') ? '°F' : '%';
+  return { ...table, ...holding, name, unit, rows: points.length, flaggedPercent, faults };
 }

@@ -1,3 +1,6 @@
+import range from 'lodash/range';
+import reject from 'lodash/reject';
+import sumBy from 'lodash/sumBy';
 import { cornersAround, likelyRange, type LikelyFit } from '@/domain/likelyFit';
 import type { Interval } from '@/domain/result';
 import type { Point } from './points';
@@ -13,6 +16,7 @@ export interface FitPlan {
 
 /** An unflagged answer, with the error that would turn it into its reference. */
 interface Miss {
+  point: Point;
   at: readonly number[];
   error: number;
 }
@@ -21,20 +25,20 @@ const FOLDS = 5;
 /** A corner with less weight of rows than this cannot show its own tails. */
 const FEW_ROWS = 15;
 const SIGMAS = 3;
-
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+/** A corner with fewer rows near it than this takes the whole table's bounds. */
+const NEXT_TO_NO_ROWS = 10;
 
 function missesOf(points: readonly Point[], isRatio: boolean): Miss[] {
-  return points.flatMap(({ isFlagged, estimate, reference, placing }) =>
-    isFlagged || estimate === null || !placing
-      ? []
-      : { at: placing.at, error: isRatio ? reference / estimate : reference - estimate },
-  );
+  return points.flatMap((point) => {
+    const { isFlagged, estimate, reference, placing } = point;
+    if (isFlagged || estimate === null || !placing) return [];
+    return { point, at: placing.at, error: isRatio ? reference / estimate : reference - estimate };
+  });
 }
 
 /** The errors that bound a corner's rows, each weighted by how near it lies. */
 function bounds(near: { error: number; share: number }[], tail: number): Interval {
-  const weight = sum(near.map(({ share }) => share));
+  const weight = sumBy(near, 'share');
   const sorted = [...near].sort((a, b) => a.error - b.error);
   const past = (rows: typeof near): number => {
     let passed = 0;
@@ -42,9 +46,8 @@ function bounds(near: { error: number; share: number }[], tail: number): Interva
   };
   const [low, high] = [past(sorted), past(sorted.reverse())];
   if (weight >= FEW_ROWS) return { low, high };
-  const mean = sum(near.map(({ error, share }) => error * share)) / weight;
-  const spread =
-    SIGMAS * Math.sqrt(sum(near.map(({ error, share }) => share * (error - mean) ** 2)) / weight);
+  const mean = sumBy(near, ({ error, share }) => error * share) / weight;
+  const spread = SIGMAS * Math.sqrt(sumBy(near, ({ error, share }) => share * (error - mean) ** 2) / weight);
   return { low: Math.min(low, mean - spread), high: Math.max(high, mean + spread) };
 }
 
@@ -56,9 +59,8 @@ function fitTo(misses: readonly Miss[], { knots, tail, allowance }: FitPlan, isR
     for (const { index, share } of cornersAround(knots, at))
       if (share > 0) near[index]?.push({ error, share: share * share });
   }
-  // A corner with next to no rows takes the whole table's bounds.
   const whole = misses.map(({ error }) => ({ error, share: 1 }));
-  const corners = near.map((rows) => bounds(rows.length < 10 ? whole : rows, tail));
+  const corners = near.map((rows) => bounds(rows.length < NEXT_TO_NO_ROWS ? whole : rows, tail));
   const rounded = (error: number): number => Number(error.toFixed(isRatio ? 4 : 1)) || 0;
   return {
     isRatio,
@@ -68,31 +70,26 @@ function fitTo(misses: readonly Miss[], { knots, tail, allowance }: FitPlan, isR
   };
 }
 
-export interface Fitted {
-  fit: LikelyFit;
-  /** Over the unflagged rows, each judged by a fit to the other four fifths of them. */
-  heldPercent: number;
+/** How a point fared under a fit to the other four fifths of the points. */
+export interface Verdict {
+  isHeld: boolean;
+  /** In °F, or in percent of the estimate. */
   width: number;
-  rows: number;
 }
 
-export function fitAndCheck(points: readonly Point[], plan: FitPlan, isRatio: boolean): Fitted {
+export function fitAndJudge(
+  points: readonly Point[],
+  plan: FitPlan,
+  isRatio: boolean,
+): { fit: LikelyFit; verdicts: [Point, Verdict][] } {
   const misses = missesOf(points, isRatio);
-  const unseen = Array.from({ length: FOLDS }, (_, fold) => {
-    const fit = fitTo(
-      misses.filter((__, row) => row % FOLDS !== fold),
-      plan,
-      isRatio,
-    );
-    return misses
-      .filter((__, row) => row % FOLDS === fold)
-      .map(({ at, error }) => ({ error, ...likelyRange(fit, at, isRatio ? 1 : 0) }));
-  }).flat();
-  return {
-    fit: fitTo(misses, plan, isRatio),
-    heldPercent:
-      (100 * unseen.filter(({ error, low, high }) => error >= low && error <= high).length) / unseen.length,
-    width: ((isRatio ? 100 : 1) * sum(unseen.map(({ low, high }) => high - low))) / unseen.length,
-    rows: unseen.length,
-  };
+  const verdicts = range(FOLDS).flatMap((fold) => {
+    const isUnseen = (_: Miss, row: number): boolean => row % FOLDS === fold;
+    const fit = fitTo(reject(misses, isUnseen), plan, isRatio);
+    return misses.filter(isUnseen).map(({ point, at, error }): [Point, Verdict] => {
+      const { low, high } = likelyRange(fit, at, isRatio ? 1 : 0);
+      return [point, { isHeld: error >= low && error <= high, width: (isRatio ? 100 : 1) * (high - low) }];
+    });
+  });
+  return { fit: fitTo(misses, plan, isRatio), verdicts };
 }

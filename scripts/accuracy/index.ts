@@ -4,8 +4,8 @@ import { parseArgs } from 'node:util';
 import mapValues from 'lodash/mapValues';
 import { format, resolveConfig } from 'prettier';
 import { findStudy, type FitId, type StudyId } from '@/domain/studies';
-import { coverageOf, weakFits } from './coverage';
-import { fitAndCheck } from './fit';
+import { coverageOf, holdingOf, holdsTooFew } from './coverage';
+import { fitAndJudge } from './fit';
 import { FIT_PLANS } from './fitPlans';
 import { coverageTable, figuresTable } from './markdown';
 import { missedTargets, rounded, score } from './score';
@@ -24,19 +24,20 @@ async function main(): Promise<void> {
   const { check } = parseArgs({ options: { check: { type: 'boolean' } } }).values;
   const trials = runTrials();
   const fitted = mapValues(FIT_PLANS, (plan, id) =>
-    fitAndCheck(trials[id as FitId].points, plan, findStudy(id as FitId).measure === 'percent'),
+    fitAndJudge(trials[id as FitId].points, plan, findStudy(id as FitId).measure === 'percent'),
   );
-  const coverage = Object.keys(WIDE_TABLES).map((name) => coverageOf(name as WideName, fitted));
-  const faults = [
-    ...weakFits(fitted),
-    ...coverage.flatMap((table) => table.faults.map((fault) => `${table.name}: ${fault}.`)),
-  ];
+  const verdicts = new Map(Object.values(fitted).flatMap((each) => each.verdicts));
+  const coverage = Object.keys(WIDE_TABLES).map((name) => coverageOf(name as WideName, verdicts));
+  const faults = coverage.flatMap((table) => table.faults.map((fault) => `${table.name}: ${fault}.`));
 
   const studies = Object.entries(trials).map(([id, trial]) => {
     const { subject, measure } = findStudy(id as StudyId);
     const figures = score(trial.points, measure);
-    faults.push(...missedTargets(trial, figures).map((miss) => `${subject}: ${miss}.`));
-    const { heldPercent, width } = id in fitted ? fitted[id as FitId] : {};
+    // Each fit must hold on its own too, so that a small one cannot hide behind a large one.
+    const holding = id in fitted ? holdingOf(trial.points, verdicts) : undefined;
+    const misses = [...missedTargets(trial, figures), ...(holding ? holdsTooFew(holding) : [])];
+    faults.push(...misses.map((miss) => `${subject}: ${miss}.`));
+    const { heldPercent, width } = holding ?? {};
     return {
       id,
       subject,

@@ -1,15 +1,16 @@
 import { bukacek } from '@/calc/methods/bukacek';
 import { moshfeghian } from '@/calc/methods/moshfeghian';
 import type { ToolResult } from '@/domain/result';
-import { psia, run } from '@tests/support/run';
+import { run } from '@tests/support/run';
 import { runMethod } from '@tests/support/runMethod';
 import type { Row } from '../../reference/table';
-import { point, type Point } from './points';
+import { pointOf, type Point } from './points';
+import type { Comparison } from './wideTables';
 
 const NO_LINE = { pressure: '', flow: '', lean: 100 };
 
 /** The depression for which the app prescribes the row's strength, beside the one that the strength delivers. */
-export function inhibitorPoint(row: Row, strength: 'wtPct' | 'strength' = 'wtPct'): Point {
+function inhibitorPoint(row: Row, strength: 'wtPct' | 'strength'): Point {
   const tool = row.text('inhibitor') === 'methanol' ? 'methanol' : 'glycol';
   const ask = (depression: number): ToolResult => run(tool, { ...NO_LINE, depression });
   let [low, high] = [0, 300];
@@ -25,6 +26,10 @@ export function inhibitorPoint(row: Row, strength: 'wtPct' | 'strength' = 'wtPct
     estimate: low,
     reference: row.number('depression_f'),
   };
+}
+
+export function hammerschmidtPoints(rows: Row[], inhibitor: string): Point[] {
+  return rows.filter((row) => row.text('inhibitor') === inhibitor).map((row) => inhibitorPoint(row, 'wtPct'));
 }
 
 /** Nielsen–Bucklin takes over at about 27 wt%. */
@@ -62,15 +67,21 @@ export function vapourLossPoint(row: Row): Point {
 const METHANOL_LB_PER_GAL = 6.607;
 
 /** The whole job for 1 MMSCFD of gas that was saturated upstream, with no other water. */
+const DOSE: Comparison = {
+  tool: 'methanol',
+  output: 'total',
+  reference: 'methanol_lb_mmscf',
+  columns: {
+    pressure: 'p2_psia',
+    temperature: 't2_f',
+    sg: 'sg',
+    inletTemp: 't1_f',
+    inletPressure: 'p1_psia',
+  },
+  fixed: { flow: 1, water: 0 },
+};
+
 export function dosePoint(row: Row): Point {
-  const result = run('methanol', {
-    pressure: psia(row.number('p2_psia')),
-    temperature: row.number('t2_f'),
-    sg: row.number('sg'),
-    flow: 1,
-    water: 0,
-    inletTemp: row.number('t1_f'),
-    inletPressure: psia(row.number('p1_psia')),
-  });
-  return point(result, row.number('methanol_lb_mmscf') / METHANOL_LB_PER_GAL);
+  const point = pointOf(DOSE, row);
+  return { ...point, reference: point.reference / METHANOL_LB_PER_GAL };
 }

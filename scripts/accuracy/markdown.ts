@@ -32,7 +32,7 @@ export function figuresTable(studies: Scored[]): string {
     ];
   });
   return table(
-    ['Estimate', 'Points', 'Flagged', 'Mean error', 'Worst, each way', 'Bias', 'Rule of thumb'],
+    ['Estimate', 'Points', 'Flagged', 'Mean error', 'Errors run from', 'Bias', 'Rule of thumb'],
     rows,
   );
 }

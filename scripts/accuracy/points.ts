@@ -1,7 +1,9 @@
-import type { ToolResult } from '@/domain/result';
+import memoize from 'lodash/memoize';
+import { assess } from '@/calc/assess';
 import type { Placing } from '@/domain/studies';
-import { psia, run, type Fields } from '@tests/support/run';
-import type { Row } from '../../reference/table';
+import { formOf, type Fields } from '@tests/support/run';
+import { readTable, type Row } from '../../reference/table';
+import { fieldsOf, WIDE_TABLES, type Comparison, type WideName } from './wideTables';
 
 /** The engine's answer beside a reference answer. */
 export interface Point {
@@ -14,43 +16,19 @@ export interface Point {
   placing?: Placing;
 }
 
-export function point(result: ToolResult, reference: number, more?: Partial<Point>): Point {
+export function pointOf(comparison: Comparison, row: Row, more?: Fields): Point {
+  const { tool, output, reference, ruleOfThumb } = comparison;
+  const { outputs, outside, spreads } = assess(formOf(tool, { ...fieldsOf(comparison, row), ...more }));
   return {
-    isFlagged: result.outOfRange.length > 0,
-
-    estimate: result.value,
-    reference,
-    ...more,
+    isFlagged: outside.length > 0,
+    estimate: outputs[output] ?? null,
+    reference: row.number(reference),
+    ruleOfThumb: ruleOfThumb?.(row),
+    placing: spreads.find((spread) => spread.output === output),
   };
 }
 
-export function hydratePoint(row: Row): Point {
-  const pressure = row.number('p_psia');
-  const result = run('hydrate', { pressure: psia(pressure), sg: row.number('sg') });
-  return point(result, row.number('t_f'), { ruleOfThumb: 8.9 * pressure ** 0.285 });
-}
-
-export function blowdownFields(row: Row): Fields {
-  return {
-    volume: row.number('volume_ft3'),
-    orifice: row.number('orifice_in'),
-    p1: psia(row.number('p0_psia')),
-    t1: row.number('t0_F'),
-    target: psia(row.number('target_psia')),
-    back: psia(row.number('back_psia')),
-    ...Object.fromEntries(['sg', 'k', 'cd', 'z'].map((key) => [key, row.number(key)])),
-  };
-}
-
-export function blowdownPoint(row: Row, column: string, fields: Fields): Point {
-  return point(run('blowdown', { ...blowdownFields(row), ...fields }), row.number(column));
-}
-
-export function propanePoint(row: Row): Point {
-  const result = run('propane', {
-    evaporator: row.number('t_evap_F'),
-    liquid: row.number('t_liquid_F'),
-    duty: row.number('duty_btu_h') / 1e6,
-  });
-  return point(result, row.number('ref_circulation_lb_h'), { estimate: result.outputs.circulation });
-}
+/** The same objects each time, so that a table can look up how its points fared in a fit. */
+export const widePoints = memoize((name: WideName): Point[] =>
+  readTable(`wide/${name}`).map((row) => pointOf(WIDE_TABLES[name], row)),
+);

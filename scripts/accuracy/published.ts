@@ -1,36 +1,45 @@
 /** Scores other people's measurements, from a folder outside the project. docs/accuracy.md names the files. */
-import { readTable, type Row } from '../../reference/table';
-import { inhibitorPoint } from './inhibitorPoints';
+import { readTable } from '../../reference/table';
+import { deepMethanolPoints, hammerschmidtPoints } from './inhibitorPoints';
 import { figuresTable, type Scored } from './markdown';
-import { blowdownPoint, hydratePoint, type Point } from './points';
+import { pointOf, type Point } from './points';
 import { rounded, score } from './score';
+import { WIDE_TABLES, type Comparison } from './wideTables';
 
 const [folder] = process.argv.slice(2);
 if (!folder) throw new Error('Usage: npm run accuracy:published -- <folder>');
+
+const BLOWDOWN: Comparison = {
+  ...WIDE_TABLES.blowdown,
+  reference: 'measured_s',
+  columns: {
+    ...WIDE_TABLES.blowdown.columns,
+    p1: 'p0_psia',
+    t1: 't0_F',
+    back: 'back_psia',
+    k: 'k',
+    cd: 'cd',
+    z: 'z',
+  },
+};
 
 function scored(subject: string, measure: Scored['measure'], points: Point[]): Scored {
   return { subject, measure, figures: rounded(score(points, measure)) };
 }
 
-const inhibitorRows = (name: string): Row[] =>
-  readTable('inhibitor_measured', folder).filter((row) => row.text('inhibitor') === name);
-const blowdown = readTable('blowdown_measured', folder).map((row) => blowdownPoint(row, 'measured_s', {}));
+const hydrates = (name: string): Point[] =>
+  readTable(name, folder).map((row) => pointOf(WIDE_TABLES.hydrate, row));
+const inhibitors = readTable('inhibitor_measured', folder);
+const blowdown = readTable('blowdown_measured', folder).map((row) => pointOf(BLOWDOWN, row));
 const ignoringFlags = (point: Point): Point => ({ ...point, isFlagged: false });
 
 console.log(
   figuresTable([
-    scored('Hydrate, chart readings', 'difference', readTable('hydrate_chart', folder).map(hydratePoint)),
-    scored('Hydrate, measured', 'difference', readTable('hydrate_measured', folder).map(hydratePoint)),
-    scored(
-      'Methanol, measured',
-      'difference',
-      inhibitorRows('methanol').map((row) => inhibitorPoint(row)),
-    ),
-    scored(
-      'Glycol, measured',
-      'difference',
-      inhibitorRows('EG').map((row) => inhibitorPoint(row)),
-    ),
+    scored('Hydrate, chart readings', 'difference', hydrates('hydrate_chart')),
+    scored('Hydrate, measured', 'difference', hydrates('hydrate_measured')),
+    scored('Methanol by Hammerschmidt, measured', 'difference', hammerschmidtPoints(inhibitors, 'methanol')),
+    scored('Methanol by Nielsen–Bucklin, measured', 'difference', deepMethanolPoints(inhibitors)),
+    scored('Glycol, measured', 'difference', hammerschmidtPoints(inhibitors, 'EG')),
     scored('Isothermal blowdown, measured', 'percent', blowdown),
     scored('The same, counting flagged points too', 'percent', blowdown.map(ignoringFlags)),
   ]),

@@ -1,9 +1,8 @@
+import average from 'lodash/mean';
 import type { Study, StudyFigures } from '@/domain/studies';
 import { roundToFigures } from '@/format/number';
 import type { Point } from './points';
 import type { Trial } from './trials';
-
-const average = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Unrounded. A missing answer counts as NaN, which no target accepts. */
 export function score(points: Point[], measure: Study['measure']): StudyFigures {

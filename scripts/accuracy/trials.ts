@@ -3,12 +3,12 @@ import { readTable } from '../../reference/table';
 import {
   deepMethanolPoints,
   dosePoint,
-  inhibitorPoint,
+  hammerschmidtPoints,
   vapourLossPoint,
   waterPoint,
 } from './inhibitorPoints';
-import { propanePoint, type Point } from './points';
-import { widePoints } from './wideTables';
+import { pointOf, widePoints, type Point } from './points';
+import { WIDE_TABLES, type Comparison } from './wideTables';
 
 export interface Trial {
   points: Point[];
@@ -16,6 +16,13 @@ export interface Trial {
   band?: readonly [number, number];
   maxMean?: number;
 }
+
+const PROPANE: Comparison = {
+  tool: 'propane',
+  output: 'circulation',
+  reference: 'ref_circulation_lb_h',
+  columns: { evaporator: 't_evap_F', liquid: 't_liquid_F' },
+};
 
 const placedIn = (fit: FitId, points: Point[]): Trial => ({
   points: points.filter(({ placing }) => placing?.fit === fit),
@@ -25,11 +32,11 @@ const placedIn = (fit: FitId, points: Point[]): Trial => ({
 export function runTrials(): Record<StudyId, Trial> {
   const inhibitors = readTable('inhibitor');
   const inhibitor = (name: string): Trial => ({
-    points: inhibitors.filter((row) => row.text('inhibitor') === name).map((row) => inhibitorPoint(row)),
+    points: hammerschmidtPoints(inhibitors, name),
     band: [-5, 5],
   });
   const water = readTable('water');
-  const analyses = widePoints('z_analysis');
+  const analyses = [...widePoints('z_analysis'), ...widePoints('z_blends')];
 
   return {
     hydrate: { points: widePoints('hydrate') },
@@ -43,9 +50,18 @@ export function runTrials(): Record<StudyId, Trial> {
     letdown: { points: widePoints('letdown') },
     expander: { points: widePoints('expander') },
     blowdownIsothermal: { points: widePoints('blowdown') },
-    blowdownAdiabatic: { points: widePoints('blowdown', { mode: 'adiabatic' }) },
+    blowdownAdiabatic: {
+      points: readTable('wide/blowdown').map((row) =>
+        pointOf(WIDE_TABLES.blowdown, row, { mode: 'adiabatic' }),
+      ),
+    },
     pipeline: { points: widePoints('pipeline'), maxMean: 5 },
-    propane: { points: readTable('propane').map(propanePoint), band: [-0.5, 0.5] },
+    propane: {
+      points: readTable('propane').map((row) =>
+        pointOf(PROPANE, row, { duty: row.number('duty_btu_h') / 1e6 }),
+      ),
+      band: [-0.5, 0.5],
+    },
     chiller: { points: widePoints('chiller') },
     zKareem: placedIn('zKareem', analyses),
     zVirial: placedIn('zVirial', analyses),

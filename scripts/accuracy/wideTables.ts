@@ -1,12 +1,11 @@
-import { assess } from '@/calc/assess';
 import type { ToolId } from '@/calc/tools';
-import { GAS_COMPONENTS } from '@/domain/gasComponents';
-import { formOf, psia, type Fields } from '@tests/support/run';
-import { readTable, type Row } from '../../reference/table';
-import type { Point } from './points';
+import { GAS_COMPONENTS, MINOR_COMPONENTS } from '@/domain/gasComponents';
+import type { Fields } from '@tests/support/run';
+import { fieldsIn } from '@tests/support/tableRows';
+import type { Row } from '../../reference/table';
 
-/** A reference table that spans a method's whole unflagged region, and so can carry a likely range. */
-export interface WideTable {
+/** How a table's rows are put to a tool. */
+export interface Comparison {
   tool: ToolId;
   /** The output to compare, and the column that holds its reference. */
   output: string;
@@ -14,17 +13,27 @@ export interface WideTable {
   /** The column behind each input. */
   columns: Record<string, string>;
   fixed?: Fields;
-  /** Ends of inputs at which the table may stop short of the checked range, and why. */
-  open?: Record<string, { ends: readonly ('low' | 'high')[]; because: string }>;
-  maxFlaggedPercent: number;
-  /** The mean width of the likely range, in °F or in percent of the estimate. */
-  maxWidth: number;
   ruleOfThumb?: (row: Row) => number;
 }
 
-const SCALES = { ends: ['low', 'high'], because: 'The error does not depend on size.' } as const;
-const BETWEEN = { ends: ['low', 'high'], because: 'It lies between a vacuum and another input.' } as const;
-const IDEAL = { ends: ['low'], because: 'Z goes to 1 as the pressure goes to 0.' } as const;
+/** A reference table that spans a method's whole unflagged region, and so can carry a likely range. */
+export interface WideTable extends Comparison {
+  /** The columns that add up to 100. */
+  shares?: readonly string[];
+  /** Ends of inputs at which the table may stop short of the checked range. */
+  open?: Record<string, readonly ('low' | 'high')[]>;
+  maxFlaggedPercent: number;
+  /** The mean width of the likely range, in °F or in percent of the estimate. */
+  maxWidth: number;
+}
+
+/** The error does not depend on size. */
+const SCALES = ['low', 'high'] as const;
+/** It lies between a vacuum and another input. */
+const BETWEEN = ['low', 'high'] as const;
+/** Z goes to 1 as the pressure goes to 0. */
+const IDEAL = ['low'] as const;
+
 const VESSEL = {
   volume: 'volume_ft3',
   orifice: 'orifice_in',
@@ -34,6 +43,25 @@ const VESSEL = {
   sg: 'sg',
 };
 const STATE = { pressure: 'p_psia', temperature: 't_f' };
+
+/** The table of analyses has each of these as a pure gas. */
+const PURE = Object.fromEntries(GAS_COMPONENTS.map(({ id }) => [id, ['high'] as const]));
+
+function analysisTable(components: readonly { id: string }[], open?: WideTable['open']): WideTable {
+  const shares = components.map(({ id }) => id);
+  return {
+    tool: 'gas',
+    output: 'z',
+    reference: 'z',
+    fixed: { gas: 'mixture' },
+    columns: { ...STATE, ...Object.fromEntries(shares.map((id) => [id, id])) },
+    shares,
+    open: { ...open, pressure: IDEAL },
+    maxFlaggedPercent: 14,
+    maxWidth: 5.5,
+    ruleOfThumb: () => 0.9,
+  };
+}
 
 export const WIDE_TABLES = {
   hydrate: {
@@ -96,7 +124,8 @@ export const WIDE_TABLES = {
     reference: 'btu_h_per_mmscfd',
     fixed: { mode: 'gas', flow: 1, evaporator: -60 },
     columns: { pressure: 'p_psia', gasIn: 't_in_f', gasOut: 't_out_f', sg: 'sg' },
-    open: { gasOut: { ...BETWEEN, ends: ['high'] } },
+    // The inlet temperature bounds it.
+    open: { gasOut: ['high'] },
     maxFlaggedPercent: 45,
     maxWidth: 16,
   },
@@ -110,44 +139,12 @@ export const WIDE_TABLES = {
     maxWidth: 6,
     ruleOfThumb: () => 0.9,
   },
-  z_analysis: {
-    tool: 'gas',
-    output: 'z',
-    reference: 'z',
-    fixed: { gas: 'mixture' },
-    columns: { ...STATE, ...Object.fromEntries(GAS_COMPONENTS.map(({ id }) => [id, id])) },
-    open: { pressure: IDEAL },
-    maxFlaggedPercent: 14,
-    maxWidth: 5.5,
-    ruleOfThumb: () => 0.9,
-  },
+  z_analysis: analysisTable(GAS_COMPONENTS),
+  z_blends: analysisTable([...GAS_COMPONENTS, ...MINOR_COMPONENTS], PURE),
 } satisfies Record<string, WideTable>;
 
 export type WideName = keyof typeof WIDE_TABLES;
 
-/** A column's value as its input's field. */
-export const fieldOf = (column: string, value: number): Fields[string] =>
-  column.endsWith('_psia') ? psia(value) : value;
-
-export function fieldsOf({ columns, fixed }: WideTable, row: Row): Fields {
-  return {
-    ...fixed,
-    ...Object.fromEntries(
-      Object.entries(columns).map(([key, column]) => [key, fieldOf(column, row.number(column))]),
-    ),
-  };
-}
-
-export function widePoints(name: WideName, more: Fields = {}): Point[] {
-  const table: WideTable = WIDE_TABLES[name];
-  return readTable(`wide/${name}`).map((row) => {
-    const { outputs, outside, spreads } = assess(formOf(table.tool, { ...fieldsOf(table, row), ...more }));
-    return {
-      isFlagged: outside.length > 0,
-      estimate: outputs[table.output] ?? null,
-      reference: row.number(table.reference),
-      ruleOfThumb: table.ruleOfThumb?.(row),
-      placing: spreads.find(({ output }) => output === table.output),
-    };
-  });
+export function fieldsOf({ columns, fixed }: Comparison, row: Row): Fields {
+  return { ...fixed, ...fieldsIn(row, columns) };
 }
