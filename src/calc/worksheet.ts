@@ -20,7 +20,6 @@ export interface Worksheet {
 export function blankWorksheet(): Worksheet {
   return {
     ran: new Set(),
-
     outside: [],
     faults: {},
     labels: {},

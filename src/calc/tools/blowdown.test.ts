@@ -147,6 +147,7 @@ testFieldErrors('blowdown', [
 testMarks('blowdown', [
   [{ p1: 1600 }, 'p1', 'p1'],
   [{ t1: 150 }, 't1', 't1'],
+  [{ p1: 1200, t1: 40, sg: 0.7 }, 'z', 'p1'],
   [{ z: 0.75, t1: 50, sg: 0.8 }, 'richTpr', 't1'],
   [{ ...PIPELINE, orifice: 10 }, 'areaRatio', 'orifice'],
   [{ ...PIPELINE, length: 200 }, 'resistance', 'length'],

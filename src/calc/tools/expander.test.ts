@@ -40,6 +40,7 @@ testFieldErrors('expander', [
 testMarks('expander', [
   [{ p2: 100 }, 'pressureRatio', 'p2'],
   [{ t1: -70, sg: 0.69 }, 'inletTpr', 't1'],
+  [{ p1: 1150, t1: 35, p2: 800, sg: 0.8 }, 'inletTpr', 't1'],
   [{ t1: -70, p2: 180 }, 't2', 't1'],
   [{ sg: 0.57 }, 'sg', 'sg'],
   [{ efficiency: 0.8 }, 'efficiency', 'efficiency'],

@@ -84,6 +84,7 @@ testMarks('linefill', [
   [{ pressure: 1500, temperature: 0 }, 'denseZ', 'pressure'],
   [{ pressure: 300, temperature: -30, sg: 0.8 }, 'z', 'pressure'],
   [{ sg: 0.065 }, 'tpr', 'sg'],
+  [{ z: 0.65, sg: 0.065 }, 'sg', 'sg'],
   [{ z: 1.4 }, 'typedZ', 'z'],
   [{ z: 0.8, temperature: -35 }, 'naturalTpr', 'temperature'],
 ]);
