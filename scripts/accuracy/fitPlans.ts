@@ -24,8 +24,8 @@ export const FIT_PLANS: Record<FitId, FitPlan> = {
     tail: 0.008,
     allowance: 0.2,
   },
-  // Gravity, and the drop in psi.
-  expander: { knots: [GRAVITIES, [100, 400, 700, 1050]], tail: 0.03, allowance: 0.5 },
+  // Gravity, the drop in psi, and the outlet's °F.
+  expander: { knots: [GRAVITIES, [100, 400, 700, 1050], [-150, -60, 60]], tail: 0.035, allowance: 0.5 },
   // Target ÷ start pressure, and the start's psia.
   blowdownIsothermal: { knots: [FALLS, [150, 800, 1500]], tail: 0.01, allowance: 0.002 },
   blowdownAdiabatic: { knots: [FALLS, [150, 800, 1500]], tail: 0.01, allowance: 0.002 },
@@ -49,11 +49,12 @@ export const FIT_PLANS: Record<FitId, FitPlan> = {
   },
   // Z and gravity.
   zGravity: { knots: [[0.6, 0.75, 0.87, 0.95, 1], GRAVITIES], tail: 0.005, allowance: 0.002 },
-  // Z, and the mol% of CO2 + H2S.
+  // Z, the mol% of CO2 + H2S, and that of methane, so that odd blends do not widen the range of natural gas.
   zKareem: {
     knots: [
       [0.4, 0.65, 0.8, 0.92, 1],
       [0, 8, 50],
+      [30, 70, 90],
     ],
     tail: 0.005,
     allowance: 0.002,
@@ -62,6 +63,7 @@ export const FIT_PLANS: Record<FitId, FitPlan> = {
     knots: [
       [0.85, 0.92, 0.97, 1],
       [0, 100],
+      [30, 80],
     ],
     tail: 0.005,
     allowance: 0.001,

@@ -78,6 +78,7 @@ export const kay = defineMethod({
       mixtureCO2: 100 * co2,
       mixtureH2S: 100 * h2s,
       acidGas: 100 * (co2 + h2s),
+      methane: 100 * shareOf('C1'),
       inerts: 100 * (shareOf('N2') + shareOf('air') + co2),
       He: 100 * shareOf('He'),
       H2: 100 * shareOf('H2'),

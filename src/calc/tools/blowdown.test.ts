@@ -125,6 +125,12 @@ test('pipeline.csv: the time is within 5 % on average', () => {
   expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThanOrEqual(0.05);
 });
 
+test('the two models of a vessel have likely ranges for one real time', () => {
+  const [isothermal, adiabatic] = ['isothermal', 'adiabatic'].map((mode) => run('blowdown', { mode }));
+  expect(adiabatic.likely.time.high).toBeGreaterThan(1.1 * adiabatic.value);
+  expect(adiabatic.likely.time.low).toBeGreaterThan(0.9 * isothermal.likely.time.low);
+});
+
 test('a pipeline unlike those measured has no likely range, and says why', () => {
   expect(Object.keys(run('blowdown', PIPELINE).likely)).toEqual(['time']);
   const { likely, notes } = run('blowdown', { ...PIPELINE, target: 700 });

@@ -32,7 +32,11 @@ export const expander = defineTool({
   compute: (given, { apply, likely }) => {
     const outlet = apply(isentropic, given, { pressureRatio: 'p2', inletTpr: 't1', t2: 't1' });
     const asMeasured = expandedTemperature({ ...given, k: MEASURED_K }).t2;
-    likely('t2', { fit: 'expander', at: [given.sg, given.p1 - given.p2] }, (error) => asMeasured + error);
+    likely(
+      't2',
+      { fit: 'expander', at: [given.sg, given.p1 - given.p2, asMeasured] },
+      (error) => asMeasured + error,
+    );
     return outlet;
   },
 });

@@ -86,12 +86,10 @@ export const gas = defineTool({
     );
     const { z, method } = chooseZ(work, fluid, { pressure: 'pressure', temperature: 'temperature' });
     work.lead(method);
-    work.likely(
-      'z',
-      method === kareemZ
-        ? { fit: 'zKareem', at: [z, fluid.acidGas] }
-        : { fit: 'zVirial', at: [z, fluid.acidGas] },
-    );
+    work.likely('z', {
+      fit: method === kareemZ ? 'zKareem' : 'zVirial',
+      at: [z, fluid.acidGas, fluid.methane],
+    });
     if (exceeds(fluid.mixtureH2S, 0.5))
       work.warnOnHandOff(
         'This gas has over 0.5 % H2S. Its gravity alone will mislead them: H2S raises the hydrate temperature and lowers Z.',
