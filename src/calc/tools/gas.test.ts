@@ -1,8 +1,10 @@
+import { GAS_COMPONENTS } from '@/domain/gasComponents';
 import { TOOL_LIST } from '@/calc/tools';
 import { expectNear } from '@tests/support/expectNear';
 import { analysis } from '@tests/support/gasStates';
 import { deliveries } from '@tests/support/handOver';
 import { psia, run } from '@tests/support/run';
+import { fieldsIn } from '@tests/support/tableRows';
 import {
   testFieldErrors,
   testMarks,
@@ -10,6 +12,20 @@ import {
   testNoResult,
   testTrends,
 } from '@tests/support/testTool';
+import { readTable } from '../../../reference/table';
+
+test('z.csv: every liquid row is flagged', () => {
+  const columns = Object.fromEntries(GAS_COMPONENTS.map(({ id }) => [id, id]));
+  const liquids = readTable('z').filter((row) => row.text('phase') === 'liquid');
+  const unflagged = liquids
+    .map((row) => ({
+      ...analysis(fieldsIn(row, columns)),
+      ...fieldsIn(row, { pressure: 'P_psia', temperature: 'T_F' }),
+    }))
+    .filter((fields) => run('gas', fields).flags.length === 0);
+  expect(liquids).toHaveLength(59);
+  expect(unflagged).toEqual([]);
+});
 
 test('propane at 60 °F is a vapour at 50 psia and a liquid at 200', () => {
   const at = (pressure) => run('gas', { gas: 'C3', pressure });
