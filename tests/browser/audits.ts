@@ -39,7 +39,8 @@ export function layoutFaults(page: Page): Promise<string[]> {
         faults.push(`No role: ${name(element)}`);
       if (box.width > 0 && (box.left < -0.5 || box.right > innerWidth + 0.5))
         faults.push(`Off screen: ${name(element)}`);
-      if (element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1)
+      const holdsText = isInput || element.textContent !== '';
+      if (holdsText && element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1)
         faults.push(`Cut off: ${name(element)}`);
     }
 

@@ -56,7 +56,7 @@ test.each([
   ['linefill', { id: '4.026', length: '1000', pressure: '500', z: '0.92' }, 'Standard volume 3,370 scf'],
   ['methanol', { depression: '20' }, /^Strength.* 21\.5 wt%$/],
   ['glycol', { depression: '20' }, /^Strength.* 34\.7 wt%$/],
-  ['propane', {}, /circulat.* [\d,]+ lb\/h$/],
+  ['propane', {}, /Circulated.* [\d,]+ lb\/h$/],
 ])('the bar of %s holds a second output', async (toolId, fields, text) => {
   await resize(400);
   await phone.launch(`/tool/${toolId}`);

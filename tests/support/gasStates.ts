@@ -2,7 +2,7 @@ import type { Fields } from './run';
 import type { RangeCase } from './testRanges';
 
 // The published formulas, written apart from the engine, to reach a limit from the outside.
-export const suttonTpc = (sg: number): number => 120.1 + 429 * sg - 62.9 * sg ** 2;
+const suttonTpc = (sg: number): number => 120.1 + 429 * sg - 62.9 * sg ** 2;
 export const suttonPpc = (sg: number): number => 671.1 + 14 * sg - 34.3 * sg ** 2;
 export const degFAt = (tpr: number, sg: number): number => tpr * suttonTpc(sg) - 459.67;
 

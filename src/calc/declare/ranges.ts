@@ -63,7 +63,7 @@ export function tabled<Key extends string>(
   return checked(of, { min, max, below: NOT_COMPARED, above: NOT_COMPARED });
 }
 
-export const NATURAL_GAS = { min: 0.55, max: 0.9 };
+const NATURAL_GAS = { min: 0.55, max: 0.9 };
 
 export const NO_LIGHTER_THAN_METHANE = checked(GRAVITY, {
   min: NATURAL_GAS.min,
