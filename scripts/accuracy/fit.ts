@@ -1,8 +1,7 @@
 import range from 'lodash/range';
 import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
-import { cornersAround, likelyRange, type LikelyFit } from '@/domain/likelyFit';
-import type { Interval } from '@/domain/result';
+import { cornersAround, likelyRange, type Interval, type LikelyFit } from '@/domain/likelyFit';
 import type { Point } from './points';
 
 export interface FitPlan {

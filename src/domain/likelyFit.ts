@@ -1,4 +1,7 @@
-import type { Interval } from './result';
+export interface Interval {
+  low: number;
+  high: number;
+}
 
 /** A method's error on a grid over a few quantities of the case. `npm run accuracy` fits it. */
 export interface LikelyFit {

@@ -1,3 +1,4 @@
+import type { Interval } from './likelyFit';
 import type { MethodDef, RangeKind } from './methodDef';
 import type { OutputDef } from './toolDef';
 import type { UnitContext } from './units';
@@ -16,11 +17,6 @@ export interface ResultFlag {
   quantityKey: string;
   /** The input behind the flag, where there is one. */
   inputKey?: string;
-}
-
-export interface Interval {
-  low: number;
-  high: number;
 }
 
 export interface ScaleMark {

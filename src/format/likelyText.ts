@@ -1,4 +1,4 @@
-import type { Interval } from '@/domain/result';
+import type { Interval } from '@/domain/likelyFit';
 import { withUnit } from './display';
 import { ESTIMATE_FIGURES, roundToFigures, toDecimals } from './number';
 
