@@ -20,7 +20,7 @@ function obstacle({ settings }: ToolForm, reading: FormReading): string | undefi
 }
 
 function givenTo(form: ToolForm, { inputs, context }: FormReading): Values {
-  const given: Record<string, Values[string]> = { ...form.chosen, atmosphere: context.atmosphere };
+  const given: Record<string, Values[string]> = { atmosphere: context.atmosphere, ...form.chosen };
   for (const { key } of form.inputs) given[key] = inputs[key] ?? null;
   return given;
 }
@@ -38,7 +38,7 @@ function namedMethods(
 export function assess(form: ToolForm): Assessment {
   const { tool, chosen } = form;
   const reading = readForm(form);
-  const sheet = { ...blankWorksheet(), faults: reading.faults, refusal: obstacle(form, reading) };
+  const sheet = blankWorksheet(reading.faults, obstacle(form, reading));
 
   const given = givenTo(form, reading);
   const work = workOn(sheet, (key) => form.inputs.some((input) => input.key === key));
@@ -63,9 +63,12 @@ export function assess(form: ToolForm): Assessment {
     ([key]) => outside.length === 0 && !asides.some(({ outputKey }) => outputKey === key),
   );
 
+  const limits = isAnswered ? (tool.limits ?? []) : [];
+  const { crossed, marks } = checkLimits(limits, { ...given, ...outputs }, nearest, rows[0]?.key);
+
   return {
-    ...reading,
-    ...checkLimits(isAnswered ? (tool.limits ?? []) : [], { ...given, ...outputs }, nearest, rows[0]?.key),
+    crossed,
+    marks,
     outputs,
     rows,
     likely: Object.fromEntries(shown),
@@ -77,5 +80,6 @@ export function assess(form: ToolForm): Assessment {
     handOffWarning: sheet.handOffWarning,
     outside,
     asides,
+    ...reading,
   };
 }

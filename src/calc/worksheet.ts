@@ -17,11 +17,12 @@ export interface Worksheet {
   handOffWarning: string | null;
 }
 
-export function blankWorksheet(): Worksheet {
+export function blankWorksheet(faults: Worksheet['faults'] = {}, refusal?: string): Worksheet {
   return {
     ran: new Set(),
     outside: [],
-    faults: {},
+    refusal,
+    faults,
     labels: {},
     notes: [],
     spreads: [],
@@ -56,7 +57,7 @@ export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): Too
     for (const range of method.validity) {
       const crossing = checkRange(range, readings);
       if (crossing)
-        sheet.outside.push({ method, range, ...crossing, inputKey: inputBehind(range.key), outputKey });
+        sheet.outside.push({ method, range, inputKey: inputBehind(range.key), outputKey, ...crossing });
     }
     return out;
   }

@@ -17,11 +17,10 @@ function assemble(negative: boolean, whole: string, fraction: string): string {
 /** Significant figures in plain digits, keeping trailing zeros: 3,370 and 19.0, never 3.37e+3. */
 export function toFigures(value: number, figures: number): string {
   if (value === 0) return '0';
-  const [mantissa = '', exponent] = Math.abs(value)
-    .toExponential(figures - 1)
-    .split('e');
-  const digits = mantissa.replace('.', '');
-  const point = Number(exponent) + 1;
+  const text = Math.abs(value).toExponential(figures - 1);
+  const exponentAt = text.indexOf('e');
+  const digits = text.charAt(0) + text.slice(2, exponentAt);
+  const point = Number(text.slice(exponentAt + 1)) + 1;
   return point > 0
     ? assemble(value < 0, digits.slice(0, point).padEnd(point, '0'), digits.slice(point))
     : assemble(value < 0, '0', '0'.repeat(-point) + digits);

@@ -28,7 +28,7 @@ export function inWords(
   form: ToolForm,
 ): ToolResult {
   const { outputs, rows, methods, context } = assessment;
-  const display = { ...form, context };
+  const display = { context, ...form };
   const localised = (text: string): string => inUserUnits(text, display);
   const rangeFlags = outside.map((found) => rangeFlag(found, assessment.inputs, display));
   const [headline] = rows;
