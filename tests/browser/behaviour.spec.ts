@@ -24,6 +24,18 @@ test('no result is ever in the document before the disclaimer is accepted, even 
   expect(await sawResult()).toBe('yes');
 });
 
+test('once up, the bar stays while a number is typed', async ({ app, page }) => {
+  await app.launch('/tool/letdown');
+  await app.reads('result-value', '71.3');
+  await app.lacks('result-bar');
+  await type(app, { p1: '1500' });
+  await app.reads('result-bar', /Hydrates can form/);
+  await type(app, { p1: '800' });
+  await app.reads('result-value', '71.3');
+  await page.waitForTimeout(300);
+  await app.reads('result-bar', /71\.3/);
+});
+
 test('on a short screen the flag stays in view while typing, and the bar leads to the panel', async ({
   app,
   page,

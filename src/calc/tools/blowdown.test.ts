@@ -12,6 +12,7 @@ import {
   testTrends,
 } from '@tests/support/testTool';
 import { readTable } from '../../../reference/table';
+import { widePoints } from '../../../scripts/accuracy/points';
 
 const PIPELINE = {
   system: 'pipeline',
@@ -108,20 +109,7 @@ test('blowdown.csv', () => {
 });
 
 test('pipeline.csv: the time is within 5 % on average', () => {
-  const columns = {
-    id: 'id_in',
-    length: 'length_mi',
-    orifice: 'vent_in',
-    p1: 'p1_psia',
-    t1: 't1_f',
-    target: 'target_psia',
-    sg: 'sg',
-  };
-  const errors = readTable('wide/pipeline').map((row) =>
-    Math.abs(
-      run('blowdown', { system: 'pipeline', ...fieldsIn(row, columns) }).value / row.number('time_s') - 1,
-    ),
-  );
+  const errors = widePoints('pipeline').map(({ estimate, reference }) => Math.abs(estimate / reference - 1));
   expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThanOrEqual(0.05);
 });
 

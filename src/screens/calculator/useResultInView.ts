@@ -64,14 +64,17 @@ export function useResultInView(tool: ToolDef, isKeyboardUp: boolean): ResultInV
       if (needed > sizes.current.scrolled) body.current?.scrollTo({ y: Math.min(needed, y) });
     });
   };
+  const focus = useFieldFocus(reveal);
   const record = (name: keyof typeof sizes.current, size: number): void => {
     sizes.current[name] = size;
     const { frame, inputs: above, summary, scrolled } = sizes.current;
     if (frame === 0 || above === 0 || summary === 0) return;
     const top = above + GAP.tight + GAP.gutter - scrolled;
-    setIsOffScreen(top < -GAP.gutter || top + summary > frame);
+    const isOutside = top < -GAP.gutter || top + summary > frame;
+    // Flags and errors come and go as a number is typed, and the bar would flicker with them.
+    const isTyping = name !== 'scrolled' && focus.active() !== undefined;
+    if (isOutside || !isTyping) setIsOffScreen(isOutside);
   };
-  const focus = useFieldFocus(reveal);
 
   return {
     isOffScreen,
