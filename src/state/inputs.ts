@@ -1,6 +1,6 @@
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
-import { applyEdits, buildForm, keptOnReset, type ToolForm } from '@/domain/form';
+import { applyEdits, keptOnReset } from '@/domain/form';
 import { TOOL_LIST } from '@/calc/tools';
 import type { ToolDef, ToolValues } from '@/domain/toolDef';
 import { guardTaps } from '@/lib/tapGuard';
@@ -21,11 +21,6 @@ const UNREAD: ToolMemory = { values: {}, loaded: false };
 export const useInputsStore = create<Partial<Record<string, ToolMemory>>>(() => ({}));
 
 const memoryOf = (toolId: string): ToolMemory => useInputsStore.getState()[toolId] ?? UNREAD;
-
-/** For a button's handler, which would otherwise have to be redrawn at every key press. */
-export function currentForm(tool: ToolDef): ToolForm {
-  return buildForm(tool, memoryOf(tool.id).values, currentSettings());
-}
 
 const unsaved = new Set<string>();
 

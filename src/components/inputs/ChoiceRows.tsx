@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { chosenOption, offeredOptions, pickOption } from '@/domain/form';
 import type { ChoiceDef, ToolDef } from '@/domain/toolDef';
-import { currentForm, editInputs } from '@/state/inputs';
-import { useOpenTool, useTool } from '@/state/openTool';
+import { editInputs } from '@/state/inputs';
+import { currentResult, useOpenTool, useTool } from '@/state/openTool';
 import { showToast } from '@/state/toast';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -12,7 +12,7 @@ import { OptionGrid } from './OptionGrid';
 import { PickerField } from './PickerField';
 
 function pick(tool: ToolDef, key: string, optionId: string): void {
-  const form = currentForm(tool);
+  const { form } = currentResult(tool);
   const edits = pickOption(form, key, optionId);
   editInputs(tool, edits);
   const moved = tool.choices?.find((choice) => choice.key !== key && choice.key in edits);

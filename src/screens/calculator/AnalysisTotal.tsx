@@ -6,12 +6,12 @@ import { entryOf, isFilled } from '@/domain/form';
 import type { ToolDef } from '@/domain/toolDef';
 import { printTotal } from '@/format/statusText';
 import { guardTaps } from '@/lib/tapGuard';
-import { currentForm, editInputs } from '@/state/inputs';
-import { useOpenTool, useTool } from '@/state/openTool';
+import { editInputs } from '@/state/inputs';
+import { currentResult, useOpenTool, useTool } from '@/state/openTool';
 import { showToast } from '@/state/toast';
 
 function clearAnalysis(tool: ToolDef): void {
-  const form = currentForm(tool);
+  const { form } = currentResult(tool);
   const typed = form.inputs
     .filter(({ share }) => share)
     .map((input) => [input.key, entryOf(form, input)] as const);

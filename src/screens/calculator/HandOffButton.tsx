@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { deliveriesFrom, evaluateForm, type Delivery } from '@/calc';
+import { deliveriesFrom, type Delivery } from '@/calc';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { Sheet } from '@/components/Sheet';
 import { Tile } from '@/components/Tile';
-import type { ToolForm } from '@/domain/form';
 import type { ToolDef } from '@/domain/toolDef';
 import { faultText } from '@/format/statusText';
 import { openTool } from '@/lib/navigation';
-import { currentForm, editInputs, loadInputs } from '@/state/inputs';
+import { editInputs, loadInputs } from '@/state/inputs';
+import { currentResult, type OpenTool } from '@/state/openTool';
 import { showToast } from '@/state/toast';
 
 function send({ to, edits }: Delivery): void {
@@ -41,8 +41,7 @@ function DeliveryTile({ delivery, onSent }: { delivery: Delivery; onSent: () => 
 }
 
 /** Lists what will be sent, under every flag of the result that it comes from. */
-function HandOffSheet({ form, onClose }: { form: ToolForm; onClose: () => void }): ReactElement {
-  const result = evaluateForm(form);
+function HandOffSheet({ form, result, onClose }: OpenTool & { onClose: () => void }): ReactElement {
   const deliveries = deliveriesFrom(form, result);
   return (
     <Sheet title="Use in another tool" onClose={onClose}>
@@ -65,7 +64,7 @@ function HandOffSheet({ form, onClose }: { form: ToolForm; onClose: () => void }
 }
 
 export function HandOffButton({ tool }: { tool: ToolDef }): ReactElement | null {
-  const [offered, setOffered] = useState<ToolForm | null>(null);
+  const [offered, setOffered] = useState<OpenTool | null>(null);
   if (!tool.handOffs) return null;
   return (
     <ButtonRow>
@@ -73,9 +72,9 @@ export function HandOffButton({ tool }: { tool: ToolDef }): ReactElement | null 
         label="Use in…"
         icon="arrow-right"
         surface="tonal"
-        onPress={() => setOffered(currentForm(tool))}
+        onPress={() => setOffered(currentResult(tool))}
       />
-      {offered && <HandOffSheet form={offered} onClose={() => setOffered(null)} />}
+      {offered && <HandOffSheet {...offered} onClose={() => setOffered(null)} />}
     </ButtonRow>
   );
 }
