@@ -4,6 +4,7 @@ import { defineMethod } from '../declare/defineMethod';
 import {
   checked,
   GRAVITY,
+  isNaturalGas,
   NO_LIGHTER_THAN_METHANE,
   NOT_COMPARED,
   PRESSURE,
@@ -54,6 +55,11 @@ export const towlerMokhatab = defineMethod({
   shortCitation: 'Towler & Mokhatab, 2005',
   sourceUrl: 'https://doi.org/10.22108/gpj.2018.112052.1036',
   linkNote: 'The link is a review of these chart fits, not the original paper.',
+});
+
+/** The field behind a hydrate temperature out of range: a gravity that is not natural gas, or else the pressure. */
+export const hydrateBlame = (sg: number): { hydrateTemp: 'pressure' | 'sg' } => ({
+  hydrateTemp: isNaturalGas(sg) ? 'pressure' : 'sg',
 });
 
 export const hydratePlacing = (pressure: number, sg: number): Placing => ({

@@ -1,9 +1,8 @@
 import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, optional, output } from '../declare/inputs';
-import { isNaturalGas } from '../declare/ranges';
 import { EMPTIED, sendTo } from '../declare/sendTo';
-import { H2S_RAISES_IT, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
+import { H2S_RAISES_IT, hydrateBlame, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
@@ -57,11 +56,7 @@ export const hydrate = defineTool({
   methods: () => [towlerMokhatab],
   constraints: () => [H2S_RAISES_IT],
   compute: ({ pressure, sg, temperature }, { apply, likely }) => {
-    const { hydrateTemp } = apply(
-      towlerMokhatab,
-      { pressure, sg },
-      { hydrateTemp: isNaturalGas(sg) ? 'pressure' : 'sg' },
-    );
+    const { hydrateTemp } = apply(towlerMokhatab, { pressure, sg }, hydrateBlame(sg));
     likely('hydrateTemp', hydratePlacing(pressure, sg));
     return { hydrateTemp, margin: temperature === null ? null : temperature - hydrateTemp };
   },

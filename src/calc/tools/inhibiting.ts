@@ -4,9 +4,8 @@ import type { MethodDef } from '@/domain/methodDef';
 import type { ToolWork } from '@/domain/toolDef';
 import { WATER_LB_PER_GAL } from '@/domain/units';
 import { gravityInput, input, optional, output } from '../declare/inputs';
-import { isNaturalGas } from '../declare/ranges';
 import { bukacek } from '../methods/bukacek';
-import { towlerMokhatab } from '../methods/towlerMokhatab';
+import { hydrateBlame, towlerMokhatab } from '../methods/towlerMokhatab';
 
 /** What the methanol and glycol tools share: how much depression the line needs, and for how much water. */
 // prettier-ignore
@@ -97,11 +96,7 @@ export function demandOf(line: Line, { apply, reject, note }: ToolWork<LineKey, 
     return { depression: line.depression ?? NaN, needed: null, condensed: null, water: line.water };
   }
 
-  const { hydrateTemp } = apply(
-    towlerMokhatab,
-    { pressure, sg },
-    { hydrateTemp: isNaturalGas(sg) ? 'pressure' : 'sg' },
-  );
+  const { hydrateTemp } = apply(towlerMokhatab, { pressure, sg }, hydrateBlame(sg));
   const shortfall = Math.max(hydrateTemp, FREEZING) - temperature;
   const depression = line.depression ?? Math.max(0, shortfall + (line.margin ?? 0));
   if (depression === 0 && shortfall <= 0) {

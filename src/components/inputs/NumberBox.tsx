@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import type { InputDef } from '@/domain/toolDef';
 import { onFieldTap, withPastedBreaks } from '@/lib/textField';
-import { GAP, RADIUS, TARGET } from '@/theme/metrics';
+import { GAP, NARROW_SCREEN, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles, usePalette } from '@/theme/theme';
 import { inputType, maxScaleOf } from '@/theme/typography';
@@ -24,7 +24,6 @@ interface Props {
 
 /** Narrower than this, at normal text size, the keys beside the box move under it. */
 const LEAST_WIDTH = 118;
-const NARROW_SCREEN = 360;
 /** The text input reaches up behind the label, so that the whole box takes a tap. */
 const LABEL_OVERLAP = 26;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { printOutput, type OutputText } from '@/format/outputText';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
-import { GAP } from '@/theme/metrics';
+import { GAP, NARROW_SCREEN } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import type { TypeStep } from '@/theme/typography';
 import { AppText } from '../AppText';
@@ -15,9 +15,6 @@ function printHeadline({ outputs: [main] }: OpenTool): string {
   if (!main) return '';
   return hasChip(main) ? main.text : printOutput(main);
 }
-
-/** Under this width, at normal text size, a long number and the chip no longer share a line. */
-const NARROW_SCREEN = 360;
 
 /** A long number is set smaller, to stay whole and beside its unit. */
 function typeFor({ length }: string, isTight: boolean): TypeStep {
