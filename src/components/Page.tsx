@@ -30,6 +30,8 @@ export function PageBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): Re
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_MODE}
+      // From 17 up, Android drops events, and the last of a fling may be among them.
+      scrollEventThrottle={16}
       contentContainerStyle={[useStyles().body, { paddingBottom: bottom + GAP.gutter }]}
       {...props}
     />

@@ -46,7 +46,6 @@ function TermFinder({ onOpen }: { onOpen: OnOpen }): ReactElement {
       <PageBody
         ref={body}
         testID="terms"
-        scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => drawAhead(nativeEvent.contentOffset.y)}
       >
         {/* Keyed by place, since rewording a row is cheaper than making one. */}

@@ -85,8 +85,6 @@ export function useResultInView(tool: ToolDef, isKeyboardUp: boolean): ResultInV
     inputsProps: { ref: inputs, onLayout: ({ nativeEvent }) => record('inputs', nativeEvent.layout.height) },
     bodyProps: {
       ref: body,
-      // From 17 up, Android drops events, and the last of a fling may be among them.
-      scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => record('scrolled', nativeEvent.contentOffset.y),
       onLayout: ({ nativeEvent: { layout } }) => {
         const hasShrunk = layout.height < sizes.current.body;
