@@ -19,7 +19,10 @@ export interface Delivery {
 /** An input goes as typed, and an output in the unit that it is shown in. Null while an output has no value. */
 function entryFrom(form: ToolForm, result: ToolResult, key: string): Entry | null {
   const input = form.inputs.find((shown) => shown.key === key);
-  if (input) return entryOf(form, input);
+  if (input) {
+    const { value, unit } = entryOf(form, input);
+    return { value, unit };
+  }
   const output = form.outputs.find((shown) => shown.key === key);
   const value = result.outputs[key] ?? null;
   if (!output || value === null) return null;

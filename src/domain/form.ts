@@ -45,43 +45,24 @@ export function systemUnit(measure: Measure, system: UnitSystem): string {
 }
 
 function defaultEntry(input: InputDef, system: UnitSystem): Entry {
-  return { value: input.defaults?.[system] ?? '', unit: systemUnit(input, system) };
+  return { value: input.defaults?.[system] ?? '', unit: systemUnit(input, system), origin: 'default' };
 }
 
 /** An empty field follows the unit system, unless its unit was chosen under that system. */
-export function entryOf({ values, settings: { unitSystem } }: FormFields, input: InputDef): Entry {
-  const entry = values[input.key] ?? defaultEntry(input, unitSystem);
-  return entry.value === '' && entry.system !== unitSystem
-    ? { value: '', unit: systemUnit(input, unitSystem) }
+export function entryIn(values: ToolValues, input: InputDef, system: UnitSystem): Entry {
+  const entry = values[input.key] ?? defaultEntry(input, system);
+  return entry.value === '' && entry.system !== system
+    ? { ...entry, unit: systemUnit(input, system) }
     : entry;
 }
 
-/**
- * Editing one field adopts the other defaults of its case, hidden or not, so that a later change of unit system
- * cannot alter the case.
- */
-export function applyEdits(
-  tool: ToolDef,
-  values: ToolValues,
-  edits: ToolValues,
-  system: UnitSystem,
-): ToolValues {
-  const next: Record<string, Entry> = { ...values, ...edits };
-  const edited = tool.inputs.filter(({ key }) => key in edits);
-  for (const input of edited) {
-    const entry = edits[input.key];
-    if (entry?.value === '' && entry.unit !== systemUnit(input, system))
-      next[input.key] = { ...entry, system };
-  }
-  // Each category of the converter is a case of its own.
-  const adopted = edited.length === 0 || tool.id === 'converter' ? [] : tool.inputs;
-  for (const input of adopted) if (input.defaults) next[input.key] ??= defaultEntry(input, system);
-  return next;
+export function entryOf({ values, settings }: FormFields, input: InputDef): Entry {
+  return entryIn(values, input, settings.unitSystem);
 }
 
-/** What Reset leaves: the converter stays in its category. */
-export function keptOnReset(tool: ToolDef, { category }: ToolValues): ToolValues {
-  return tool.id === 'converter' && category ? { category } : {};
+/** The field holds the tool's own example of a case, and not the operator's number. */
+export function isExample(form: FormFields, input: InputDef): boolean {
+  return input.example !== undefined && entryOf(form, input).origin === 'default';
 }
 
 export function isFilled(form: FormFields, key: string): boolean {

@@ -12,6 +12,10 @@ export interface Entry {
   unit: string;
   /** The unit of an empty field holds only under this system. */
   system?: 'field' | 'si';
+  /** Who put it there, where the operator did not: the tool itself, or a hand-off. */
+  origin?: 'default' | 'sent';
+  /** What the operator had typed before a hand-off filled the field. */
+  replaced?: Entry;
 }
 
 export type ToolValues = Readonly<Record<string, Entry>>;
@@ -41,6 +45,8 @@ export interface InputField<Key extends string = string> extends Quantity<Key> {
   required: boolean;
   /** The default text in each system's default unit; empty if absent. */
   defaults?: { field: string; si: string };
+  /** Where the default describes a case and is no usual constant: what the result calls it until it is replaced. */
+  example?: string;
   /** What an empty optional field means. */
   whenEmpty?: string;
   hint?: string;
@@ -167,6 +173,10 @@ export interface ToolFacts {
   diagram?: 'vessel' | 'pipe';
   /** The formula takes the local atmosphere even when no gauge pressure is typed. */
   usesAtmosphere?: boolean;
+  /** Each input is a case of its own, which neither typing in another nor its Reset touches. */
+  hasSeparateCases?: boolean;
+  /** Its result is one value, listed in every unit. */
+  listsUnits?: boolean;
 }
 
 /** What a tool works out, as functions of its own keys. */

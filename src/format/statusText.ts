@@ -68,7 +68,7 @@ export function typedUnits(form: ToolForm, result: ToolResult): UnitDef[] {
 /** The small print under the outputs: the result's own notes, then one of the standard conditions and atmosphere. */
 export function noteLines(form: ToolForm, result: ToolResult, outputs: readonly OutputText[]): string[] {
   // The headline's label holds its base, as does every row of the converter.
-  const labelled = form.tool.id === 'converter' ? outputs : outputs.slice(0, 1);
+  const labelled = form.tool.listsUnits ? outputs : outputs.slice(0, 1);
   const unitOf = ({ output, unit }: OutputText): UnitDef => unitDef(output.dimension, unit);
   const stated = labelled.map((output) => unitOf(output).base);
   const units = [...outputs.map(unitOf), ...typedUnits(form, result)];

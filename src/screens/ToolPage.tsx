@@ -16,7 +16,7 @@ export function ToolPage({ toolId }: { toolId: string }): ReactElement {
     <Page>
       <PageHeader title={tool.name} group={tool.group} />
       <OpenToolProvider key={tool.id} tool={tool}>
-        {tool.id === 'converter' ? <Converter /> : <Calculator />}
+        {tool.listsUnits ? <Converter /> : <Calculator />}
       </OpenToolProvider>
     </Page>
   );

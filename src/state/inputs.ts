@@ -1,6 +1,7 @@
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
-import { applyEdits, keptOnReset } from '@/domain/form';
+import { applyEdits, keptOnReset } from '@/domain/edits';
+import { buildForm } from '@/domain/form';
 import { TOOL_LIST } from '@/calc/tools';
 import type { ToolDef, ToolValues } from '@/domain/toolDef';
 import { guardTaps } from '@/lib/tapGuard';
@@ -55,7 +56,7 @@ const beforeReset = new WeakMap<ToolValues, ToolValues>();
 export function resetInputs(tool: ToolDef): void {
   const { values } = memoryOf(tool.id);
   const typed = beforeReset.get(values) ?? values;
-  const kept = keptOnReset(tool, values);
+  const kept = keptOnReset(buildForm(tool, values, currentSettings()));
   beforeReset.set(kept, typed);
   guardTaps();
   replaceInputs(tool.id, kept);

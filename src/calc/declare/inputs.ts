@@ -29,6 +29,20 @@ const HARD_LIMITS = {
   unitless: aboveZero(LARGEST_INPUT),
 } satisfies Partial<Record<MeasureId, Limits>>;
 
+/** A default of these kinds describes a case, unless it is zero: no back pressure and no free water are the usual. */
+const OF_A_CASE: readonly MeasureId[] = [
+  'pressure',
+  'temperature',
+  'diameter',
+  'lineLength',
+  'vesselSize',
+  'level',
+  'volume',
+  'standardFlow',
+  'waterRate',
+  'duty',
+];
+
 /** The default in field units and in SI; one number serves both. Null leaves the field empty. */
 type Defaults = number | readonly [number, number] | null;
 
@@ -51,6 +65,8 @@ const inputOf =
       ...HARD_LIMITS[measure],
       required,
       defaults: pair ? { field: String(pair[0]), si: String(pair[1]) } : undefined,
+      example:
+        pair?.[0] && OF_A_CASE.includes(measure) ? label.charAt(0).toLowerCase() + label.slice(1) : undefined,
       whenEmpty: required ? undefined : 'Optional',
     };
     return Object.assign(field, more);
@@ -72,7 +88,7 @@ export function output<Key extends string, const More extends Partial<OutputDef>
 const inclusive = (min: number, max: number): Limits => ({ min, excludesMin: false, max });
 
 export function gravityInput(sg: number): Declared<'sg', true, Limits> {
-  return input('sg', 'Gas gravity (air = 1)', 'unitless', sg, inclusive(0.06, 3));
+  return input('sg', 'Gas gravity (air = 1)', 'unitless', sg, { ...inclusive(0.06, 3), example: 'gravity' });
 }
 
 export function heatRatioInput(k: number): Declared<'k', true, Limits> {

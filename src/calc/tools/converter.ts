@@ -93,6 +93,8 @@ export const converter = defineTool({
     'inches of water', 'water column', 'mercury', 'mbar', 'vacuum', 'degrees', 'deg', 'centigrade', 'kelvin',
     'Rankine', 'F to C', 'C to F', 'scf', 'Sm3', 'Mscf', 'Nm3',
   ],
+  hasSeparateCases: true,
+  listsUnits: true,
   choices: [
     {
       key: 'category',

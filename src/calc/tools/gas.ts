@@ -48,7 +48,11 @@ export const gas = defineTool({
   ],
   inputs: [
     ...GAS_COMPONENTS.map(({ id, name }) =>
-      optional(id, name, 'molePercent', DEFAULT_ANALYSIS[id] ?? null, { ...SHARE, hint: HINTS[id] }),
+      optional(id, name, 'molePercent', DEFAULT_ANALYSIS[id] ?? null, {
+        ...SHARE,
+        hint: HINTS[id],
+        example: DEFAULT_ANALYSIS[id] ? 'analysis' : undefined,
+      }),
     ),
     ...MINOR_COMPONENTS.map(({ id, name }) =>
       optional(id, name, 'molePercent', null, { ...SHARE, folded: true }),

@@ -1,0 +1,37 @@
+import { entryIn, systemUnit, type ToolForm } from './form';
+import type { UnitSystem } from './settings';
+import type { Entry, InputDef, ToolDef, ToolValues } from './toolDef';
+
+/** A new unit only restates what the field held, which keeps its origin. Any other edit is the operator's own. */
+function edited(input: InputDef, was: Entry, { value, unit }: Entry, system: UnitSystem): Entry {
+  const { origin, replaced } = was;
+  return {
+    value,
+    unit,
+    ...(unit !== was.unit && origin && { origin, ...(replaced && { replaced }) }),
+    ...(value === '' && unit !== systemUnit(input, system) && { system }),
+  };
+}
+
+/** Editing one field pins the tool's other defaults, hidden or not, so that a change of unit system cannot alter the case. */
+export function applyEdits(
+  tool: ToolDef,
+  values: ToolValues,
+  edits: ToolValues,
+  system: UnitSystem,
+): ToolValues {
+  const next: Record<string, Entry> = { ...values, ...edits };
+  const pins = !tool.hasSeparateCases && tool.inputs.some(({ key }) => key in edits);
+  for (const input of tool.inputs) {
+    const [was, edit] = [entryIn(values, input, system), edits[input.key]];
+    if (edit) next[input.key] = edited(input, was, edit, system);
+    else if (pins && input.defaults) next[input.key] ??= was;
+  }
+  return next;
+}
+
+/** What Reset leaves: nothing, or the other cases of a tool that keeps several. */
+export function keptOnReset({ tool, values, inputs }: ToolForm): ToolValues {
+  const others = Object.entries(values).filter(([key]) => !inputs.some((input) => input.key === key));
+  return tool.hasSeparateCases ? Object.fromEntries(others) : {};
+}
