@@ -45,6 +45,13 @@ test.each([
   ['adiabatic', 'blowdown'],
   ['hemispherical', 'vessel'],
   ['Katz chart', 'hydrate'],
+  ['hyrdates', 'hydrate'],
+  ['flaers', 'flare'],
+  ['purge the flare header', 'purge'],
+  ['vent the separator', 'blowdown'],
+  ['hydrates in the pipeline', 'hydrate'],
+  ['flare header', 'flare'],
+  ['slug catcher', 'vessel'],
   ['what is the xyzzy of a purge', 'purge'],
 ])('%j finds %s first', (query, id) => {
   expect(tools(query)[0]).toBe(id);
@@ -70,6 +77,9 @@ test.each([
   ['velocity', 'velocity'],
   ['schedule', 'pipe'],
   ['vessel', 'vessel'],
+  ['hydrates', 'hydrate'],
+  ['flares', 'flare'],
+  ['separators', 'vessel'],
 ])('%j survives any dropped, doubled, wrong or swapped letter', (word, id) => {
   for (let at = 1; at < word.length; at += 1) {
     const [head, letter, tail] = [word.slice(0, at), word[at], word.slice(at + 1)];

@@ -1,6 +1,6 @@
 import MiniSearch, { type QueryCombination } from 'minisearch';
 import { stem } from 'porter2';
-import { formsOf, joined, pairsOf, swapsOf, wordsOf } from './words';
+import { formsOf, isEquipment, joined, pairsOf, singular, swapsOf, wordsOf } from './words';
 
 export const LONGEST_QUERY = 80;
 
@@ -28,6 +28,9 @@ const WEAKEST_SHARE = 0.06;
 
 /** "Line pack at 800 psi" is not about psi. */
 const UNIT_WEIGHT = 0.3;
+
+/** "Purge the flare header" is about purging. The words that name equipment share this weight. */
+const EQUIPMENT_WEIGHT = 0.4;
 
 const once = (terms: string[]): string => [...new Set(terms)].join(' ');
 
@@ -64,6 +67,9 @@ function buildIndex(descriptions: readonly Description[]): MiniSearch {
 /** The ways to read a word, from the strictest. Short words get no slip: "NGL" is not "gal", nor "well" "wall". */
 function readingsOf(word: string, isAlone: boolean): QueryCombination[] {
   const begun = (...fields: Field[]): QueryCombination => ({ queries: [word], prefix: true, fields });
+  // The index need not hold a word's plural, so a slip is looked for in its singular too.
+  const misspelt = (shortest: number): string[] =>
+    [...new Set([word, singular(word)])].filter(({ length }) => length >= shortest);
   // Among mere mentions, nearly any word has a near neighbour.
   const slipped = (queries: string[], fuzzy: number): QueryCombination => ({
     queries,
@@ -74,16 +80,21 @@ function readingsOf(word: string, isAlone: boolean): QueryCombination[] {
   return [
     { queries: [stem(word), begun('name')] },
     begun('keywords', 'keyParts', 'details', 'mentions'),
-    ...(word.length >= 4 ? [slipped(swapsOf(word), 0)] : []),
-    ...(word.length >= (isAlone ? 4 : 5) ? [slipped([word], 1)] : []),
+    slipped(word.length >= 4 ? swapsOf(word).map((swapped) => stem(swapped)) : [], 0),
+    slipped(misspelt(isAlone ? 4 : 5), 1),
     begun('phrases'),
-    ...(word.length >= 7 ? [slipped([word], 2)] : []),
+    slipped(misspelt(7), 2),
   ];
 }
 
-/** The strictest reading that matches. A word counts for less if many items share it, or if it is a number's unit. */
+function weightOf(words: readonly string[], at: number): number {
+  if (isNumber(words[at - 1])) return UNIT_WEIGHT;
+  return isEquipment(words[at]) ? EQUIPMENT_WEIGHT / words.filter(isEquipment).length : 1;
+}
+
+/** The strictest reading that matches. A word counts for less if many items share it. */
 function readWord(words: readonly string[], at: number, index: MiniSearch): QueryCombination[] {
-  const weight = isNumber(words[at - 1]) ? UNIT_WEIGHT : 1;
+  const weight = weightOf(words, at);
   for (const reading of readingsOf(words[at] ?? '', words.length === 1)) {
     const items = index.search(reading).length;
     if (items > 0) return [{ queries: [reading], boostTerm: () => weight / Math.sqrt(items) }];
@@ -97,7 +108,7 @@ function readQuery(text: string, index: MiniSearch): QueryCombination {
     queries: [
       // Among other words, a number counts only in a phrase, such as "sch 40".
       ...words.flatMap((word, at) => (isNumber(word) && words.length > 1 ? [] : readWord(words, at, index))),
-      once(pairsOf(words)),
+      once(pairsOf(words).filter((_, at) => !words.slice(at, at + 2).every(isEquipment))),
       { queries: [joined(words)], fields: ['phrases'] },
     ],
   };

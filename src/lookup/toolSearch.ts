@@ -15,7 +15,7 @@ function describe(tool: ToolDef): Description {
   return {
     name: tool.name,
     // Many tools take a unit, but a unit alone asks for the converter.
-    keywords: tool.id === 'converter' ? [...tool.keywords, ...units] : tool.keywords,
+    keywords: tool.listsUnits ? [...tool.keywords, ...units] : tool.keywords,
     details: [toolSubtitle(tool), GROUP_NAMES[tool.group], ...labels, ...units],
     mentions: terms.flatMap(({ term, keywords }) => [term, ...keywords]),
   };

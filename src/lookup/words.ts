@@ -10,6 +10,19 @@ const FILLER = new Set(
   `.match(/\w+/g),
 );
 
+/** Names of what a job is done on. They point to no tool; they only give way to the other words of a query. */
+const EQUIPMENT = new Set(
+  `
+  accumulator bullet catcher chiller choke contactor drum expander flare flash header kettle knockout ko
+  line pipe pipeline pot regulator scrubber separator slug stack sump surge tank tower treater valve vessel
+  wellhead
+  `.match(/\w+/g),
+);
+
+export const singular = (word: string): string => word.replace(/s+$/, '');
+
+export const isEquipment = (word: string = ''): boolean => EQUIPMENT.has(singular(word));
+
 /** Other ways to write a word that the app uses. */
 const SPELLINGS = new Map(
   Object.entries({

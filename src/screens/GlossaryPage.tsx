@@ -4,13 +4,10 @@ import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
 import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
-import { Sheet } from '@/components/Sheet';
+import { TermSheet } from '@/components/TermSheet';
 import { Tile } from '@/components/Tile';
-import { ToolTile } from '@/components/ToolTile';
 import { glossarySearch, type GlossaryTerm } from '@/lookup/glossary';
-import { TOOLS } from '@/calc/tools';
 import type { ToolDef } from '@/domain/toolDef';
-import { openTool } from '@/lib/navigation';
 import { COLUMN, GAP, TARGET } from '@/theme/metrics';
 
 type OnOpen = (term: GlossaryTerm) => void;
@@ -62,23 +59,11 @@ function TermFinder({ onOpen }: { onOpen: OnOpen }): ReactElement {
 
 export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
   const [shown, setShown] = useState<GlossaryTerm | null>(null);
-  const openRelated = (toolId: string): void => {
-    setShown(null);
-    openTool(toolId);
-  };
-
   return (
     <Page>
       <PageHeader title={tool.name} group={tool.group} />
       <TermFinder onOpen={setShown} />
-      {shown && (
-        <Sheet title={shown.term} closeLabel="Close" onClose={() => setShown(null)}>
-          <AppText>{shown.definition}</AppText>
-          {shown.relatedToolIds.map((toolId) => (
-            <ToolTile key={toolId} tool={TOOLS[toolId]} onOpen={openRelated} />
-          ))}
-        </Sheet>
-      )}
+      {shown && <TermSheet term={shown} onClose={() => setShown(null)} />}
     </Page>
   );
 }

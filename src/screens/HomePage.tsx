@@ -6,8 +6,12 @@ import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
 import { Page, PageBody } from '@/components/Page';
 import { SectionHeading } from '@/components/SectionHeading';
+import { TermSheet } from '@/components/TermSheet';
+import { Tile } from '@/components/Tile';
 import { ToolTile } from '@/components/ToolTile';
-import { GROUP_NAMES } from '@/calc/tools';
+import { GROUP_NAMES, TOOLS } from '@/calc/tools';
+import type { GlossaryTerm } from '@/lookup/glossary';
+import { termNamedBy } from '@/lookup/namedTerm';
 import { toolSearch } from '@/lookup/toolSearch';
 import { openTool } from '@/lib/navigation';
 import { changeSettings } from '@/state/settings';
@@ -38,6 +42,23 @@ function HomeHeader(): ReactElement {
   );
 }
 
+function NamedTerm({ term }: { term: GlossaryTerm }): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Tile
+        testID="named-term"
+        title={term.term}
+        subtitle="What it means"
+        icon={TOOLS.glossary.icon}
+        tint={TOOLS.glossary.group}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <TermSheet term={term} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 /** Enough for the largest group. Weaker matches are rarely wanted, and each costs time at every key. */
 const MOST_MATCHES = 5;
 
@@ -45,6 +66,7 @@ function ToolFinder({ onSearch }: { onSearch: () => void }): ReactElement {
   const [query, setQuery] = useState('');
   const isGrouped = query.trim() === '';
   const tools = toolSearch.find(query).slice(0, isGrouped ? undefined : MOST_MATCHES);
+  const term = termNamedBy(query);
   const search = (text: string): void => {
     onSearch();
     setQuery(text);
@@ -62,7 +84,8 @@ function ToolFinder({ onSearch }: { onSearch: () => void }): ReactElement {
     <>
       <SearchBox label="Search tools" query={query} onChange={search} onFocus={toolSearch.prepare} />
       {rows}
-      {tools.length === 0 && (
+      {term && <NamedTerm term={term} />}
+      {tools.length === 0 && !term && (
         <AppText tone="inkQuiet">No tool matches. Try another word, such as hydrate, purge or pipe.</AppText>
       )}
     </>

@@ -6,6 +6,8 @@ export const searching: Journeys = {
     await app.launch('/');
     for (const [phrase, toolId] of [
       ['hydrates', 'hydrate'],
+      ['hyrdates', 'hydrate'],
+      ['purge the flare header', 'purge'],
       ['frozen line', 'hydrate'],
       ['pipe velocity', 'velocity'],
       ['blowdwon valve', 'blowdown'],
@@ -18,6 +20,20 @@ export const searching: Journeys = {
     }
     await app.tapId('tile-purge');
     await app.holds('input-c0', '20.9');
+  },
+
+  'Home offers the term that a search names, and opens its definition': async (app) => {
+    await app.launch('/');
+    await app.fill('search', 'what is a dead leg');
+    await app.tapId('named-term');
+    await app.sees(/A branch of pipe with no flow/);
+    await app.tap('Close');
+    await app.fill('search', 'pressure');
+    await app.lacks('named-term');
+    await app.fill('search', 'pig');
+    await app.tapId('named-term');
+    await app.seesNo(/A branch of pipe with no flow/);
+    await app.sees(/A plug pushed through a pipeline/);
   },
 
   'the glossary finds a plural and an abbreviation, and says when nothing matches': async (app) => {
