@@ -5,9 +5,9 @@ import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touch, type Surface } from './Touch';
+import { Touch, type Surface, type TouchProps } from './Touch';
 
-interface Props {
+interface Props extends Pick<TouchProps, 'toggles'> {
   label: string;
   onPress: () => void;
   icon?: IconName;

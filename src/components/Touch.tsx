@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useFirstTap } from '@/lib/tapGuard';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
@@ -8,10 +9,14 @@ export type Surface = 'panel' | 'tonal' | 'solid' | 'danger' | 'bare';
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   surface?: Surface;
   style?: StyleProp<ViewStyle>;
+  /** It has two states, so it ignores the second half of a double tap. */
+  toggles?: boolean;
 }
 
 /** The base of every control: a glove-sized, outlined row that changes colour while held. */
-export function Touch({ surface = 'panel', style, disabled, ...rest }: TouchProps): ReactElement {
+export function Touch(props: TouchProps): ReactElement {
+  const { surface = 'panel', style, disabled, toggles, onPress, ...rest } = props;
+  const isFirstTap = useFirstTap();
   const styles = useStyles();
   const held = surface === 'solid' ? styles.solidHeld : surface === 'danger' ? styles.panel : styles.held;
   return (
@@ -24,6 +29,7 @@ export function Touch({ surface = 'panel', style, disabled, ...rest }: TouchProp
         style,
         pressed && held,
       ]}
+      onPress={toggles ? (event) => isFirstTap() && onPress?.(event) : onPress}
       {...rest}
     />
   );

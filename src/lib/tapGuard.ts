@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { create } from 'zustand';
 
 /** Longer than a gloved double tap, and shorter than it takes to read a new screen and aim. */
@@ -12,4 +13,15 @@ export function guardTaps(): void {
   useTapsGuarded.setState(true);
   clearTimeout(timer);
   timer = setTimeout(() => useTapsGuarded.setState(false), GUARD_MS);
+}
+
+/** For a control with two states, where a double tap would undo itself. Ask at each tap whether it counts. */
+export function useFirstTap(): () => boolean {
+  const isResting = useRef(false);
+  return () => {
+    if (isResting.current) return false;
+    isResting.current = true;
+    setTimeout(() => (isResting.current = false), GUARD_MS);
+    return true;
+  };
 }

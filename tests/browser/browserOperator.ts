@@ -1,5 +1,5 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
-import { accepted, type Operator, type Wanted } from '@tests/journeys/operator';
+import { accepted, RETAP_MS, type Operator, type Wanted } from '@tests/journeys/operator';
 
 /** A pattern's spaces also match the no-break space that the screen puts between a number and its unit. */
 const spaced = (text: Wanted): Wanted =>
@@ -16,6 +16,15 @@ function operate(page: Page, openedLinks: string[]): Operator {
     await page.goto(path);
     await expect(byId('page')).toBeVisible();
   };
+  const tap = async (control: Locator): Promise<void> => {
+    const isAgain = await control.evaluate((node) => {
+      const wasTapped = node.hasAttribute('data-tapped');
+      node.toggleAttribute('data-tapped', true);
+      return wasTapped;
+    });
+    if (isAgain) await page.waitForTimeout(RETAP_MS);
+    await control.tap();
+  };
 
   return {
     async launch(path, rows = accepted()) {
@@ -29,11 +38,12 @@ function operate(page: Page, openedLinks: string[]): Operator {
     relaunch: open,
     goOffline: () => page.context().setOffline(true),
     tap: (name) =>
-      byText(name)
-        .or(page.getByLabel(name, { exact: true }).filter({ visible: true }))
-        .last()
-        .tap(),
-    tapId: (testID) => byId(testID).tap(),
+      tap(
+        byText(name)
+          .or(page.getByLabel(name, { exact: true }).filter({ visible: true }))
+          .last(),
+      ),
+    tapId: (testID) => tap(byId(testID)),
     fill: (testID, text) => byId(testID).fill(text),
     keys: (text) => page.keyboard.type(text),
     sees: (text) => expect(byText(text).first()).toBeVisible(),

@@ -3,6 +3,9 @@ import { INITIAL_SETTINGS, type Settings } from '@/domain/settings';
 
 export type Wanted = string | RegExp;
 
+/** A control with two states ignores a quicker second tap, so an operator waits this long to tap one again. */
+export const RETAP_MS = 350;
+
 /** What a user can do and see. Each journey is written once against this, and run in Jest and in Chromium. */
 export interface Operator {
   /** Starts the app afresh with these stored rows. By default the disclaimer has been accepted. */

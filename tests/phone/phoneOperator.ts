@@ -6,7 +6,7 @@ import { useInputsStore } from '@/state/inputs';
 import { usePendingLink } from '@/state/pendingLink';
 import { useSettingsStore } from '@/state/settings';
 import { useToastStore } from '@/state/toast';
-import { accepted, type Operator } from '@tests/journeys/operator';
+import { accepted, RETAP_MS, type Operator } from '@tests/journeys/operator';
 import { memoryStore } from '@tests/support/memoryStore';
 import { pressKey, tapField } from './keypad';
 import { caret } from './nativeField';
@@ -43,7 +43,11 @@ async function start(initialUrl: string): Promise<void> {
   await wait();
 }
 
+const tapped = new WeakSet<object>();
+
 async function press(element: Parameters<typeof fireEvent.press>[0]): Promise<void> {
+  if (tapped.has(element)) await wait(RETAP_MS);
+  tapped.add(element);
   fireEvent.press(element);
   await wait();
 }
@@ -64,8 +68,8 @@ export const phone: Operator = {
   tap: (name) =>
     press(screen.queryByLabelText(name) ?? screen.queryByRole('radio', { name }) ?? screen.getByText(name)),
   async tapId(testID) {
-    if (testID.startsWith('input-')) tapField(testID);
-    else fireEvent.press(screen.getByTestId(testID));
+    if (!testID.startsWith('input-')) return press(screen.getByTestId(testID));
+    tapField(testID);
     await wait();
   },
   async keys(text) {
