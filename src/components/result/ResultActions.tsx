@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { hasFieldError } from '@/domain/result';
 import type { ToolDef } from '@/domain/toolDef';
 import { logText } from '@/format/logText';
+import { copyText } from '@/lib/clipboard';
 import { feelCopied } from '@/lib/haptics';
 import { resetInputs } from '@/state/inputs';
 import { currentResult, useOpenTool, useTool } from '@/state/openTool';
@@ -11,7 +11,7 @@ import { ActionButton, ButtonRow } from '../ActionButton';
 
 async function copy(tool: ToolDef): Promise<void> {
   const { form, result } = currentResult(tool);
-  const copied = await setStringAsync(logText(form, result)).catch(() => false);
+  const copied = await copyText(logText(form, result));
   if (copied) feelCopied();
   showToast({ text: copied ? 'Result copied' : 'Could not copy the result.' });
 }
