@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { closeOnBack } from '@/lib/sheetHistory';
 import { COLUMN, GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { ActionButton, ButtonRow } from './ActionButton';
@@ -21,6 +22,8 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
+  const close = useEffectEvent(onClose);
+  useEffect(() => closeOnBack(() => close()), []);
   return (
     <Modal
       transparent

@@ -1,5 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { Platform } from 'react-native';
+import { afterSheet } from './sheetHistory';
 
 export interface ScreenRoute {
   name: string;
@@ -21,12 +22,12 @@ export function useReplaceStack(): (routes: ScreenRoute[]) => void {
 }
 
 export function openTool(toolId: string): void {
-  router.navigate(`/tool/${toolId}`);
+  afterSheet(() => router.navigate(`/tool/${toolId}`));
 }
 
 /** With a tool, the page prints its ranges in that tool's units. */
 export function openMethod(methodId: string, toolId?: string): void {
-  router.navigate(`/methods/${methodId}${toolId ? `?tool=${toolId}` : ''}`);
+  afterSheet(() => router.navigate(`/methods/${methodId}${toolId ? `?tool=${toolId}` : ''}`));
 }
 
 /** In a browser, a screen opened by its address has nothing behind it, and leads Home. */
