@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { FRESH_INSTALL, type } from '@tests/journeys/operator';
 import { test } from './browserOperator';
 
@@ -104,3 +104,37 @@ test('the numbers under the headline stand in one column', async ({ app, page })
     expect(Math.max(...edges) - Math.min(...edges), toolId).toBeCloseTo(0, 0);
   }
 });
+
+test('a copy is reported only if it happened', async ({ app, page }) => {
+  await app.launch('/tool/flare');
+  await page.evaluate(() => void (navigator.clipboard.writeText = () => Promise.reject(new Error('Denied'))));
+  await app.tap('Copy result');
+  await app.reads('toast', 'Result copied');
+  expect(await app.clipboard()).toMatch(/^Flare.*\n.*Estimate only/s);
+
+  await page.evaluate(() => void (document.execCommand = () => false));
+  await app.tap('Copy result');
+  await app.reads('toast', 'Could not copy the result.');
+});
+
+test('/index.html opens Home', async ({ app, page }) => {
+  // The test server would redirect it, and nginx does not.
+  await page.route('/index.html', (route) => route.fulfill({ path: 'dist/index.html' }));
+  await app.launch('/index.html');
+  await app.sees('Calculators');
+});
+
+for (const [cause, bundle] of Object.entries({
+  'a browser too old for the bundle': { contentType: 'text/javascript', body: 'syntax from the future' },
+  'a sub-folder, where the bundle is not found': { status: 404 },
+})) {
+  base(`the page says what it needs in ${cause}`, async ({ page }) => {
+    await page.goto('/');
+    await expect(page.getByText('I understand')).toBeVisible();
+    await expect(page.getByText('The app could not start')).toBeHidden();
+    await page.route('/_expo/**', (route) => route.fulfill(bundle));
+    await page.reload();
+    for (const text of [/needs Safari .* Chrome/, /sub-folder/])
+      await expect(page.getByText(text)).toBeInViewport();
+  });
+}

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Touch } from '@/components/Touch';
 import { guardTaps } from '@/lib/tapGuard';
+import { LEAVES_FOCUS } from '@/lib/textField';
+import { useFullHeight } from '@/lib/viewport';
 import { COLUMN, GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { BarSummary } from './BarSummary';
@@ -28,8 +30,8 @@ interface Props {
 export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const isShort = height < SHORT_WINDOW;
+  const { width } = useWindowDimensions();
+  const isShort = useFullHeight() < SHORT_WINDOW;
   const showResult = (): void => {
     putKeyboardAway();
     onShowResult();
@@ -56,12 +58,12 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
       </Touch>
       {onNext && (
         <View style={[styles.keys, hasKeysBeside && width < NARROW_WINDOW && styles.stackedKeys]}>
-          <Touch surface="tonal" style={key} onPress={onNext}>
+          <Touch surface="tonal" style={key} onPress={onNext} {...LEAVES_FOCUS}>
             <AppText type="compactStrong" tone="brandInk">
               Next
             </AppText>
           </Touch>
-          <Touch surface="solid" style={key} onPress={putKeyboardAway}>
+          <Touch surface="solid" style={key} onPress={putKeyboardAway} {...LEAVES_FOCUS}>
             <AppText type="compactStrong" tone="onBrand">
               Done
             </AppText>

@@ -1,0 +1,5 @@
+import { useViewport } from './viewport.web';
+
+export function useKeyboardUp(): boolean {
+  return useViewport(({ isKeyboardUp }) => isKeyboardUp);
+}
