@@ -5,6 +5,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { AppState, useColorScheme } from 'react-native';
 import { ToastHost } from '@/components/ToastHost';
+import { keepOfflineCopy } from '@/lib/offlineCopy';
+import { fitAboveKeyboard } from '@/lib/viewport';
 import { saveInputsNow } from '@/state/inputs';
 import { loadSettings, useSettingsStore } from '@/state/settings';
 import { useFontsReady } from '@/theme/fonts';
@@ -42,6 +44,12 @@ export function AppShell(): ReactElement | null {
     void setBackgroundColorAsync(backgroundColor);
     SplashScreen.hide();
   }, [isReady, backgroundColor]);
+
+  useEffect(() => {
+    if (!isReady) return;
+    fitAboveKeyboard();
+    keepOfflineCopy();
+  }, [isReady]);
 
   if (!isReady) return null;
   return (

@@ -1,52 +1,8 @@
-import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { test as base, expect, type Page } from '@playwright/test';
-import { accepted } from '@tests/journeys/operator';
+import { expect, type Page } from '@playwright/test';
 import { FONT_SOURCES } from '../../scripts/fontSources';
-import { serveFolder, type FolderServer } from '../../scripts/serveFolder';
-import { addServiceWorker } from '../../scripts/serviceWorker';
-
-const BUNDLES = '_expo/static/js/web';
-
-/** Each test serves its own copy of the export. It also fails on any error, or any request to another origin. */
-const test = base.extend<{ site: FolderServer & { folder: string } }>({
-  site: async ({ context }, provide, { outputDir }) => {
-    const folder = join(outputDir, 'site');
-    cpSync(join(__dirname, '../../dist'), folder, { recursive: true });
-    const server = await serveFolder(folder);
-    const faults: string[] = [];
-    context.on('weberror', (error) => faults.push(error.error().message));
-    context.on('request', (request) => {
-      if (new URL(request.url()).origin !== server.url) faults.push(`Request to ${request.url()}`);
-    });
-    await provide({ ...server, folder });
-    server.stop();
-    expect(faults).toEqual([]);
-  },
-});
-
-test.use({ serviceWorkers: 'allow' });
-
-async function visitOnce(page: Page, url: string): Promise<void> {
-  await page.goto(url);
-  await page.evaluate((rows) => void Object.assign(localStorage, rows), accepted());
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
-}
-
-/** Replaces the export with one whose bundle has another name, and marks the page that runs it. */
-async function release(folder: string): Promise<string> {
-  const [old = ''] = readdirSync(join(folder, BUNDLES));
-  const bundle = join(folder, BUNDLES, 'entry-second.js');
-  renameSync(join(folder, BUNDLES, old), bundle);
-  writeFileSync(
-    bundle,
-    `document.documentElement.dataset.release = 'second';${readFileSync(bundle, 'utf8')}`,
-  );
-  const page = join(folder, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace(old, 'entry-second.js'));
-  await addServiceWorker(folder);
-  return bundle;
-}
+import { BUNDLES, emptyCaches, release, test, visitOnce } from './site';
 
 /** Makes the check that a browser makes by itself after each start, and gives the new worker's final state. */
 function update(page: Page): Promise<string> {
@@ -143,3 +99,52 @@ test('the fonts load without waiting for the bundle', async ({ page, site }) => 
   await page.goto(site.url);
   await expect.poll(() => page.evaluate(loadedFonts)).toEqual(FONT_SOURCES.map(({ family }) => family));
 });
+
+test('it installs from a host that drops the router’s images', async ({ page, site }) => {
+  rmSync(join(site.folder, 'assets'), { recursive: true });
+  await visitOnce(page, site.url);
+  site.stop();
+  await page.goto(`${site.url}/index.html`);
+  await expect(page.getByTestId('tile-hydrate')).toBeVisible();
+});
+
+for (const isNewer of [false, true]) {
+  test(`one start with a signal refills an emptied cache${isNewer ? ', from a newer release' : ''}`, async ({
+    page,
+    context,
+    site,
+  }) => {
+    await visitOnce(page, site.url);
+    await page.goto(`${site.url}/settings`);
+    await expect(page.getByText('Ready offline', { exact: true })).toBeVisible();
+    await page.evaluate(emptyCaches);
+    if (isNewer) await release(site.folder);
+    await page.reload();
+    await expect(page.getByText('Ready offline', { exact: true })).toBeVisible();
+
+    site.stop();
+    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+    await page.goto(`${site.url}/tool/hydrate`);
+    await expect(page.getByTestId('result-value')).toHaveText(/\d/);
+    expect(await page.evaluate(loadedFonts)).toHaveLength(FONT_SOURCES.length);
+  });
+}
+
+for (const [browser, asks] of [
+  ['Chrome/140.0', 1],
+  ['Firefox/140.0', 0],
+] as const) {
+  test.describe(browser, () => {
+    test.use({ userAgent: `Mozilla/5.0 ${browser}` });
+    test('persistent storage is asked for only where that does not prompt', async ({ page, site }) => {
+      await visitOnce(page, site.url);
+      await page.addInitScript(() => {
+        navigator.storage.persist = async () =>
+          Boolean((sessionStorage.asks = Number(sessionStorage.asks ?? 0) + 1));
+      });
+      await page.goto(`${site.url}/settings`);
+      await expect(page.getByText('Ready offline', { exact: true })).toBeVisible();
+      expect(await page.evaluate(() => Number(sessionStorage.asks ?? 0))).toBe(asks);
+    });
+  });
+}

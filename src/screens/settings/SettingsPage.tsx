@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OptionGrid, type OptionGridProps } from '@/components/inputs/OptionGrid';
+import { OfflineStatus } from '@/components/OfflineNotice';
 import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -70,6 +71,7 @@ export function SettingsPage(): ReactElement {
           icon="function-variant"
           onPress={() => router.navigate('/methods')}
         />
+        <OfflineStatus />
       </PageBody>
     </Page>
   );
