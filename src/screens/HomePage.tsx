@@ -34,6 +34,7 @@ function HomeHeader(): ReactElement {
         <RoundButton
           label={`Switch to ${other} theme`}
           icon={other === 'dark' ? 'weather-night' : 'white-balance-sunny'}
+          toggles
           onPress={() => changeSettings({ theme: other })}
         />
         <RoundButton label="Settings" icon="cog-outline" onPress={() => router.navigate('/settings')} />
