@@ -294,7 +294,7 @@ export const GLOSSARY_ENTRIES: readonly GlossaryEntry[] = [
   ],
   [
     'Head',
-    'The curved end of a vessel. A 2:1 elliptical head is a quarter of the diameter deep, and a hemispherical one is half.',
+    'The end of a vessel. A 2:1 elliptical head is a quarter of the diameter deep, and a hemispherical one is half. A stock tank’s ends are flat.',
     ['vessel'],
     ['2:1 elliptical', 'hemispherical'],
   ],
@@ -646,7 +646,7 @@ export const GLOSSARY_ENTRIES: readonly GlossaryEntry[] = [
   ['Sweet gas', 'Natural gas with little or no hydrogen sulphide.', ['hydrate', 'linefill'], []],
   [
     'Tangent to tangent',
-    'The length of a vessel’s straight part, between the lines where the heads begin to curve.',
+    'The length of a vessel’s straight part, between the lines where the heads begin to curve. With flat heads, it is the whole length.',
     ['vessel'],
     ['T/T'],
   ],
@@ -684,7 +684,7 @@ export const GLOSSARY_ENTRIES: readonly GlossaryEntry[] = [
   ['Vapour space', 'The volume above the liquid in a vessel.', ['vessel'], ['ullage', 'vapor']],
   [
     'Vent pressure',
-    'The pressure to which each purge cycle is let down. Venting to a header, and not to the air, leaves more behind and can take more cycles.',
+    'The pressure that a purge vents into. Venting to a header, and not to the air, takes more nitrogen, and can take more cycles.',
     ['purge'],
     [],
   ],

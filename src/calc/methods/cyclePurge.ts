@@ -2,7 +2,7 @@ import { STANDARD_PSIA } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked } from '../declare/ranges';
-import { BEYOND_THE_NITROGEN, PURGE, type Purging } from './purging';
+import { BEYOND_THE_NITROGEN, IDEAL_NITROGEN_PSIA, PURGE, type Purging } from '../purging';
 
 export const cyclePurge = defineMethod({
   ...PURGE,
@@ -14,8 +14,8 @@ export const cyclePurge = defineMethod({
     'Left after n cycles = Ci + (C0 − Ci) × (Pv/Pc)^n',
     'Nitrogen = n × V × (Pc − Pv)/14.696',
   ],
-  symbols: ['n: cycles', 'Pc, Pv: charge and vent pressure, psia', ...PURGE.symbols],
-  compute: ({ volume, c0, cf, impurity, charge, vent }: Purging & { charge: number; vent: number }) => {
+  symbols: ['n: cycles', 'Pc: charge pressure, psia', ...PURGE.symbols],
+  compute: ({ volume, c0, cf, impurity, charge, vent }: Purging & { charge: number }) => {
     const floor = impurity ?? 0;
     const leftPerCycle = vent / charge;
     // The slack keeps an exact whole number of cycles from rounding up to the next.
@@ -34,7 +34,7 @@ export const cyclePurge = defineMethod({
   validity: [
     BEYOND_THE_NITROGEN,
     checked(quantity('charge', 'Charge pressure', 'pressure'), {
-      max: 2015,
+      max: IDEAL_NITROGEN_PSIA,
       above: 'Nitrogen is no longer close to an ideal gas, so each cycle dilutes less than shown.',
     }),
   ],

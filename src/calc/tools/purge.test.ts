@@ -10,6 +10,14 @@ test('dilution by a factor of 10 takes 2.303 volumes, and less nitrogen at altit
   expect(outputs.nitrogen).toBeCloseTo(921.03, 1);
 });
 
+test('a dilution into a 5 psig header takes the same volume changes, of denser nitrogen', () => {
+  // 500 × ln(20.9/2) = 1,173.3 ft³, and × 19.696/14.696 = 1,572.5 scf.
+  expect([0, 5].map((vent) => run('purge', { vent }).outputs)).toMatchObject([
+    { purgeVolume: expect.closeTo(1173.3, 1), nitrogen: expect.closeTo(1173.3, 1) },
+    { purgeVolume: expect.closeTo(1173.3, 1), nitrogen: expect.closeTo(1572.5, 1) },
+  ]);
+});
+
 test('a pressure ratio of exactly 3 takes 21 % to 7 % in one cycle', () => {
   const cycle = (cf) => run('purge', { ...CYCLES, c0: 21, cf, charge: [3, 'bara'] }, { atmPressureKpa: 100 });
   expect(cycle(7)).toMatchObject({
@@ -37,12 +45,14 @@ test.each([{}, CYCLES, { cf: '' }])('%j has the two life-safety notes before all
 
 test('an input of the other mode is ignored', () => {
   expect(run('purge', { charge: 'x' }).value).toBe(run('purge').value);
+  expect(run('purge', { charge: 50, vent: 60 }).fieldErrors).toEqual({});
 });
 
 testFieldErrors('purge', [
   [{ cf: 20.9 }, 'cf', /below the start/],
   [{ ...CYCLES, charge: 0 }, 'charge', /above atmospheric/],
   [{ ...CYCLES, vent: '' }, 'vent', 'Enter a number.'],
+  [{ vent: -1 }, 'vent', /below atmospheric/],
   [{ ...CYCLES, vent: -1 }, 'vent', /below atmospheric/],
   [{ ...CYCLES, vent: 50 }, 'vent', /below the charge/],
   [{ cf: 2, impurity: 2 }, 'impurity', /never reach the target/],

@@ -33,7 +33,7 @@ export const purge = defineTool({
   inputs: [
     input('volume', 'System volume', 'volume', [500, 14]),
     input('c0', 'Start concentration', 'concentration', 20.9, {
-      hint: 'Of the gas being removed, by volume. Air is 20.9 vol% oxygen.',
+      hint: 'Of the gas being removed: 100 vol% for a system full of gas, or 20.9 for the oxygen in air.',
     }),
     input('cf', 'Target concentration', 'concentration', 2, {
       hint: 'By volume, not %LEL: 10 %LEL of methane is 0.5 vol%.',
@@ -43,8 +43,7 @@ export const purge = defineTool({
       ...CYCLES,
       rules: [{ is: 'above', other: 'atmosphere', message: 'Charge pressure must be above atmospheric.' }],
     }),
-    input('vent', 'Vented down to', 'pressure', 0, {
-      ...CYCLES,
+    input('vent', 'Vent pressure', 'pressure', 0, {
       hint: 'Atmospheric, or the pressure of the vent header.',
       rules: [
         { is: 'atLeast', other: 'atmosphere', message: 'Vent pressure cannot be below atmospheric.' },
@@ -66,7 +65,7 @@ export const purge = defineTool({
     }),
   ],
   outputs: [
-    output('purgeVolume', 'Purge volume at atmospheric pressure', 'volume', DILUTION),
+    output('purgeVolume', 'Purge volume at vent pressure', 'volume', DILUTION),
     output('changes', 'Volume changes', 'unitless', DILUTION),
     output('cycles', 'Pressure cycles', 'unitless', { digits: 'whole', ...CYCLES }),
     output('residual', 'Left after the last cycle', 'concentration', CYCLES),

@@ -1,6 +1,6 @@
 import { amount, quantity } from '@/domain/measures';
 import type { MethodDef } from '@/domain/methodDef';
-import { checked } from '../declare/ranges';
+import { checked } from './declare/ranges';
 
 export interface Purging {
   /** ft³ */
@@ -10,7 +10,12 @@ export interface Purging {
   cf: number;
   /** vol% of that gas in the nitrogen. */
   impurity: number | null;
+  /** psia: what the system vents into. */
+  vent: number;
 }
+
+/** The highest pressure at which nitrogen is taken as an ideal gas. */
+export const IDEAL_NITROGEN_PSIA = 2015;
 
 /** What the two ways of purging share. */
 export const PURGE: Omit<MethodDef, 'id' | 'name' | 'estimates' | 'equations' | 'validity'> = {
@@ -18,6 +23,7 @@ export const PURGE: Omit<MethodDef, 'id' | 'name' | 'estimates' | 'equations' | 
     'V: system volume, ft³',
     'C0, Cf: start and target concentration of the gas being removed',
     'Ci: oxygen in the nitrogen, when freeing a system of air',
+    'Pv: vent pressure, psia',
     'Nitrogen is in scf.',
   ],
   constraints: [
@@ -37,6 +43,6 @@ export const BEYOND_THE_NITROGEN = checked(quantity('cf', 'Target concentration'
   min: 0.01,
   only: 'isTakenAsPure',
   below:
-    'Plant nitrogen may hold more oxygen than that, and then no amount reaches the target. Enter its oxygen under More inputs.',
+    'So low a target can take far more nitrogen than shown. If you are removing oxygen, the nitrogen may itself hold more than that: enter it under More inputs.',
   scope: 'While no oxygen in the nitrogen is entered.',
 });
