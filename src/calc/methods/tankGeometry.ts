@@ -1,4 +1,6 @@
+import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
+import { checked } from '../declare/ranges';
 
 /** All lengths in one unit. */
 interface Tank {
@@ -19,7 +21,7 @@ function tankCapacity({ radius, length, headDepth }: Tank): number {
 
 /** The volume under a level in the lower half. */
 function lowerVolume({ vertical, radius: r, length, headDepth: a }: Tank, h: number): number {
-  if (vertical) return Math.PI * r * r * (h <= a ? (h * h * (3 * a - h)) / (3 * a * a) : h - a / 3);
+  if (vertical) return Math.PI * r * r * (h < a ? (h * h * (3 * a - h)) / (3 * a * a) : h - a / 3);
   // The segment is written by its angle, which keeps its digits, and its sign, at a very low level.
   const angle = 4 * Math.asin(Math.sqrt(h / (2 * r)));
   return (length * r * r * (angle - Math.sin(angle))) / 2 + Math.PI * a * h * h * (1 - h / (3 * r));
@@ -37,16 +39,22 @@ interface Shape {
   length?: number;
 }
 
+/** As a share of the diameter. */
+const HEAD_DEPTHS: Record<string, number> = { elliptical: 1 / 4, hemispherical: 1 / 2, flat: 0 };
+
 /** A size that is not yet known is NaN. */
-export function tankOf({ orientation, heads, diameter = NaN, length = NaN }: Shape): Tank {
-  const headDepth = diameter / (heads === 'hemispherical' ? 2 : 4);
+export function tankOf({ orientation, heads = '', diameter = NaN, length = NaN }: Shape): Tank {
+  const headDepth = diameter * (HEAD_DEPTHS[heads] ?? NaN);
   return { vertical: orientation === 'vertical', radius: diameter / 2, length, headDepth };
 }
+
+const BEYOND_THE_SPAN = 'A transmitter cannot measure outside its span. Check the level and the span.';
 
 export const tankGeometry = defineMethod({
   id: 'tankGeometry',
   name: 'Exact tank geometry (Jones)',
-  estimates: 'The liquid, vapour and total volume of a cylindrical vessel with two heads.',
+  estimates:
+    'The liquid, vapour and total volume of a cylindrical vessel or tank, with curved or flat heads.',
   equations: [
     'Total = pi r² (L + 4a/3)',
     'Horizontal: L × (r² acos((r − h)/r) − (r − h) sqrt(h (2r − h))) + pi a h² (1 − h/(3r))',
@@ -58,16 +66,24 @@ export const tankGeometry = defineMethod({
   symbols: [
     'r: inside radius',
     'L: length, tangent to tangent',
-    'a: head depth, r/2 for 2:1 elliptical heads and r for hemispherical',
+    'a: head depth, r/2 for 2:1 elliptical heads, r for hemispherical and 0 for flat',
     'h: level from the lowest inside point',
   ],
-  compute: ({ level, ...shape }: Required<Shape> & { level: number }) => {
+  compute: ({ level, ...shape }: Required<Shape> & { level: number; ofSpan: number | null }) => {
     const tank = tankOf(shape);
     const total = tankCapacity(tank);
     const liquid = jonesLiquidVolume(tank, level);
     return { liquid, total, vapour: total - liquid, percentFull: 100 * (liquid / total) };
   },
-  validity: [],
+  validity: [
+    checked(quantity('ofSpan', 'Level in the transmitter’s span', 'percent'), {
+      min: 0,
+      max: 100,
+      below: BEYOND_THE_SPAN,
+      above: BEYOND_THE_SPAN,
+      scope: 'While a transmitter’s span is entered.',
+    }),
+  ],
   constraints: ['A level vessel with no internals or boot.'],
   notes: [
     'With both ends of a transmitter’s span entered, a level in % is of that span. Otherwise it is of the inside height.',

@@ -20,6 +20,29 @@ test('vessel.csv', () => {
   }
 });
 
+test.each([
+  // π × 6² × 2 ft³, which is 40.3 bbl.
+  ['vertical', 2, 226.195],
+  ['vertical', 0, 0],
+  ['vertical', 20, 2261.947],
+  // A segment a quarter of the diameter deep is 0.195501 of the circle.
+  ['horizontal', 3, 442.213],
+])('a flat-ended 12 × 20 ft tank, %s, at %d ft holds %d ft³', (orientation, level, liquid) => {
+  const { outputs } = run('vessel', { orientation, heads: 'flat', diameter: 12, length: 20, level });
+  expect(outputs).toMatchObject({ liquid: expect.closeTo(liquid, 2), total: expect.closeTo(2261.947, 2) });
+});
+
+test.each([
+  [120, ['Level in the transmitter’s span is 120 %; checked up to 100 %.']],
+  [-10, ['Level in the transmitter’s span is −10.0 %; checked down to 0 %.']],
+  [100, []],
+  [0, []],
+])('%d %% of a span raises %j', (percent, findings) => {
+  expect(run('vessel', { ...SPANNED, level: [percent, '%'] }).flags).toMatchObject(
+    findings.map((finding) => ({ finding, inputKey: 'level' })),
+  );
+});
+
 test('50 % of a span from 18 to 50 in is a height of 34 in, and 31.42 ft³', () => {
   expect(run('vessel', { ...SPANNED, level: [50, '%'] })).toMatchObject({
     value: expect.closeTo(31.42, 2),
@@ -48,6 +71,8 @@ test.each([
 testFieldErrors('vessel', [
   [{ level: [72.01, 'in'] }, 'level', 'Must be at most 72 in, the inside height.'],
   [{ level: [100.1, '%'] }, 'level', 'Must be at most 100 %, the inside height.'],
+  [{ heads: 'flat', length: 0 }, 'length', /flat heads/],
+  [{ heads: 'flat', orientation: 'vertical', length: 0 }, 'length', /flat heads/],
   [{ spanLow: 1 }, 'spanHigh', /both ends/],
   [{ spanHigh: 5 }, 'spanLow', /both ends/],
   [{ spanLow: 2, spanHigh: 2 }, 'spanHigh', /above the 0 % height/],
@@ -55,11 +80,10 @@ testFieldErrors('vessel', [
   [{ spanLow: -1, spanHigh: 5 }, 'spanLow', 'Must be at least 0 ft.'],
 ]);
 
-test('blowdown and purge get the total volume, whatever the level', () => {
-  // π × 3² × (20 + 2) ft³
-  const volume = ['622.035', 'ft3'];
-  expect(handedTo('blowdown', 'vessel')).toEqual({ system: 'vessel', volume });
-  expect(handedTo('purge', 'vessel', { level: 1 })).toEqual({ volume });
+test('blowdown gets the vapour space, and purge the total volume', () => {
+  // Half of π × 3² × (20 + 2) ft³, and all of it.
+  expect(handedTo('blowdown', 'vessel')).toEqual({ system: 'vessel', volume: ['311.018', 'ft3'] });
+  expect(handedTo('purge', 'vessel')).toEqual({ volume: ['622.035', 'ft3'] });
 });
 
 testTrends('vessel', [['level', 0, 6, 'rises']]);

@@ -40,6 +40,7 @@ export const vessel = defineTool({
       options: [
         { id: 'elliptical', label: '2:1 elliptical' },
         { id: 'hemispherical', label: 'Hemispherical' },
+        { id: 'flat', label: 'Flat' },
       ],
     },
   ],
@@ -71,7 +72,8 @@ export const vessel = defineTool({
   constraints: (_, isFilled) =>
     isFilled('spanLow') ? [] : ['A transmitter’s percent covers its own span, not the vessel’s height.'],
   handOffs: [
-    sendTo(blowdown, { system: { option: 'vessel' }, volume: { from: 'total' } }),
+    // Only the gas above the liquid blows down, while a vessel is drained before it is purged.
+    sendTo(blowdown, { system: { option: 'vessel' }, volume: { from: 'vapour' } }),
     sendTo(purge, { volume: { from: 'total' } }),
   ],
   frame: (chosen, { spanLow: low, spanHigh: high, ...sizes }) => ({
@@ -79,9 +81,15 @@ export const vessel = defineTool({
     transmitter: low !== undefined && high !== undefined ? { low, high } : undefined,
   }),
   compute: (given, { apply, reject }) => {
-    const { spanLow, spanHigh, level } = given;
+    const { heads, length, spanLow, spanHigh, level } = given;
+    if (heads === 'flat' && length === 0) reject('length', 'With flat heads, the length must be above 0.');
     if ((spanLow === null) !== (spanHigh === null))
       reject(spanLow === null ? 'spanLow' : 'spanHigh', HALF_A_SPAN);
-    return { ...apply(tankGeometry, given, {}), height: spanLow === null ? null : level };
+    const ofSpan =
+      spanLow === null || spanHigh === null ? null : (100 * (level - spanLow)) / (spanHigh - spanLow);
+    return {
+      ...apply(tankGeometry, { ...given, ofSpan }, { ofSpan: 'level' }),
+      height: spanLow === null ? null : level,
+    };
   },
 });
