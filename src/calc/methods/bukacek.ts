@@ -69,6 +69,8 @@ export const bukacek = defineMethod({
   citation:
     'Bukacek (1955), IGT Research Bulletin 8. Vapour pressure: Wagner & Pruss (1993), J. Phys. Chem. Ref. Data 22, 783.',
   shortCitation: 'Bukacek, 1955',
-  sourceUrl: 'https://github.com/mwburgoyne/pyResToolbox',
-  linkNote: 'The link is an open implementation, not the original bulletin.',
+  sourceUrl:
+    'https://github.com/mwburgoyne/pyResToolbox/blob/e14432e4f8ccd1ac424d24923a627d78fcc82221/pyrestoolbox/gas/gas.py#L2193',
+  linkNote:
+    'The link is open code for the same equation, with another vapour pressure, and not the bulletin. It credits Danesh’s book, PVT and Phase Behaviour of Petroleum Reservoir Fluids, and does not name Bukacek.',
 });
