@@ -9,6 +9,8 @@ export interface Measure {
   siUnit: string;
   /** Units in which nobody means a thousand, so that "4,026" is 4.026. */
   commaIsDecimalIn?: readonly string[];
+  /** Until the user picks a unit, a result takes the first of these whose `from`, in engine units, it reaches. */
+  bySize?: readonly { unit: string; from: number }[];
 }
 
 export function offering(dimension: Dimension, units: readonly string[], siUnit?: string): Measure {
@@ -38,13 +40,20 @@ export const MEASURES = {
   standardFlow: offering('standardFlow', ['MMSCFD', 'MSCFD', 'e3m3/d', 'Sm3/d', 'kSm3/h'], 'e3m3/d'),
   waterRate: offering('liquidRate', ['bbl/d', 'gal/d', 'lb/d', 'L/d', 'm3/d'], 'L/d'),
   condensateRate: offering('liquidRate', ['bbl/d', 'm3/d'], 'm3/d'),
-  pumpRate: offering('liquidRate', ['gal/d', 'gal/h', 'qt/d', 'L/d', 'L/h'], 'L/d'),
+  pumpRate: offering('liquidRate', ['gal/d', 'gal/h', 'gal/min', 'qt/d', 'L/d', 'L/h', 'L/min'], 'L/d'),
   waterContent: offering('waterContent', ['lb/MMscf', 'mg/Sm3'], 'mg/Sm3'),
   dailyMass: offering('dailyMass', ['lb/d', 'kg/d'], 'kg/d'),
   hourlyMass: offering('hourlyMass', ['lb/h', 'kg/h'], 'kg/h'),
   linearMass: offering('linearMass', ['lb/ft', 'kg/m'], 'kg/m'),
   duty: offering('duty', ['MMBtu/h', 'ton', 'kW'], 'kW'),
-  time: offering('time', ['min', 's', 'h']),
+  time: {
+    ...offering('time', ['min', 's', 'h']),
+    bySize: [
+      { unit: 'h', from: 7200 },
+      { unit: 'min', from: 60 },
+      { unit: 's', from: 0 },
+    ],
+  },
   seconds: offering('time', ['s']),
   speed: offering('speed', ['ft/s', 'm/s'], 'm/s'),
   concentration: { ...offering('concentration', ['vol%', 'ppm']), commaIsDecimalIn: ['vol%'] },

@@ -19,18 +19,27 @@ export function chooseResultUnit(measure: Measure, unit: string, settings: CalcS
   return { [resultUnitKey(measure)]: { value: governingSystem(measure, settings), unit } };
 }
 
-export function resultUnit(measure: Measure, values: ToolValues, settings: CalcSettings): string {
+/** The user's pick, or else the unit that suits a result of this size, or else the system's own. */
+export function resultUnit(
+  measure: Measure,
+  values: ToolValues,
+  settings: CalcSettings,
+  size?: number,
+): string {
   const system = governingSystem(measure, settings);
   const entry = values[resultUnitKey(measure)];
-  return entry?.value === system && measure.units.includes(entry.unit)
-    ? entry.unit
-    : systemUnit(measure, system);
+  if (entry?.value === system && measure.units.includes(entry.unit)) return entry.unit;
+  return (
+    measure.bySize?.find(({ from }) => size !== undefined && size >= from)?.unit ??
+    systemUnit(measure, system)
+  );
 }
 
-/** Of the results that share a choice of unit, the first carries the chip. */
+/** Of the results that share a choice of unit, the first carries the chip, and its size sets the unit of them all. */
+export function unitLeader<Result extends Measure>(result: Result, results: readonly Result[]): Result {
+  return results.find(({ defaultUnit }) => defaultUnit === result.defaultUnit) ?? result;
+}
+
 export function ownsUnitChip(result: Measure, results: readonly Measure[]): boolean {
-  return (
-    result.units.length > 1 &&
-    results.find(({ defaultUnit }) => defaultUnit === result.defaultUnit) === result
-  );
+  return result.units.length > 1 && unitLeader(result, results) === result;
 }

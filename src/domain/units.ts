@@ -119,10 +119,12 @@ const UNITS = {
   liquidRate: {
     'gal/d': unit('gal/d', 1),
     'gal/h': unit('gal/h', 24),
+    'gal/min': unit('gal/min', 1440),
     'qt/d': unit('qt/d', 1 / 4),
     'bbl/d': unit('bbl/d', 42),
     'L/d': unit('L/d', GAL_PER_L),
     'L/h': unit('L/h', GAL_PER_L * 24),
+    'L/min': unit('L/min', GAL_PER_L * 1440),
     'm3/d': unit('m³/d', GAL_PER_L * 1000),
     /** Holds for water only. */
     'lb/d': unit('lb/d', 1 / WATER_LB_PER_GAL),

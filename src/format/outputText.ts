@@ -1,6 +1,6 @@
 import { type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
-import { resultUnit } from '@/domain/resultUnits';
+import { resultUnit, unitLeader } from '@/domain/resultUnits';
 import type { OutputDef } from '@/domain/toolDef';
 import { fromEngine, unitDef } from '@/domain/units';
 import { withUnit } from './display';
@@ -34,7 +34,8 @@ export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[
     const { key, label, dimension } = output;
     const value = result.outputs[key] ?? null;
     const range = result.likely[key];
-    const unit = resultUnit(output, form.values, form.settings);
+    const size = result.outputs[unitLeader(output, result.rows).key] ?? undefined;
+    const unit = resultUnit(output, form.values, form.settings, size);
     const { label: unitLabel, base } = unitDef(dimension, unit);
     const shown = (inEngineUnits: number): number =>
       fromEngine(inEngineUnits, dimension, unit, result.context);

@@ -49,6 +49,12 @@ export const referenceTools: Journeys = {
     await app.reads('output-degC', '−40');
     await app.tap('Flow');
     await app.reads('output-Sm3/d', '28,262.5');
+    await app.tap('Gas volume');
+    await app.reads('output-Sm3', '28.2625');
+    await app.tap('Liquid rate');
+    await type(app, { liquidRate: '1440' });
+    await app.reads('output-gal/min', '1');
+    await app.reads('output-L/min', '3.78541');
     await app.reads('methods', /NIST SP 811/);
   },
 
@@ -64,6 +70,20 @@ export const referenceTools: Journeys = {
     await app.reads('error-atmosphere', 'Must be at most 110 kPaa.');
     await app.tap('Back');
     await app.reads('output-psia', '112.25');
+  },
+
+  'a time reads in its natural unit until one is picked, and the chip steps on from it': async (app) => {
+    await app.launch('/tool/blowdown');
+    await app.reads('result-unit', /^min/);
+    await type(app, { volume: '30' });
+    await app.reads('result-unit', /^s/);
+    await app.reads('result-likely', / s$/);
+    await app.tapId('result-unit');
+    await app.reads('result-unit', /^h/);
+    await app.tapId('result-unit');
+    await type(app, { volume: '30000' });
+    await app.relaunch('/tool/blowdown');
+    await app.reads('result-unit', /^min/);
   },
 
   'a glossary term is found by its abbreviation, and links to its tool': async (app) => {

@@ -16,10 +16,16 @@ interface Category {
   constraint?: string;
 }
 
+/** A level in % needs a vessel, and a rate in lb/d holds for water only. */
+const NOT_GENERAL = ['%', 'lb/d'];
+
 const everyUnitOf = (measure: Measure): Measure => ({
   ...measure,
-  units: unitIds(measure.dimension).filter((id) => unitDef(measure.dimension, id).relativeTo !== 'span'),
+  units: unitIds(measure.dimension).filter((id) => !NOT_GENERAL.includes(id)),
 });
+
+const CONTRACT_BASES = 'Contracts on a 14.65 or 14.73 psia base differ by up to 0.3 %.';
+const US_GALLONS = 'A gal is a US gallon, and a bbl is 42 of them.';
 
 const CATEGORIES: readonly Category[] = [
   { id: 'pressure', label: 'Pressure', measure: everyUnitOf(MEASURES.pressure), min: 0, example: '100' },
@@ -36,14 +42,28 @@ const CATEGORIES: readonly Category[] = [
     label: 'Flow',
     measure: everyUnitOf(MEASURES.standardFlow),
     example: '1',
-    constraint: 'Contracts on a 14.65 or 14.73 psia base differ by up to 0.3 %.',
+    constraint: CONTRACT_BASES,
+  },
+  {
+    id: 'gasVolume',
+    label: 'Gas volume',
+    measure: { ...everyUnitOf(MEASURES.standardVolume), defaultUnit: 'Mscf', siUnit: 'e3m3' },
+    example: '1',
+    constraint: CONTRACT_BASES,
+  },
+  {
+    id: 'liquidRate',
+    label: 'Liquid rate',
+    measure: everyUnitOf(MEASURES.pumpRate),
+    example: '1',
+    constraint: US_GALLONS,
   },
   {
     id: 'volume',
     label: 'Volume',
     measure: everyUnitOf(MEASURES.volume),
     example: '1',
-    constraint: 'A gal is a US gallon, and a bbl is 42 of them.',
+    constraint: US_GALLONS,
   },
   { id: 'length', label: 'Length', measure: everyUnitOf(MEASURES.lineLength), example: '1' },
   {
