@@ -29,7 +29,9 @@ export function VesselDiagram(): ReactElement {
   const liquid = (h * level) / height;
   const [rx, ry] = tank.vertical ? [w / 2, depth] : [depth, h / 2];
   const [left, top] = [(WIDTH - w) / 2, (HEIGHT - h) / 2];
-  const corner = (dx: number, dy: number): string => `a${rx} ${ry} 0 0 1 ${dx * rx} ${dy * ry}`;
+  // A phone draws an arc of no depth as a curve, so a flat head is a line.
+  const stroke = depth > 0 ? `a${rx} ${ry} 0 0 1 ` : 'l';
+  const corner = (dx: number, dy: number): string => `${stroke}${dx * rx} ${dy * ry}`;
   const outline = [
     `M${left + rx} ${top}H${left + w - rx}${corner(1, 1)}`,
     `V${top + h - ry}${corner(-1, 1)}`,
