@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
 import { useOpenTool } from '@/state/openTool';
-import { GAP } from '@/theme/metrics';
+import { GAP, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
 import { AppText } from '../AppText';
@@ -46,7 +46,7 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
   const isStacked = scale > LARGE_TEXT_SCALE;
   const unitCell = isStacked ? undefined : { minWidth: unitWidth * scale };
   return (
-    <View style={[!isStacked && styles.row, (isStacked || !row.hasChip) && styles.spaced]}>
+    <View style={isStacked ? styles.stack : styles.row}>
       <AppText
         type="label"
         tone="inkQuiet"
@@ -88,7 +88,7 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
         testID={row.isFirstEstimate ? 'result-likely' : `likely-${key}`}
         type="label"
         tone="inkQuiet"
-        style={[styles.likely, row.hasChip && styles.underChip]}
+        style={styles.likely}
         text={({ outputs }) => outputs[index]?.likely}
       />
     </View>
@@ -103,9 +103,12 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: GAP.tight,
   },
-  spaced: { paddingVertical: GAP.hair },
+  stack: { marginBottom: GAP.tight },
   name: { flexGrow: 1, flexShrink: 1 },
+  // Two chips can be neighbours, so every row is as tall as one.
   reading: {
+    minHeight: TARGET.least,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     flexShrink: 1,
@@ -113,7 +116,6 @@ const styles = StyleSheet.create({
     columnGap: GAP.hair,
   },
   number: { flexShrink: 1, maxWidth: '100%' },
-  chip: { minWidth: 56, justifyContent: 'flex-start', paddingLeft: GAP.hair, paddingRight: 0 },
-  likely: { width: '100%', marginBottom: GAP.hair, pointerEvents: 'none' },
-  underChip: { marginTop: -GAP.snug },
+  chip: { minWidth: TARGET.least, justifyContent: 'flex-start', paddingLeft: GAP.hair, paddingRight: 0 },
+  likely: { width: '100%', marginTop: -GAP.snug, marginBottom: GAP.hair, pointerEvents: 'none' },
 });
