@@ -48,7 +48,8 @@ export function tankOf({ orientation, heads = '', diameter = NaN, length = NaN }
   return { vertical: orientation === 'vertical', radius: diameter / 2, length, headDepth };
 }
 
-const BEYOND_THE_SPAN = 'A transmitter cannot measure outside its span. Check the level and the span.';
+const BEYOND_THE_SPAN =
+  'A transmitter cannot measure outside its span. If the level came from it, check the reading and the span.';
 
 export const tankGeometry = defineMethod({
   id: 'tankGeometry',
