@@ -1,4 +1,5 @@
 const MINUS = '−';
+export const NO_VALUE = '—';
 
 export const ESTIMATE_FIGURES = 3;
 export const EXACT_FIGURES = 6;
@@ -14,28 +15,27 @@ function assemble(negative: boolean, whole: string, fraction: string): string {
   return (negative ? MINUS : '') + grouped + (fraction && `.${fraction}`);
 }
 
-/** Significant figures in plain digits, keeping trailing zeros: 3,370 and 19.0, never 3.37e+3. */
+/** Outside these powers of ten, plain digits are too many to count or to fit a phone's screen. */
+const PLAIN = { from: -9, below: 13 };
+
+/** Significant figures in plain digits, keeping trailing zeros: 3,370 and 19.0. Only an extreme has an exponent: 1.50e-40. */
 export function toFigures(value: number, figures: number): string {
   if (value === 0) return '0';
+  if (!Number.isFinite(value)) return NO_VALUE;
   const text = Math.abs(value).toExponential(figures - 1);
   const exponentAt = text.indexOf('e');
   const digits = text.charAt(0) + text.slice(2, exponentAt);
-  const point = Number(text.slice(exponentAt + 1)) + 1;
-  return point > 0
-    ? assemble(value < 0, digits.slice(0, point).padEnd(point, '0'), digits.slice(point))
-    : assemble(value < 0, '0', '0'.repeat(-point) + digits);
+  const power = Number(text.slice(exponentAt + 1));
+  if (power < PLAIN.from || power >= PLAIN.below) return (value < 0 ? MINUS : '') + text.replace('+', '');
+  return power >= 0
+    ? assemble(value < 0, digits.slice(0, power + 1).padEnd(power + 1, '0'), digits.slice(power + 1))
+    : assemble(value < 0, '0', '0'.repeat(-power - 1) + digits);
 }
 
-/** Outside these sizes, plain digits are too many to count or to fit a phone's screen. */
-const PLAIN = { from: 1e-9, below: 1e13 };
-
-/** At most this many significant figures, without trailing zeros. An extreme value has an exponent: 1.5e-40. */
+/** At most this many significant figures, without trailing zeros. */
 export function upToFigures(value: number, figures: number): string {
-  const size = Math.abs(roundToFigures(value, figures));
-  if (size >= PLAIN.below || (size > 0 && size < PLAIN.from))
-    return (value < 0 ? MINUS : '') + size.toExponential().replace('+', '');
   const text = toFigures(value, figures);
-  return text.includes('.') ? text.replace(/\.?0+$/, '') : text;
+  return text.replace(/\.0*(?=e|$)|(\.\d*[1-9])0+(?=e|$)/, '$1');
 }
 
 export function toDecimals(value: number, decimals: number): string {
