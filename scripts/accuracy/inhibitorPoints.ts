@@ -7,7 +7,7 @@ import type { Row } from '../../reference/table';
 import { pointOf, type Point } from './points';
 import type { Comparison } from './wideTables';
 
-const NO_LINE = { pressure: '', flow: '', lean: 100 };
+const NO_LINE = { waterFrom: 'rate', water: 1, pressure: '', flow: '', lean: 100 };
 
 /** The depression for which the app prescribes the row's strength, beside the one that the strength delivers. */
 function inhibitorPoint(row: Row, strength: 'wtPct' | 'strength'): Point {

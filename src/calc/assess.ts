@@ -63,19 +63,20 @@ export function assess(form: ToolForm): Assessment {
     ([key]) => outside.length === 0 && !asides.some(({ outputKey }) => outputKey === key),
   );
 
-  const limits = isAnswered ? (tool.limits ?? []) : [];
-  const { crossed, marks } = checkLimits(limits, { ...given, ...outputs }, nearest, rows[0]?.key);
+  const rules = isAnswered ? (tool.limits ?? []) : [];
+  const notes = isAnswered ? [...sheet.notes, ...unchecked.map(({ name }) => `${name}: not checked.`)] : [];
 
   return {
-    crossed,
-    marks,
+    ...checkLimits(rules, { ...given, ...outputs }, nearest, rows[0]?.key),
     outputs,
     rows,
     likely: Object.fromEntries(shown),
+    nearestLikely: nearest,
     spreads: sheet.spreads,
+    runs: sheet.runs,
     methods,
     constraints: [...new Set(constraints)],
-    notes: isAnswered ? [...sheet.notes, ...unchecked.map(({ name }) => `${name}: not checked.`)] : [],
+    notes: notes.map((note) => (typeof note === 'string' ? note : note(nearest))),
     error: sheet.refusal ?? null,
     handOffWarning: sheet.handOffWarning,
     outside,

@@ -6,12 +6,12 @@ const RULE = {
   subject: quantity('t', 'T', 'temperature'),
   against: { key: 'floor', label: 'the floor' },
   flagsWhen: 'below',
-  nearHeading: 'Close',
+  near: { heading: 'Close', ofEstimate: 5, ofRange: 2 },
   input: 'floor',
 };
 
 function verdict(rule, t, floor, likely = {}) {
-  const [found] = checkLimits([{ ...RULE, ...rule }], { t, floor }, likely, 't').crossed;
+  const [found] = checkLimits([{ ...RULE, ...rule }], { t, floor }, likely, 't').limits;
   return found ? (found.isNear ? 'near' : 'crossed') : 'clear';
 }
 
@@ -20,9 +20,7 @@ test.each([
   ['atOrBelow', ['crossed', 'crossed', 'clear']],
   ['above', ['clear', 'clear', 'crossed']],
 ])('"%s", just under, at and just over its limit', (flagsWhen, expected) => {
-  expect([39.999, 40, 40.001].map((t) => verdict({ flagsWhen, nearHeading: undefined }, t, 40))).toEqual(
-    expected,
-  );
+  expect([39.999, 40, 40.001].map((t) => verdict({ flagsWhen, near: undefined }, t, 40))).toEqual(expected);
 });
 
 test.each([
@@ -38,10 +36,15 @@ test('a limit that is an estimate is taken at the high end of its own range', ()
   expect([40, 40.001].map((t) => verdict({}, t, 30, likely))).toEqual(['near', 'clear']);
 });
 
-test('an upper limit is close once the high end of the range passes it', () => {
-  const likely = { t: { low: 30, high: 41 } };
-  expect([40.999, 41].map((limit) => verdict({ flagsWhen: 'above' }, 40, limit, likely))).toEqual([
+test.each([
+  ['both margins', RULE.near, 47, 45],
+  ['the range alone', { heading: 'Close', ofRange: 0 }, 45, 40],
+])('an upper limit is close by %s, as a lower one is', (_, near, withRange, without) => {
+  const at = (limit, likely) => verdict({ flagsWhen: 'above', near }, 40, limit, likely);
+  const likely = { t: { low: 30, high: 45 } };
+  expect([at(withRange, likely), at(withRange + 0.001, likely), at(without + 0.001)]).toEqual([
     'near',
+    'clear',
     'clear',
   ]);
 });

@@ -3,10 +3,6 @@ import type { ScaleMark } from '@/domain/result';
 import type { PlantLimit, Values } from '@/domain/toolDef';
 import { exceeds, fallsShort } from './tolerance';
 
-/** °F: a temperature is close to a limit that is within these of its estimate, or of its likely range. */
-const NEAR_ESTIMATE = 5;
-const NEAR_RANGE = 2;
-
 const MOST_MARKS = 3;
 
 const CROSSES: Record<PlantLimit['flagsWhen'], (value: number, limit: number) => boolean> = {
@@ -19,18 +15,19 @@ type Likely = Assessment['likely'];
 
 /** Either side may be an estimate, and each is taken at the end of its range that is nearer the other. */
 function isClose(
-  { subject, against, flagsWhen }: PlantLimit,
+  { subject, against, flagsWhen, near }: PlantLimit,
   value: number,
   limit: number,
   likely: Likely,
 ): boolean {
-  const ofValue = likely[subject.key];
-  const ofLimit = 'key' in against ? likely[against.key] : undefined;
-  if (flagsWhen === 'above') return exceeds(ofValue?.high ?? value, ofLimit?.low ?? limit);
-  return (
-    !exceeds(value - limit, NEAR_ESTIMATE) ||
-    !exceeds((ofValue?.low ?? value) - (ofLimit?.high ?? limit), NEAR_RANGE)
-  );
+  if (!near) return false;
+  if (!exceeds(Math.abs(value - limit), near.ofEstimate ?? -1)) return true;
+  const [ofValue, ofLimit] = [likely[subject.key], 'key' in against ? likely[against.key] : undefined];
+  const gap =
+    flagsWhen === 'above'
+      ? (ofLimit?.low ?? limit) - (ofValue?.high ?? value)
+      : (ofValue?.low ?? value) - (ofLimit?.high ?? limit);
+  return (ofValue ?? ofLimit) !== undefined && !exceeds(gap, near.ofRange);
 }
 
 /** The plant's limits that apply to a case: those crossed, then those close, and all of them as marks against the headline. */
@@ -39,7 +36,7 @@ export function checkLimits(
   values: Values,
   likely: Likely,
   headline: string | undefined,
-): Pick<Assessment, 'crossed' | 'marks'> {
+): Pick<Assessment, 'limits' | 'marks'> {
   const [crossed, near]: [LimitFinding[], LimitFinding[]] = [[], []];
   const marks: ScaleMark[] = [];
   for (const rule of rules) {
@@ -48,7 +45,7 @@ export function checkLimits(
     if (typeof value !== 'number' || typeof limit !== 'number' || rule.appliesTo?.(values) === false)
       continue;
     const isCrossed = CROSSES[rule.flagsWhen](value, limit);
-    const isNear = !isCrossed && rule.nearHeading !== undefined && isClose(rule, value, limit, likely);
+    const isNear = !isCrossed && isClose(rule, value, limit, likely);
     if (isCrossed || isNear) (isNear ? near : crossed).push({ rule, isNear, value, limit });
     if (mark)
       marks.push({
@@ -59,5 +56,5 @@ export function checkLimits(
   }
   const spare =
     marks.length > MOST_MARKS ? (marks.find(({ flagged }) => !flagged) ?? marks[MOST_MARKS]) : undefined;
-  return { crossed: [...crossed, ...near], marks: marks.filter((mark) => mark !== spare) };
+  return { limits: [...crossed, ...near], marks: marks.filter((mark) => mark !== spare) };
 }

@@ -1,9 +1,7 @@
-import type { RangeFinding } from '@/domain/findings';
+import type { RangeFinding, Readings } from '@/domain/findings';
 import type { RangeCondition, ValidityRange } from '@/domain/methodDef';
 import { fahrenheit } from './physics';
 import { exceeds, fallsShort } from './tolerance';
-
-type Readings = Readonly<Record<string, unknown>>;
 
 function holds({ key, side, limit }: RangeCondition, readings: Readings): boolean {
   const value = readings[key];
@@ -17,22 +15,30 @@ function restated(reduced: number, { plain }: ValidityRange, readings: Readings)
   return plain.as.dimension === 'temperature' ? fahrenheit(absolute) : absolute;
 }
 
+/** Whether a range bears on this case. */
+export function applies({ key, when = [], only }: ValidityRange, readings: Readings): boolean {
+  return (
+    Number.isFinite(readings[key]) &&
+    (!only || !!readings[only]) &&
+    when.every((condition) => holds(condition, readings))
+  );
+}
+
 /** The one check behind every published and checked flag. It takes a method's arguments and results together. */
 export function checkRange(
   range: ValidityRange,
   readings: Readings,
 ): Pick<RangeFinding, 'side' | 'value' | 'limit'> | null {
-  const { key, min, max, when, only } = range;
+  const { key, min, max } = range;
   const value = readings[key];
-  if (typeof value !== 'number' || !Number.isFinite(value)) return null;
+  if (typeof value !== 'number') return null;
   const side =
     min !== undefined && fallsShort(value, min)
       ? 'below'
       : max !== undefined && exceeds(value, max)
         ? 'above'
         : null;
-  if (!side || (only && !readings[only]) || when?.some((condition) => !holds(condition, readings)))
-    return null;
+  if (!side || !applies(range, readings)) return null;
   const limit = (side === 'below' ? min : max) ?? NaN;
   return { side, value: restated(value, range, readings), limit: restated(limit, range, readings) };
 }

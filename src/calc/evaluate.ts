@@ -3,7 +3,7 @@ import type { ToolResult } from '@/domain/result';
 import type { CalcSettings } from '@/domain/settings';
 import type { Entry, InputDef, ToolValues } from '@/domain/toolDef';
 import type { UnitContext } from '@/domain/units';
-import { describeFault } from '@/format/faultText';
+import { describeFault } from '@/format/fieldErrorText';
 import { inWords } from '@/format/resultText';
 import { assess } from './assess';
 import type { Parsed } from './parseNumber';

@@ -3,6 +3,7 @@ import { strict as assert } from 'node:assert';
 import { buildForm, isFilled } from '@/domain/form';
 import { INITIAL_SETTINGS } from '@/domain/settings';
 import { fromEngine, unitContext } from '@/domain/units';
+import { bannersOf } from '@/format/banners';
 import { logText } from '@/format/logText';
 import { anyCase, anySettings, between, typedCase } from '@tests/support/arbitraries';
 import { flagKeys, formOf, run, SI } from '@tests/support/run';
@@ -73,6 +74,15 @@ const ALWAYS = {
     assert.deepEqual(ranks, [...ranks].sort());
     assert.equal(outOfRange.length, ranks.filter((rank) => rank === 2).length);
   },
+  'shows every flag, in at most three banners': ({ flags }) => {
+    const banners = bannersOf(flags);
+    assert(banners.length <= 3 && banners.filter(({ kind }) => kind !== 'limit').length <= 1);
+    for (const { finding } of flags)
+      assert(
+        banners.some(({ lines }) => lines.join().includes(finding)),
+        finding,
+      );
+  },
   'gives each flag its own key, and marks only fields on show': ({ flags }, form) => {
     assert.equal(new Set(flags.map(({ key }) => key)).size, flags.length, flags.map(({ key }) => key).join());
     for (const { inputKey } of flags)
@@ -83,7 +93,8 @@ const ALWAYS = {
 describe.each(TOOL_LIST.filter(({ methodId }) => methodId))('$id', (tool) => {
   test.each(modesOf(tool))('the defaults of %j raise no flag, in either unit system', (mode) => {
     for (const settings of [{}, SI])
-      expect(run(tool.id, mode, settings)).toMatchObject({
+      // A known water rate has no default: only the operator knows it.
+      expect(run(tool.id, mode.waterFrom === 'rate' ? { ...mode, water: 1 } : mode, settings)).toMatchObject({
         value: expect.any(Number),
         flags: [],
         error: null,

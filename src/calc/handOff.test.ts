@@ -1,31 +1,212 @@
-import { chooseResultUnit } from '@/domain/resultUnits';
-import { deliveries, handedTo } from '@tests/support/handOver';
-import { formOf } from '@tests/support/run';
-import { deliveriesFrom, evaluateForm } from './index';
+import * as fc from 'fast-check';
+import { receive } from '@/domain/delivery';
+import { applyEdits } from '@/domain/edits';
+import { INITIAL_SETTINGS } from '@/domain/settings';
+import { describeDeliveries } from '@/format/handOffText';
+import { between } from '@tests/support/arbitraries';
+import { analysis } from '@tests/support/gasStates';
+import { deliveries, handedTo, parcelsTo } from '@tests/support/handOver';
+import { psia, run, SI, valuesOf } from '@tests/support/run';
+import { evaluateTool } from './index';
+import { TOOL_LIST, TOOLS } from './tools';
 
-test('the sheet lists what each field will hold', () => {
-  expect(deliveries('hydrate', { temperature: 40 })[0].lines).toEqual([
-    'Required depression: emptied',
-    'Pressure at the coldest point: 600 psig',
-    'Coldest temperature: 40 °F',
-    'Gas gravity (air = 1): 0.65',
-  ]);
-  expect(deliveries('pipe')[2].lines).toEqual(['System: Pipeline', 'Inside diameter: 6.065 in']);
-});
+const INHIBITORS = ['methanol', 'glycol'];
 
-test('an empty field empties the receiver’s, so that nothing stays from another case', () => {
-  expect(handedTo('methanol', 'hydrate')).toMatchObject({ temperature: ['', 'degF'] });
-});
+const typeInto = (tool, values, fields) => applyEdits(TOOLS[tool], values, valuesOf(tool, fields), 'field');
+const sendTo = (tool, values, [from, fields]) => receive(values, parcelsTo(tool, from, fields));
+const resultOf = (tool, values, settings) => evaluateTool(tool, values, { ...INITIAL_SETTINGS, ...settings });
 
-test('an output goes in the unit that it is shown in', () => {
-  const form = formOf('vessel', {});
-  const inBarrels = { ...form, values: chooseResultUnit(form.outputs[0], 'bbl', form.settings) };
-  expect(deliveriesFrom(inBarrels, evaluateForm(inBarrels))[1].edits).toEqual({
-    volume: { value: '110.789', unit: 'bbl' },
+describe.each(INHIBITORS)('%s', (to) => {
+  test('gets a line as typed, and nothing stays from another case', () => {
+    expect(handedTo(to, 'hydrate', { pressure: [55, 'barg'], sg: 0.7 })).toEqual({
+      depression: ['', 'degF'],
+      pressure: ['55', 'barg'],
+      temperature: ['', 'degF'],
+      sg: '0.7',
+      hydrateTemp: ['', 'degF'],
+    });
+  });
+
+  test('gets a letdown’s cold end as its coldest point, and the inlet as saturated', () => {
+    const letdown = { p1: psia(1000), t1: 80, p2: psia(300), hydrateTemp: 50, h2s: [900, 'ppm'] };
+    expect(handedTo(to, 'letdown', letdown)).toEqual({
+      waterFrom: 'gas',
+      depression: ['', 'degF'],
+      pressure: ['300', 'psia'],
+      temperature: [String(Math.floor(run('letdown', letdown).likely.t2.low)), 'degF'],
+      sg: '0.65',
+      h2s: ['900', 'ppm'],
+      hydrateTemp: ['50', 'degF'],
+      inletTemp: ['80', 'degF'],
+      inletPressure: ['1000', 'psia'],
+    });
+  });
+
+  test('gets the nearest cold end where no range shows', () => {
+    const sour = run('letdown', { h2s: 4 });
+    expect(sour.likely).toEqual({});
+    expect(Number(handedTo(to, 'letdown', { h2s: 4 }).temperature[0])).toBeLessThan(sour.value - 1);
+  });
+
+  test('is dosed for a typed hydrate temperature, and for an outlet that is only close', () => {
+    const typed = resultOf(to, sendTo(to, {}, ['letdown', { t1: 85, hydrateTemp: 65 }]));
+    expect(typed.outputs.depression).toBeGreaterThanOrEqual(16);
+    const close = resultOf(to, sendTo(to, {}, ['letdown', { p1: 1950, p2: 160, t1: 135, sg: 0.67 }]));
+    expect(Math.min(typed.value, close.value)).toBeGreaterThan(0);
   });
 });
 
-test('nothing is sent while a field is at fault, or an output has no value', () => {
+test('a letdown’s 1400 psig does not outlive the next hand-off', () => {
+  const first = sendTo('methanol', {}, ['letdown', { p1: 1400 }]);
+  const second = sendTo('methanol', first, ['hydrate', { pressure: 250, temperature: 35 }]);
+  const typed = typeInto('methanol', second, { flow: 20, water: 0, inletTemp: 90 });
+  expect(resultOf('methanol', typed).value).toBeCloseTo(165, 0);
+});
+
+test('a sour gas’s gravity arrives with its H2S, and a sweet one’s takes that away again', () => {
+  const sour = sendTo('hydrate', {}, ['gas', analysis({ C1: 88, C2: 8, H2S: 4 })]);
+  expect(resultOf('hydrate', sour)).toMatchObject({ flags: [{ inputKey: 'h2s' }], likely: {} });
+  expect(resultOf('hydrate', sendTo('hydrate', sour, ['gas', { gas: 'mixture' }])).flags).toEqual([]);
+});
+
+test('H2S typed in the receiver stays when the sender says nothing of it', () => {
+  const values = sendTo('glycol', typeInto('glycol', {}, { h2s: 4 }), ['hydrate', { temperature: 40 }]);
+  expect(resultOf('glycol', values).flags).toMatchObject([{ inputKey: 'h2s' }]);
+});
+
+test('a gravity leaves the other fields as examples that follow the unit system', () => {
+  const result = resultOf('hydrate', sendTo('hydrate', {}, ['gas', {}]), SI);
+  expect(result.inputs.pressure).toBe(run('hydrate', {}, SI).inputs.pressure);
+  expect(result.examples).toEqual(['pressure']);
+});
+
+test('an output goes as it reads, and a vessel’s vapour space goes to Blowdown', () => {
+  // Half of 622.04 ft³, which is 110.8 bbl.
+  expect(handedTo('purge', 'vessel', { 'result:ft3': ['field', 'bbl'] })).toEqual({ volume: ['111', 'bbl'] });
+  expect(handedTo('blowdown', 'vessel')).toEqual({ system: 'vessel', volume: ['311', 'ft3'] });
+});
+
+test('nothing is sent while a field is at fault, or that the receiver would refuse', () => {
   expect(deliveries('hydrate', { sg: 'x' })).toEqual([]);
-  expect(deliveries('letdown', { t1: -80 })).toEqual([]);
+  expect(deliveries('gas', { gas: 'mixture', C1: 80 })).toEqual([]);
+  expect(deliveries('vessel', { level: 6 }).map(({ fault }) => fault)).toEqual([
+    'Vapour space: Must be above 0 ft³.',
+    undefined,
+  ]);
+});
+
+test('every unit that a hand-off can send is one that its receiver takes', () => {
+  const misfits = TOOL_LIST.flatMap((from) =>
+    (from.handOffs ?? []).flatMap(({ to, sends }) =>
+      (to ? [to] : TOOL_LIST).flatMap(({ id, inputs }) =>
+        inputs.flatMap(({ key, dimension, units }) => {
+          const source = [...from.inputs, ...from.outputs].find((field) => field.key === sends[key]?.from);
+          const fits =
+            !source || (source.dimension === dimension && source.units.every((unit) => units.includes(unit)));
+          return fits ? [] : `${from.id} to ${id}.${key}`;
+        }),
+      ),
+    ),
+  );
+  expect(misfits).toEqual([]);
+});
+
+describe('the sheet', () => {
+  const linesOf = (from, fields, held = {}) =>
+    describeDeliveries(deliveries(from, fields), ({ id }) => held[id] ?? {}).map(({ text, details }) =>
+      [text, ...details].join(' | '),
+    );
+
+  test('lists each value once, with any typed value that it replaces', () => {
+    const held = { glycol: typeInto('glycol', {}, { depression: 3, pressure: 900, temperature: 40 }) };
+    expect(linesOf('hydrate', { pressure: 250, temperature: 40 }, held)).toEqual([
+      'Depression, if known: emptied | Replaces your 3 °F in Ethylene glycol injection.',
+      'Pressure: 250 psig | Replaces your 900 psig in Ethylene glycol injection.',
+      'Coldest point of the line: 40 °F',
+      'Gas gravity (air = 1): 0.65 | Still an example.',
+    ]);
+  });
+
+  test('says who gets what, which temperature goes, and what an earlier hand-off loses', () => {
+    expect(linesOf('vessel', {})).toEqual([
+      'System: Vessel | For Blowdown time.',
+      'Vapour space: 311 ft³ | For Blowdown time.',
+      'Total volume: 622 ft³ | For Nitrogen purge.',
+    ]);
+    expect(linesOf('letdown', {})).toContainEqual(
+      expect.stringMatching(/^Outlet temperature: \d\d °F \| The cold end of its/),
+    );
+    expect(linesOf('gas', {}, { methanol: sendTo('methanol', {}, ['letdown', {}]) })).toEqual([
+      'Specific gravity (air = 1): 0.554',
+      'Values sent earlier are removed | From Methanol injection.',
+    ]);
+  });
+});
+
+describe('chains of tools', () => {
+  const orEmpty = (values) => fc.oneof(fc.constant(''), values);
+  const gas = { sg: between(0.56, 0.85), h2s: orEmpty(between(0, 3)) };
+  const units = { 'result:degF': fc.constantFrom(['field', 'degF'], ['field', 'degC']) };
+  const hydrate = fc.record({ ...gas, pressure: between(0, 3000), temperature: between(0, 85) });
+  const letdown = fc
+    .record({
+      ...gas,
+      ...units,
+      p1: between(200, 3000),
+      t1: between(40, 150),
+      p2: between(0.02, 0.95),
+      hydrateTemp: orEmpty(between(10, 70)),
+    })
+    .map((drawn) => ({ ...drawn, p2: drawn.p2 * drawn.p1 }));
+  const line = fc.oneof(fc.tuple(fc.constant('hydrate'), hydrate), fc.tuple(fc.constant('letdown'), letdown));
+  const anySender = fc.oneof(line, fc.constant(['gas', analysis({ C1: 90, C2: 8, H2S: 2 })]));
+  const typed = fc.record(
+    {
+      waterFrom: fc.constantFrom('gas', 'rate'),
+      water: between(0, 3),
+      depression: between(0, 30),
+      hydrateTemp: between(0, 70),
+      inletTemp: between(30, 130),
+      inletPressure: between(100, 2000),
+      margin: between(0, 8),
+    },
+    { requiredKeys: [] },
+  );
+  const receiver = fc.constantFrom(...INHIBITORS);
+
+  test('a hydrate or ice flag in the sender never arrives as an unflagged zero', () => {
+    let flagged = 0;
+    fc.assert(
+      fc.property(receiver, typed, line, (to, own, sender) => {
+        if (
+          !run(...sender).flags.some(
+            ({ key }) => /\.(hydrate|stale|freezing)/.test(key) && /^(near|limit)/.test(key),
+          )
+        )
+          return;
+        flagged += 1;
+        const { value, flags } = resultOf(to, sendTo(to, typeInto(to, {}, own), sender));
+        expect(value !== 0 || flags.some(({ kind }) => kind === 'limit')).toBe(true);
+      }),
+      { numRuns: 1500 },
+    );
+    expect(flagged).toBeGreaterThan(500);
+  });
+
+  test('a hand-off’s result does not depend on earlier hand-offs', () => {
+    fc.assert(
+      fc.property(
+        receiver,
+        typed,
+        fc.array(anySender, { maxLength: 3 }),
+        anySender,
+        (to, own, earlier, last) => {
+          fc.pre([...earlier, last].every((sender) => parcelsTo(to, ...sender)));
+          const start = typeInto(to, {}, own);
+          const chained = [...earlier, last].reduce((values, sender) => sendTo(to, values, sender), start);
+          expect(chained).toEqual(sendTo(to, start, last));
+        },
+      ),
+    );
+  });
 });

@@ -1,65 +1,79 @@
-import { entryOf, systemUnit, type ToolForm } from '@/domain/form';
+import type { Delivery, Parcel } from '@/domain/delivery';
+import { entryOf, isExample, systemUnit, type ToolForm } from '@/domain/form';
 import { hasFieldError, type ToolResult } from '@/domain/result';
-import { resultUnit } from '@/domain/resultUnits';
-import type { Entry, HandOff, ToolDef, ToolValues } from '@/domain/toolDef';
-import { fromEngine, unitDef } from '@/domain/units';
-import { withUnit } from '@/format/display';
-import { EXACT_FIGURES, toFieldText, TYPED_FIGURES } from '@/format/number';
+import type { HandOff, InputDef, OutputDef, Sent } from '@/domain/toolDef';
+import { fromEngine } from '@/domain/units';
+import { roundedOutward } from '@/format/likelyText';
+import { ESTIMATE_FIGURES, toFieldText, TYPED_FIGURES } from '@/format/number';
+import { describeOutputs } from '@/format/outputText';
+import { readEntry } from './evaluate';
 import { TOOL_LIST } from './tools';
 
-/** What one choice in the "Use in…" sheet does. */
-export interface Delivery {
-  /** The one tool that it fills in and opens, or every tool that takes these values. */
-  to: readonly ToolDef[];
-  edits: ToolValues;
-  /** What the receiver's fields will hold. */
-  lines: readonly string[];
+type Contents = Omit<Parcel, 'key'>;
+
+/** An output goes as it reads: in the unit shown, and with the figures shown. Null while it has no value. */
+function fromOutput(
+  output: OutputDef,
+  { coldEnd }: Sent,
+  form: ToolForm,
+  result: ToolResult,
+): Contents | null {
+  const { key, label, dimension, digits } = output;
+  const estimate = result.outputs[key] ?? null;
+  const unit = describeOutputs(form, result).find((row) => row.output.key === key)?.unit;
+  if (estimate === null || unit === undefined) return null;
+  const shown = (value: number): number => fromEngine(value, dimension, unit, result.context);
+
+  const range = coldEnd ? result.nearestLikely[key] : undefined;
+  if (!range)
+    return {
+      label,
+      entry: { value: toFieldText(shown(estimate), digits ? TYPED_FIGURES : ESTIMATE_FIGURES), unit },
+    };
+  const { low } = roundedOutward({ low: shown(range.low), high: shown(range.high) });
+  return {
+    label,
+    entry: { value: toFieldText(low.value, TYPED_FIGURES), unit },
+    remark: `The cold end of ${key in result.likely ? 'its' : 'the nearest'} likely range.`,
+  };
 }
 
-/** An input goes as typed, and an output in the unit that it is shown in. Null while an output has no value. */
-function entryFrom(form: ToolForm, result: ToolResult, key: string): Entry | null {
-  const input = form.inputs.find((shown) => shown.key === key);
+/** An input goes as typed. Anything that the sender does not show empties the receiver's field. */
+function contentsFor(field: InputDef, sent: Sent, form: ToolForm, result: ToolResult): Contents | null {
+  const input = form.inputs.find(({ key }) => key === sent.from);
   if (input) {
     const { value, unit } = entryOf(form, input);
-    return { value, unit };
+    const remark = isExample(form, input) ? 'Still an example.' : undefined;
+    return { label: input.label, entry: { value: value.trim(), unit }, remark };
   }
-  const output = form.outputs.find((shown) => shown.key === key);
-  const value = result.outputs[key] ?? null;
-  if (!output || value === null) return null;
-  const unit = resultUnit(output, form.values, form.settings);
-  const figures = output.digits ? TYPED_FIGURES : EXACT_FIGURES;
-  return { value: toFieldText(fromEngine(value, output.dimension, unit, result.context), figures), unit };
+  const output = form.outputs.find(({ key }) => key === sent.from);
+  if (output && !(output.hiddenAtZero && result.outputs[output.key] === 0))
+    return fromOutput(output, sent, form, result);
+  return { label: field.label, entry: { value: '', unit: systemUnit(field, form.settings.unitSystem) } };
 }
 
 function deliver({ to, sends }: HandOff, form: ToolForm, result: ToolResult): Delivery | null {
-  const takesAll = ({ inputs }: ToolDef): boolean =>
-    Object.keys(sends).every((key) => inputs.some((input) => input.key === key));
-  const receivers = to ? [to] : TOOL_LIST.filter(takesAll);
-  const { inputs = [], choices = [] } = receivers[0] ?? {};
-  const edits: Record<string, Entry> = {};
-  const lines: string[] = [];
+  const receivers = to ? [to] : TOOL_LIST.filter(({ inputs }) => inputs.some(({ key }) => key in sends));
+  const inputs = receivers.flatMap((tool) => tool.inputs);
+  const parcels: Parcel[] = [];
+  let fault: string | undefined;
 
-  for (const { key, label, options } of choices) {
-    const option = options.find(({ id }) => id === sends[key]?.option);
-    if (!option) continue;
-    edits[key] = { value: option.id, unit: '' };
-    lines.push(`${label}: ${option.label}`);
+  for (const [key, sent] of Object.entries(sends)) {
+    const choice = to?.choices?.find((offered) => offered.key === key);
+    if (choice && sent.option)
+      parcels.push({ key, label: choice.label, entry: { value: sent.option, unit: '' } });
+    const field = inputs.find((input) => input.key === key);
+    if (!field) continue;
+
+    const contents = contentsFor(field, sent, form, result);
+    if (!contents) return null;
+    const isEmpty = contents.entry.value === '';
+    if (isEmpty && sent.unlessEmpty) continue;
+    const read = isEmpty && !field.required ? {} : readEntry(field, contents.entry, result.context);
+    if ('error' in read) fault ??= `${contents.label}: ${read.error}`;
+    parcels.push({ key, ...contents });
   }
-  for (const input of inputs) {
-    const sent = sends[input.key];
-    if (!sent) continue;
-    const entry = sent.from
-      ? entryFrom(form, result, sent.from)
-      : { value: '', unit: systemUnit(input, form.settings.unitSystem) };
-    if (!entry) return null;
-    edits[input.key] = entry;
-    const text =
-      entry.value.trim() === ''
-        ? 'emptied'
-        : withUnit(entry.value, unitDef(input.dimension, entry.unit).label);
-    lines.push(`${input.label}: ${text}`);
-  }
-  return { to: receivers, edits, lines };
+  return { to: receivers, parcels, fault };
 }
 
 /** Nothing is sent while a field is at fault. */

@@ -1,5 +1,5 @@
 export { evaluateForm, evaluateTool, readEntry } from './evaluate';
-export { deliveriesFrom, type Delivery } from './handOff';
+export { deliveriesFrom } from './handOff';
 export { tankHeight, tankOf } from './methods/tankGeometry';
 export { flipSign } from './parseNumber';
 export { totalsOneHundred } from './readForm';

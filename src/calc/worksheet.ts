@@ -1,4 +1,4 @@
-import type { FieldFault, RangeFinding, Spread } from '@/domain/findings';
+import type { FieldFault, MethodRun, RangeFinding, Spread } from '@/domain/findings';
 import type { Apply, Method, MethodDef } from '@/domain/methodDef';
 import type { ToolWork } from '@/domain/toolDef';
 import { checkRange } from './checkRanges';
@@ -7,12 +7,13 @@ import { checkRange } from './checkRanges';
 export interface Worksheet {
   /** In the order in which they started. */
   ran: Set<MethodDef>;
+  runs: MethodRun[];
   main?: MethodDef;
   outside: RangeFinding[];
   refusal?: string;
   faults: Record<string, FieldFault>;
   labels: Record<string, string>;
-  notes: string[];
+  notes: Parameters<ToolWork['note']>[0][];
   spreads: Spread[];
   handOffWarning: string | null;
 }
@@ -20,6 +21,7 @@ export interface Worksheet {
 export function blankWorksheet(faults: Worksheet['faults'] = {}, refusal?: string): Worksheet {
   return {
     ran: new Set(),
+    runs: [],
     outside: [],
     refusal,
     faults,
@@ -54,6 +56,7 @@ export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): Too
     const out = method.compute(args, { apply: applier(inputBehind, outputKey), refuse });
     const readings: Record<string, unknown> = {};
     Object.assign(readings, args, out);
+    sheet.runs.push({ method, readings });
     for (const range of method.validity) {
       const crossing = checkRange(range, readings);
       if (crossing)

@@ -35,3 +35,17 @@ export function keptOnReset({ tool, values, inputs }: ToolForm): ToolValues {
   const others = Object.entries(values).filter(([key]) => !inputs.some((input) => input.key === key));
   return tool.hasSeparateCases ? Object.fromEntries(others) : {};
 }
+
+/**
+ * Follows another window's row, and keeps what this one has changed since `synced` but not yet stored. A default that was
+ * only pinned here gives way to the other window's entry.
+ */
+export function mergeEdits(synced: ToolValues, here: ToolValues, stored: ToolValues): ToolValues {
+  const merged: Record<string, Entry> = {};
+  for (const key of Object.keys({ ...stored, ...here })) {
+    const isPinned = here[key]?.origin === 'default' && !(key in synced);
+    const entry = isPinned ? (stored[key] ?? here[key]) : here[key] === synced[key] ? stored[key] : here[key];
+    if (entry) merged[key] = entry;
+  }
+  return merged;
+}

@@ -25,6 +25,14 @@ export interface RangeFinding {
   outputKey?: string;
 }
 
+/** A method's arguments and results together. */
+export type Readings = Readonly<Record<string, unknown>>;
+
+export interface MethodRun {
+  method: MethodDef;
+  readings: Readings;
+}
+
 /** A value that crosses or nears one of the plant's limits. */
 export interface LimitFinding {
   rule: PlantLimit;
@@ -45,6 +53,7 @@ export interface Assessment extends Pick<
   | 'outputs'
   | 'rows'
   | 'likely'
+  | 'nearestLikely'
   | 'marks'
   | 'methods'
   | 'constraints'
@@ -60,5 +69,8 @@ export interface Assessment extends Pick<
   outside: readonly RangeFinding[];
   /** Ranges that qualify one output alone. */
   asides: readonly RangeFinding[];
-  crossed: readonly LimitFinding[];
+  /** Those crossed, then those close. */
+  limits: readonly LimitFinding[];
+  /** What each method was given and gave, once for each time that it ran. */
+  runs: readonly MethodRun[];
 }

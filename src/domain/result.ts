@@ -11,7 +11,9 @@ export interface ResultFlag {
   heading: string;
   /** The quantity, its value and the limit, in the user's units. */
   finding: string;
-  /** The finding, then what it means for the answer. */
+  /** What that means for the answer. */
+  meaning: string;
+  /** Both, in that order. */
   message: string;
   /** The value that crossed the limit; an output with this key is marked. */
   quantityKey: string;
@@ -38,6 +40,10 @@ export interface ToolResult {
   rows: readonly OutputDef[];
   /** By output key, in engine units. Absent where the result is exact, unmeasured or outside a range. */
   likely: Record<string, Interval>;
+  /** The same, with the nearest range that was measured wherever a range flag leaves none to show. */
+  nearestLikely: Record<string, Interval>;
+  /** What the fields that still hold an example are called. */
+  examples: string[];
   /** The plant's limits, to draw against the headline. */
   marks: readonly ScaleMark[];
   /** Sentences about this result: what was not checked, what is missing, a guideline. */

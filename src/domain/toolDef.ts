@@ -1,4 +1,5 @@
 import type { IconName } from './icons';
+import type { Interval } from './likelyFit';
 import type { Quantity } from './measures';
 import type { Method, MethodDef, MethodWork } from './methodDef';
 import type { Placing } from './studies';
@@ -111,14 +112,21 @@ export interface PlantLimit<Input extends string = string, Key extends string = 
   id: string;
   subject: Quantity<Key>;
   /** One of the tool's values, which is not checked while it is null, or a fixed figure in engine units. */
-  against: { label: string } & ({ key: Key | 'atmosphere' } | { value: number });
+  against: {
+    label: string;
+    /** The words before its figure, in place of "<label> of". */
+    lead?: string;
+  } & ({ key: Key | 'atmosphere' } | { value: number });
   /** It is checked only in these cases. */
   appliesTo?(values: Case): boolean;
   flagsWhen: 'below' | 'atOrBelow' | 'above';
   heading: string;
-  consequence: string;
-  /** The heading when the subject clears the limit by less than the method's error. */
-  nearHeading?: string;
+  /** What crossing it means. */
+  consequence: string | ((value: number, limit: number) => string);
+  /** Stands in for the figures, where they would say nothing. */
+  finding?: string;
+  /** It is close when its estimate, or its likely range, clears the limit by no more than this, in the subject's engine unit. */
+  near?: { heading: string; ofEstimate?: number; ofRange: number };
   /** The input to mark. */
   input: Input;
   /** A word or two that puts it on the scale under the headline. */
@@ -131,11 +139,15 @@ export interface PlantLimit<Input extends string = string, Key extends string = 
 export interface Sent<Key extends string = string> {
   from?: Key | null;
   option?: string;
+  /** The low end of the output's likely range goes, in place of the estimate. */
+  coldEnd?: boolean;
+  /** An empty input is not sent, so the receiver keeps its own. */
+  unlessEmpty?: boolean;
 }
 
 /** "Use in…": fills in another tool from this one. */
 export interface HandOff<Key extends string = string> {
-  /** Without one, it goes to every tool that has these inputs. */
+  /** Without one, it goes to every tool that has any of these inputs. */
   to?: ToolDef;
   /** By the receiver's keys. */
   sends: Readonly<Record<string, Sent<Key>>>;
@@ -159,8 +171,8 @@ export interface ToolWork<
   /** An error on a field, found only by working the case out. It returns NaN. */
   reject: (input: Input, message: string) => number;
   relabel: (output: Output, label: string) => void;
-  /** A sentence about this result. */
-  note: (text: string) => void;
+  /** A sentence about this result. It may quote the likely ranges, or the nearest ones where none shows. */
+  note: (text: string | ((likely: Partial<Record<Output, Interval>>) => string)) => void;
   /** Why other tools may not suit this gas, for the "Use in…" sheet. */
   warnOnHandOff: (text: string) => void;
 }

@@ -1,10 +1,11 @@
 import type { Assessment } from '@/domain/findings';
-import { entryOf, type ToolForm } from '@/domain/form';
+import { entryOf, isExample, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import { engineUnit } from '@/domain/units';
 import { inUserUnits, type Display } from './display';
-import { describeFault } from './faultText';
-import { asideNote, limitFlag, rangeFlag } from './findingText';
+import { describeFault } from './fieldErrorText';
+import { limitFlag } from './limitText';
+import { asideNote, rangeFlag } from './rangeText';
 
 function fieldMessages(
   faults: Assessment['faults'],
@@ -24,10 +25,10 @@ function fieldMessages(
 
 /** The one step that puts the engine's findings into the user's words and units. */
 export function inWords(
-  { faults, outside, asides, crossed, spreads, ...assessment }: Assessment,
+  { faults, outside, asides, limits, spreads, runs, ...assessment }: Assessment,
   form: ToolForm,
 ): ToolResult {
-  const { outputs, rows, methods, context } = assessment;
+  const { outputs, rows, likely, methods, context } = assessment;
   const display = { context, ...form };
   const localised = (text: string): string => inUserUnits(text, display);
   const rangeFlags = outside.map((found) => rangeFlag(found, assessment.inputs, display));
@@ -37,9 +38,10 @@ export function inWords(
     ...fieldMessages(faults, display),
     value: (headline && outputs[headline.key]) ?? null,
     unit: headline ? engineUnit(headline.dimension) : '',
+    examples: [...new Set(form.inputs.flatMap((input) => (isExample(form, input) && input.example) || []))],
     methodId: methods[0]?.id ?? null,
     methodIds: methods.map(({ id }) => id),
-    flags: [...crossed.map((found) => limitFlag(found, asides, display)), ...rangeFlags],
+    flags: [...limits.map((found) => limitFlag(found, { rows, likely, asides }, display)), ...rangeFlags],
     outOfRange: rangeFlags.map(({ key }) => key),
     constraints: assessment.constraints.map(localised),
     notes: [

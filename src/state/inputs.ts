@@ -1,33 +1,38 @@
+import isEqual from 'fast-deep-equal';
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
-import { applyEdits, keptOnReset } from '@/domain/edits';
-import { buildForm } from '@/domain/form';
 import { TOOL_LIST } from '@/calc/tools';
+import { parcelsFor, receive, type Delivery } from '@/domain/delivery';
+import { applyEdits, keptOnReset, mergeEdits } from '@/domain/edits';
+import { buildForm } from '@/domain/form';
 import type { ToolDef, ToolValues } from '@/domain/toolDef';
 import { guardTaps } from '@/lib/tapGuard';
-import { readLastInputs, removeAllLastInputs, writeLastInputs } from '@/storage/lastInputsRow';
+import {
+  followLastInputs,
+  readLastInputs,
+  removeAllLastInputs,
+  writeLastInputs,
+} from '@/storage/lastInputsRow';
 import { currentSettings } from './settings';
-import { showToast } from './toast';
+import { endUndo, offerUndo, showToast, useToastStore } from './toast';
 
 const SAVE_INTERVAL_MS = 500;
 
-interface ToolMemory {
-  values: ToolValues;
-  /** Until the stored row is read, `values` holds only new edits, and saving them would lose the rest. */
-  loaded: boolean;
-}
+const NO_VALUES: ToolValues = {};
 
-const UNREAD: ToolMemory = { values: {}, loaded: false };
+/** By tool id. A tool is missing until its stored row has been read. */
+export const useInputsStore = create<Partial<Record<string, ToolValues>>>(() => ({}));
 
-export const useInputsStore = create<Partial<Record<string, ToolMemory>>>(() => ({}));
+export const valuesOf = ({ id }: ToolDef): ToolValues => useInputsStore.getState()[id] ?? NO_VALUES;
 
-const memoryOf = (toolId: string): ToolMemory => useInputsStore.getState()[toolId] ?? UNREAD;
-
-const unsaved = new Set<string>();
+/** For each tool with a write pending, the values that it had before. */
+const unsaved = new Map<ToolDef, ToolValues>();
+/** Tools whose row a newer release wrote. They run in memory, and leave that row as it is. */
+const heldByNewer = new Set<ToolDef>();
 
 const saveSoon = throttle(
   () => {
-    unsaved.forEach((toolId) => writeLastInputs(toolId, memoryOf(toolId).values));
+    for (const tool of unsaved.keys()) writeLastInputs(tool.id, valuesOf(tool));
     unsaved.clear();
   },
   SAVE_INTERVAL_MS,
@@ -38,47 +43,104 @@ export function saveInputsNow(): void {
   saveSoon.flush();
 }
 
-function replaceInputs(toolId: string, values: ToolValues): void {
-  useInputsStore.setState({ [toolId]: { values, loaded: true } });
-  unsaved.add(toolId);
+/** Any change ends an Undo, which would otherwise overwrite it. */
+function replaceInputs(tool: ToolDef, values: ToolValues): void {
+  if (heldByNewer.has(tool))
+    showToast({ text: 'Not saved: a newer version of the app stored this tool’s inputs.' });
+  else if (!unsaved.has(tool)) unsaved.set(tool, valuesOf(tool));
+  endUndo();
+  useInputsStore.setState({ [tool.id]: values });
   saveSoon();
 }
 
 export function editInputs(tool: ToolDef, edits: ToolValues): void {
-  const { values, loaded } = memoryOf(tool.id);
-  if (loaded) replaceInputs(tool.id, applyEdits(tool, values, edits, currentSettings().unitSystem));
-  else useInputsStore.setState({ [tool.id]: { values: { ...values, ...edits }, loaded } });
+  replaceInputs(tool, applyEdits(tool, valuesOf(tool), edits, currentSettings().unitSystem));
 }
 
-/** The case that each reset replaced, so that Undo restores it after a second Reset too. */
-const beforeReset = new WeakMap<ToolValues, ToolValues>();
+const isLoaded = ({ id }: ToolDef): boolean => id in useInputsStore.getState();
 
-export function resetInputs(tool: ToolDef): void {
-  const { values } = memoryOf(tool.id);
-  const typed = beforeReset.get(values) ?? values;
-  const kept = keptOnReset(buildForm(tool, values, currentSettings()));
-  beforeReset.set(kept, typed);
-  guardTaps();
-  replaceInputs(tool.id, kept);
-  showToast({ text: 'Inputs reset', undo: () => replaceInputs(tool.id, typed) });
-}
-
-/** Reads a tool's stored row once. Anything typed while it was being read wins. */
-export async function loadInputs(tool: ToolDef): Promise<void> {
-  if (memoryOf(tool.id).loaded) return;
+async function readRow(tool: ToolDef): Promise<ToolValues | null> {
   const stored = await readLastInputs(tool, currentSettings().unitSystem);
-  const { values: edits, loaded } = memoryOf(tool.id);
-  if (loaded) return;
-  const isEdited = Object.keys(edits).length > 0;
-  // With nothing stored, keeping the same object spares the screen a second render.
-  const values = Object.keys(stored).length > 0 ? stored : edits;
-  useInputsStore.setState({ [tool.id]: { values, loaded: true } });
-  if (isEdited) editInputs(tool, edits);
+  if (stored) heldByNewer.delete(tool);
+  else {
+    heldByNewer.add(tool);
+    unsaved.delete(tool);
+  }
+  return stored;
 }
 
-export function clearAllInputs(): void {
+/** Reads a tool's stored row once. */
+export async function loadInputs(tool: ToolDef): Promise<void> {
+  if (isLoaded(tool)) return;
+  const stored = await readRow(tool);
+  if (!isLoaded(tool)) useInputsStore.setState({ [tool.id]: stored ?? NO_VALUES });
+}
+
+/** Takes in what another window stored. */
+async function rereadInputs(tool: ToolDef): Promise<void> {
+  const stored = isLoaded(tool) && (await readRow(tool));
+  if (!stored) return;
+  const here = valuesOf(tool);
+  const merged = mergeEdits(unsaved.get(tool) ?? here, here, stored);
+  if (isEqual(merged, here)) return;
+  if (unsaved.has(tool)) unsaved.set(tool, stored);
+  endUndo();
+  useInputsStore.setState({ [tool.id]: merged });
+}
+
+for (const tool of TOOL_LIST) followLastInputs(tool.id, () => void rereadInputs(tool));
+
+/** False if the stored rows could not be removed. */
+export function clearAllInputs(): Promise<boolean> {
   saveSoon.cancel();
   unsaved.clear();
-  useInputsStore.setState(Object.fromEntries(TOOL_LIST.map(({ id }) => [id, { values: {}, loaded: true }])));
-  removeAllLastInputs();
+  heldByNewer.clear();
+  useInputsStore.setState(Object.fromEntries(TOOL_LIST.map(({ id }) => [id, NO_VALUES])));
+  return removeAllLastInputs();
+}
+
+/** Changes these tools at once, and offers Undo on one tool's screen. */
+function changeWithUndo(
+  text: string,
+  shownOn: ToolDef,
+  tools: readonly ToolDef[],
+  change: (tool: ToolDef) => ToolValues,
+): void {
+  const changes = tools.map((tool) => ({ tool, before: valuesOf(tool), after: change(tool) }));
+  guardTaps();
+  // A repeat changes nothing, and must not spoil the first one's Undo.
+  const isRepeat =
+    useToastStore.getState().undo?.toolId === shownOn.id &&
+    changes.every(({ before, after }) => isEqual(before, after));
+  if (isRepeat) return;
+  for (const { tool, after } of changes) replaceInputs(tool, after);
+  offerUndo({
+    text,
+    toolId: shownOn.id,
+    restore: () => changes.forEach(({ tool, before }) => replaceInputs(tool, before)),
+  });
+}
+
+export function resetInputs(tool: ToolDef): void {
+  changeWithUndo('Inputs reset', tool, [tool], () =>
+    keptOnReset(buildForm(tool, valuesOf(tool), currentSettings())),
+  );
+}
+
+export function clearAnalysis(tool: ToolDef): void {
+  const shares = tool.inputs.filter(({ share }) => share);
+  const emptied = Object.fromEntries(
+    shares.map(({ key, defaultUnit }) => [key, { value: '', unit: defaultUnit }]),
+  );
+  changeWithUndo('Analysis cleared', tool, [tool], () =>
+    applyEdits(tool, valuesOf(tool), emptied, currentSettings().unitSystem),
+  );
+}
+
+/** The receivers' rows must have been read. A lone receiver opens next, so its screen has the Undo. */
+export function handOver(from: ToolDef, delivery: Delivery): void {
+  const [first = from, ...others] = delivery.to;
+  const [text, shownOn] =
+    others.length > 0 ? [`Sent to ${delivery.to.length} tools`, from] : [`Sent from ${from.name}`, first];
+  changeWithUndo(text, shownOn, delivery.to, (tool) => receive(valuesOf(tool), parcelsFor(tool, delivery)));
 }

@@ -1,13 +1,22 @@
 import { useFocusEffect } from 'expo-router';
 import isEqual from 'fast-deep-equal';
-import { createContext, useContext, useEffect, useRef, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { evaluateForm } from '@/calc';
 import { buildForm, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import type { ToolDef } from '@/domain/toolDef';
 import { describeOutputs, type OutputText } from '@/format/outputText';
-import { loadInputs, saveInputsNow, useInputsStore } from './inputs';
+import { loadInputs, saveInputsNow, useInputsStore, valuesOf } from './inputs';
 import { currentSettings, useSettingsStore } from './settings';
+import { endUndo } from './toast';
 
 export interface OpenTool {
   form: ToolForm;
@@ -15,12 +24,11 @@ export interface OpenTool {
   outputs: readonly OutputText[];
 }
 
-const NO_VALUES = {};
 const latest = new Map<ToolDef, OpenTool>();
 
 /** Worked out once for each change of the inputs or settings, however many parts read it. */
 export function currentResult(tool: ToolDef): OpenTool {
-  const values = useInputsStore.getState()[tool.id]?.values ?? NO_VALUES;
+  const values = valuesOf(tool);
   const settings = currentSettings();
   const known = latest.get(tool);
   if (known?.form.values === values && known.form.settings === settings) return known;
@@ -36,15 +44,18 @@ function subscribe(onChange: () => void): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-const saveOnLeaving = (): (() => void) => saveInputsNow;
+function leave(tool: ToolDef): void {
+  saveInputsNow();
+  endUndo(tool.id);
+}
 
 const ToolContext = createContext<ToolDef | null>(null);
 
 /** Draws nothing until the stored inputs are read, so that the defaults and their result never pass for the user's. */
 export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: ReactNode }): ReactNode {
-  const isLoaded = useInputsStore((state) => state[tool.id]?.loaded);
+  const isLoaded = useInputsStore((state) => tool.id in state);
   useEffect(() => void loadInputs(tool), [tool]);
-  useFocusEffect(saveOnLeaving);
+  useFocusEffect(useCallback(() => () => leave(tool), [tool]));
   return isLoaded && <ToolContext value={tool}>{children}</ToolContext>;
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { DISCLAIMER_VERSION } from '@/domain/disclaimer';
 import { INITIAL_SETTINGS, type Settings, type UnitSystem } from '@/domain/settings';
-import { readSettings, writeSettings } from '@/storage/settingsRow';
+import { followSettings, readSettings, writeSettings } from '@/storage/settingsRow';
 
 interface SettingsState {
   settings: Settings;
@@ -21,6 +21,8 @@ export function currentSettings(): Settings {
 export async function loadSettings(): Promise<void> {
   useSettingsStore.setState({ settings: await readSettings(), loaded: true });
 }
+
+followSettings(() => void loadSettings());
 
 export function changeSettings(changes: Partial<Settings>): void {
   const settings = { ...currentSettings(), ...changes };

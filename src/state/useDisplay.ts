@@ -9,7 +9,7 @@ import { useSettings } from './settings';
 export function useDisplay(toolId: string = ''): Display {
   const settings = useSettings();
   const tool = findTool(toolId);
-  const values = useInputsStore((state) => tool && state[tool.id]?.values) ?? {};
+  const values = useInputsStore((state) => tool && state[tool.id]) ?? {};
   const inputs = tool ? buildForm(tool, values, settings).inputs : [];
   return { values, settings, inputs, context: unitContext(settings.atmPressureKpa) };
 }

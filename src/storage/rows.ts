@@ -3,21 +3,29 @@ import { deviceStore } from './keyValueStore';
 
 let lastChange: Promise<unknown> = Promise.resolve();
 
-/** Changes run in order, so a slow write cannot undo a later removal. A failed one is ignored: the app runs on in memory. */
-function change(action: () => Promise<unknown>): void {
-  lastChange = lastChange.then(action).catch(() => undefined);
+/**
+ * Changes run in order, so a slow write cannot undo a later removal. Each says whether it worked. After a failure the
+ * app runs on in memory.
+ */
+function change(action: () => Promise<unknown>): Promise<boolean> {
+  const done = lastChange.then(action).then(
+    () => true,
+    () => false,
+  );
+  lastChange = done;
+  return done;
 }
 
 export function writeRow(key: string, row: object): void {
-  change(() => deviceStore.setItem(key, JSON.stringify(row)));
+  void change(() => deviceStore.setItem(key, JSON.stringify(row)));
 }
 
 export function removeRow(key: string): void {
-  change(() => deviceStore.removeItem(key));
+  void change(() => deviceStore.removeItem(key));
 }
 
-export function removeRowsUnder(prefix: string): void {
-  change(async () => {
+export function removeRowsUnder(prefix: string): Promise<boolean> {
+  return change(async () => {
     const keys = (await deviceStore.getAllKeys()).filter((key) => key.startsWith(prefix));
     await Promise.all(keys.map((key) => deviceStore.removeItem(key)));
   });

@@ -7,6 +7,7 @@ import {
   UNIT_SYSTEMS,
   type Settings,
 } from '@/domain/settings';
+import { followRow } from './otherWindows';
 import { readRow, writeRow } from './rows';
 
 const KEY = 'settings';
@@ -37,6 +38,10 @@ export async function readSettings(): Promise<Settings> {
     disclaimerVersion: row.disclaimerVersion,
     disclaimerAcceptedAt: row.disclaimerAcceptedAt,
   };
+}
+
+export function followSettings(onChange: () => void): void {
+  followRow(KEY, onChange);
 }
 
 export function writeSettings(settings: Settings): void {

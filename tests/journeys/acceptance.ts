@@ -39,6 +39,7 @@ export const acceptance: Journeys = {
   'check 3: above 25 wt% the banner shows, and so does the result': async (app) => {
     await app.launch('/tool/methanol');
     await app.lacks('flag-published');
+    await app.tap('Known rate');
     await type(app, { depression: '30', water: '5' });
     await app.reads('flag-published', /Outside published range.*Needs 29.1 wt%; published up to 25 wt%/);
     await app.reads('output-rate', '109 gal/d');

@@ -61,7 +61,7 @@ export const calculators: Journeys = {
   'a letdown tells a plant limit from a checked range, and copies both': async (app) => {
     await app.launch('/tool/letdown');
     await type(app, { p1: '900', t1: '40', p2: '60', mdmt: '-20' });
-    await app.reads('result-panel', /Below your MDMT.*your MDMT is −20 °F.*Outside checked range/);
+    await app.reads('result-panel', /Below your MDMT.*below your MDMT of −20 °F.*Outside checked range/);
     await app.tap('Copy result');
     await app.sees('Result copied');
     const copied = await app.clipboard();
@@ -128,6 +128,26 @@ export const calculators: Journeys = {
     await app.holds('input-tip', '12');
     await app.tap('Undo');
     await app.holds('input-tip', '18');
+  },
+
+  'Undo outlasts a copy, and ends at the next edit or on leaving its tool': async (app) => {
+    await app.launch('/');
+    await app.tapId('tile-flare');
+    await type(app, { tip: '18' });
+    await tapEach(app, 'Reset inputs', 'Copy result', 'Undo');
+    await app.holds('input-tip', '18');
+    await app.tap('Reset inputs');
+    await type(app, { flow: '7' });
+    await app.seesNo('Undo');
+    await tapEach(app, 'Reset inputs', 'Back');
+    await app.seesNo('Undo');
+  },
+
+  'a length of 1e-100 is answered, and opens again': async (app) => {
+    await app.launch('/tool/linefill');
+    await type(app, { length: '1e-100' });
+    await app.relaunch('/tool/linefill');
+    await app.reads('result-value', '8.84e-102');
   },
 
   'a method’s name opens its page, in the units of the tool’s chips': async (app) => {

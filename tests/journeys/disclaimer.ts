@@ -18,7 +18,7 @@ export const disclaimer: Journeys = {
         await app.sees('I understand');
         await app.lacks('result-panel');
         await app.tap('I understand');
-        await app.reads('result-value', '36.9');
+        await app.sees('Methanol injection');
         const settings = JSON.parse((await app.storedRows()).settings ?? '');
         assert.equal(settings.disclaimerVersion, 1);
         assert.ok(Math.abs(Date.parse(settings.disclaimerAcceptedAt) - Date.now()) < 3600e3);

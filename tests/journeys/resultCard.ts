@@ -4,6 +4,7 @@ import { tapEach, type, type Journeys } from './operator';
 export const resultCard: Journeys = {
   'the methanol dose counts what the gas takes': async (app) => {
     await app.launch('/tool/methanol');
+    await app.tap('Known rate');
     for (const chip of ['pressure', 'water', 'water']) await app.tapId(`unit-${chip}`);
     await app.reads('unit-pressure', /^psia/);
     await app.reads('unit-water', /^lb\/d/);
@@ -97,6 +98,44 @@ export const resultCard: Journeys = {
     await app.holds('input-He', '0.18');
     await type(app, { C1: '86.82' });
     await app.reads('result-value', /^0\.\d{3}$/);
+  },
+
+  'example values are marked, named and copied until each is typed, even as the same number': async (app) => {
+    await app.launch('/tool/hydrate');
+    await app.reads('result-examples', 'Still an example: pressure, gravity.');
+    await app.tapId('unit-pressure');
+    await type(app, { temperature: '70' });
+    await app.relaunch('/tool/hydrate');
+    await app.reads('example-pressure', 'Example');
+    await app.lacks('example-temperature');
+    await app.tapId('input-sg');
+    await app.keys('0.65');
+    await app.lacks('example-sg');
+    await app.tap('Copy result');
+    assert.match(await app.clipboard(), /^Still an example: pressure\.$/m);
+    await type(app, { pressure: '600' });
+    await app.lacks('result-examples');
+  },
+
+  'a result’s range flags share one banner': async (app) => {
+    await app.launch('/tool/letdown');
+    await type(app, { p1: '1000', t1: '400', p2: '400', sg: '0.95' });
+    await app.reads(
+      'flag-checked',
+      /^\W*Outside checked range(?=.*Gas gravity is 0\.95)(?=.*Inlet temperature is 400)/,
+    );
+  },
+
+  'Hydrate temperature warns of ice, and dry gas gets a dew point in place of the flag': async (app) => {
+    await app.launch('/tool/hydrate');
+    await type(app, { pressure: '30', temperature: '28' });
+    await app.reads('flag-limit', /Water can freeze/);
+    await app.relaunch('/tool/letdown');
+    await type(app, { t1: '70' });
+    await app.reads('flag-limit', /Hydrates can form/);
+    await app.tap('Dry gas');
+    await app.lacks('flag-limit');
+    await app.reads('result-status', /water dew point under \d+ °F/);
   },
 
   'each of several choices has a label': async (app) => {

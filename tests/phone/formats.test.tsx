@@ -1,6 +1,7 @@
 import storedFormat1 from '@tests/fixtures/storedFormat1.json';
 import storedInhibitors from '@tests/fixtures/storedFormat1Inhibitors.json';
 import storedFormat2 from '@tests/fixtures/storedFormat2.json';
+import storedFormat3 from '@tests/fixtures/storedFormat3.json';
 import { accepted, type } from '@tests/journeys/operator';
 import { phone } from './phoneOperator';
 
@@ -8,7 +9,7 @@ const rowsOf = (sample) =>
   Object.fromEntries(Object.entries(sample).map(([key, row]) => [key, JSON.stringify(row)]));
 
 async function holdsNoLine() {
-  for (const key of ['pressure', 'temperature', 'flow']) await phone.holds(`input-${key}`, '');
+  for (const key of ['pressure', 'temperature']) await phone.holds(`input-${key}`, '');
 }
 
 test('what format 1 stored opens whole', async () => {
@@ -30,12 +31,14 @@ test('a format 1 methanol row gives the answer that it gave, and still does once
   await phone.launch('/tool/methanol', rowsOf(storedInhibitors));
   await holdsNoLine();
   await phone.reads('result-value', '29.1');
+  await phone.reads('unit-water', /^gal\/d/);
+  await phone.lacks('result-examples');
   await phone.sees(/No total: the loss to the gas needs the gas flow/);
   await type(phone, { water: '42' });
   await phone.relaunch('/tool/methanol');
   await holdsNoLine();
   await phone.reads('result-value', '14.5');
-  expect(JSON.parse((await phone.storedRows())['lastInputs:methanol']).format).toBe(2);
+  expect(JSON.parse((await phone.storedRows())['lastInputs:methanol']).format).toBe(3);
 });
 
 test('a format 1 row that left its inputs at their defaults keeps those defaults', async () => {
@@ -59,12 +62,31 @@ test('what format 2 stored opens whole', async () => {
   await phone.launch('/tool/methanol', rowsOf(storedFormat2));
   await phone.reads('result-value', '82.3');
   await phone.reads('unit-depression', /^°C/);
+  await phone.lacks('result-examples');
   await phone.relaunch('/tool/glycol');
-  await phone.holds('input-flow', '5');
+  await phone.holds('input-water', '1');
+  await phone.reads('result-examples', /pressure/);
   await phone.holds('input-depression', '');
   await phone.relaunch('/tool/blowdown');
   await phone.reads('result-value', '1,860');
   await phone.relaunch('/tool/vessel');
   await phone.reads('result-value', '31.4');
   expect(await phone.storedRows()).toEqual(rowsOf(storedFormat2));
+});
+
+test('what format 3 stored opens whole, and still knows what was typed, sent or an example', async () => {
+  await phone.launch('/tool/methanol', rowsOf(storedFormat3));
+  await phone.reads('result-value', '165');
+  await phone.lacks('result-examples');
+  await phone.relaunch('/tool/letdown');
+  await phone.reads('result-examples', 'Still an example: outlet pressure, gravity.');
+  await phone.reads('result-status', /dew point/);
+  await phone.relaunch('/tool/gas');
+  expect(await phone.storedRows()).toEqual(rowsOf(storedFormat3));
+
+  await phone.tap('Use in…');
+  await phone.tapId('send-all');
+  await phone.relaunch('/tool/methanol');
+  await phone.holds('input-pressure', '55');
+  await phone.reads('unit-pressure', /^barg/);
 });

@@ -136,3 +136,28 @@ test('Clear all outlasts a slow read', async () => {
   await phone.tapId('tile-hydrate');
   await phone.holds('input-pressure', '600');
 });
+
+test('Clear all says that it cleared only if it did', async () => {
+  await phone.launch('/settings', { ...accepted(), [KEY]: rowOf(REMEMBERED) });
+  memoryStore.before = (call) =>
+    call === 'removeItem' ? Promise.reject(new Error('Disk failure')) : undefined;
+  await tapEach(phone, 'Clear all remembered inputs', 'Clear all');
+  await phone.reads('toast', /Could not clear/);
+  memoryStore.before = () => undefined;
+  await tapEach(phone, 'Clear all remembered inputs', 'Clear all');
+  await phone.reads('toast', 'Remembered inputs cleared');
+});
+
+test.each([{ fields: [] }, { values: REMEMBERED }])(
+  'a row of a newer format, %j, is left as it is',
+  async (rest) => {
+    const rows = { ...accepted(), [KEY]: JSON.stringify({ format: 99, ...rest }) };
+    await phone.launch('/tool/hydrate', rows);
+    await phone.holds('input-pressure', '600');
+    await type(phone, { pressure: '700' });
+    await phone.sees(/Not saved: a newer version/);
+    await phone.tap('Reset inputs');
+    await wait(1000);
+    expect(await phone.storedRows()).toEqual(rows);
+  },
+);

@@ -1,5 +1,6 @@
-import { deliveriesFrom, evaluateForm, type Delivery } from '@/calc';
-import type { ToolId } from '@/calc/tools';
+import { deliveriesFrom, evaluateForm } from '@/calc';
+import { TOOLS, type ToolId } from '@/calc/tools';
+import { parcelsFor, type Delivery, type Parcel } from '@/domain/delivery';
 import { formOf, type Fields } from './run';
 
 export function deliveries(from: ToolId, fields: Fields = {}): Delivery[] {
@@ -7,11 +8,19 @@ export function deliveries(from: ToolId, fields: Fields = {}): Delivery[] {
   return deliveriesFrom(form, evaluateForm(form));
 }
 
+/** Undefined where "Use in…" does not offer that tool. */
+export function parcelsTo(to: ToolId, from: ToolId, fields: Fields = {}): Parcel[] | undefined {
+  const delivery = deliveries(from, fields).find(
+    (offered) => !offered.fault && offered.to.includes(TOOLS[to]),
+  );
+  return delivery && parcelsFor(TOOLS[to], delivery);
+}
+
 /** What "Use in…" types into another tool. */
 export function handedTo(to: ToolId, from: ToolId, fields: Fields = {}): Fields | undefined {
-  const delivery = deliveries(from, fields).find((offered) => offered.to.some(({ id }) => id === to));
-  if (!delivery) return undefined;
-  return Object.fromEntries(
-    Object.entries(delivery.edits).map(([key, { value, unit }]) => [key, unit ? [value, unit] : value]),
-  );
+  const entries = parcelsTo(to, from, fields)?.map(({ key, entry: { value, unit } }) => [
+    key,
+    unit ? [value, unit] : value,
+  ]);
+  return entries && Object.fromEntries(entries);
 }

@@ -2,15 +2,19 @@ import { evaluateTool } from '@/calc/evaluate';
 import { TOOLS, type ToolId } from '@/calc/tools';
 import { buildForm, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
+import { resultUnitKey } from '@/domain/resultUnits';
 import { INITIAL_SETTINGS, type CalcSettings } from '@/domain/settings';
 import type { ToolValues } from '@/domain/toolDef';
 
 /** Fields by key: a value in the field's default unit, an option id, or a value with its unit. */
 export type Fields = Record<string, number | string | readonly [number | string, string]>;
 
-function valuesOf(toolId: ToolId, fields: Fields): ToolValues {
+export function valuesOf(toolId: ToolId, fields: Fields): ToolValues {
+  const { inputs, choices = [], outputs } = TOOLS[toolId];
+  const keys = [...[...inputs, ...choices].map(({ key }) => key), ...outputs.map(resultUnitKey)];
   const entries = Object.entries(fields).map(([key, field]) => {
-    const defaultUnit = TOOLS[toolId].inputs.find((input) => input.key === key)?.defaultUnit ?? '';
+    const defaultUnit = inputs.find((input) => input.key === key)?.defaultUnit ?? '';
+    if (!keys.includes(key)) throw new Error(`${toolId} has no key "${key}"`);
     const [value, unit] = typeof field === 'object' ? field : [field, defaultUnit];
     return [key, { value: String(value), unit }];
   });

@@ -52,7 +52,7 @@ type Linked<Options, Input extends InputDef, Output extends OutputDef> = ToolLog
   limits?: readonly PlantLimit<
     Input['key'],
     Input['key'] | Output['key'],
-    Record<Input['key'] | Output['key'], number | null>
+    Record<Input['key'] | Output['key'], number | null> & Options
   >[];
   handOffs?: readonly HandOff<Input['key'] | Output['key']>[];
 };
@@ -64,6 +64,17 @@ type Tool<Id, Choice extends ChoiceDef, Input extends InputDef, Output extends O
   inputs: readonly Input[];
   outputs: readonly Output[];
 } & Omit<Linked<ChosenFrom<Choice>, Input, Output>, 'inputs' | 'outputs'>;
+
+/** Fields are read in order, so a rule against a later one would never be checked. */
+function refuseForwardRules(inputs: readonly InputDef[]): void {
+  const earlier = new Set(['atmosphere']);
+  for (const { key, rules = [] } of inputs) {
+    for (const { other } of rules)
+      if (!earlier.has(other))
+        throw new Error(`A rule of "${key}" names "${other}", which must come before it`);
+    earlier.add(key);
+  }
+}
 
 /** Takes the types of a tool's computation, limits and hand-offs from its own inputs and outputs. */
 export function defineTool<
@@ -77,6 +88,7 @@ export function defineTool<
     >,
 ): Tool<Id, Choices[number], Inputs[number], Outputs[number]> {
   const { choices = [] } = spec;
+  refuseForwardRules(spec.inputs);
   const opening = Object.fromEntries(choices.map(({ key, defaultOption }) => [key, defaultOption]));
   const [main] = spec.methods(opening as ChosenFrom<Choices[number]>, () => false);
   return { ...spec, methodId: main?.id ?? null };

@@ -65,8 +65,7 @@ const inputOf =
       ...HARD_LIMITS[measure],
       required,
       defaults: pair ? { field: String(pair[0]), si: String(pair[1]) } : undefined,
-      example:
-        pair?.[0] && OF_A_CASE.includes(measure) ? label.charAt(0).toLowerCase() + label.slice(1) : undefined,
+      example: pair?.[0] && OF_A_CASE.includes(measure) ? label.replace(/,.*/, '').toLowerCase() : undefined,
       whenEmpty: required ? undefined : 'Optional',
     };
     return Object.assign(field, more);

@@ -3,7 +3,7 @@ import { runMethod } from '@tests/support/runMethod';
 import { testRanges } from '@tests/support/testRanges';
 import { hammerschmidtGlycol, hammerschmidtMethanol } from './hammerschmidt';
 
-const METHANOL = { depression: 20, water: 42, lean: 100, rich: null, temperature: null };
+const METHANOL = { depression: 20, water: 42, lean: 100, rich: null, temperature: null, hasTotal: true };
 const GLYCOL = { ...METHANOL, lean: 80 };
 
 test.each([
@@ -34,10 +34,16 @@ test.each([
 
 const needing = (wtPct, molarMass) => ({ depression: (2335 * wtPct) / (molarMass * (100 - wtPct)) });
 
-testRanges(hammerschmidtMethanol, METHANOL, [
-  ['published wtPct to 25', (wtPct) => needing(wtPct, 32)],
-  ['checked leanMargin from 5', (gap) => ({ ...needing(20, 32), lean: 20 + gap })],
-]);
+testRanges(
+  hammerschmidtMethanol,
+  METHANOL,
+  [
+    ['published wtPct to 25 if hasTotal', (wtPct) => needing(wtPct, 32)],
+    ['published wtPct to 25', (wtPct) => needing(wtPct, 32)],
+    ['checked leanMargin from 5', (gap) => ({ ...needing(20, 32), lean: 20 + gap })],
+  ],
+  { hasTotal: false },
+);
 
 testRanges(
   hammerschmidtGlycol,

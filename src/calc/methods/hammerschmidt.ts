@@ -17,6 +17,8 @@ interface Injection {
   rich: number | null;
   /** °F at the coldest point, if known. */
   temperature: number | null;
+  /** The result also has a total, which holds Nielsen–Bucklin's strength. */
+  hasTotal: boolean;
 }
 
 export interface Dose {
@@ -36,6 +38,8 @@ type Particulars<Id> = Pick<MethodDef, 'constraints' | 'notes' | 'accuracy'> & {
   molarMass: number;
   maxWtPct: number;
   aboveMax: string;
+  /** Added to `aboveMax` while there is a total. */
+  inTheTotal?: string;
   leanRanges: readonly ValidityRange<'lean', 'mayBeCold'>[];
   /** kg/m³ at 68 °F, at each of `STRENGTHS`. */
   densities: readonly number[];
@@ -52,6 +56,11 @@ function solutionDensity(densities: readonly number[], wtPct: number): number {
   const [w0 = NaN, w1 = NaN] = STRENGTHS.slice(start);
   const [d0 = NaN, d1 = NaN] = densities.slice(start);
   return (d0 + ((d1 - d0) * (wtPct - w0)) / (w1 - w0)) * LB_PER_GAL_IN_KG_PER_M3;
+}
+
+/** The wt% in the water that lowers the hydrate temperature by this many °F. */
+export function hammerschmidtStrength(molarMass: number, depression: number): number {
+  return (100 * molarMass * depression) / (2335 + molarMass * depression);
 }
 
 /** The lb/d of solution, at `lean` wt%, that brings gal/d of water to `held` wt%. */
@@ -74,7 +83,7 @@ export const LEAN_MARGIN = checked(
 /** °F: above this no strength of glycol freezes. */
 const GLYCOL_STAYS_LIQUID = 15;
 
-export const METHANOL_MAX_WT_PCT = 25;
+export const METHANOL = { molarMass: 32, maxWtPct: 25 };
 
 export const INHIBITOR_ARTICLE =
   'https://www.cheresources.com/invision/blog/4/entry-313-gas-hydrate-inhibitor-injection-calculations';
@@ -83,11 +92,17 @@ function hammerschmidt<Id extends string>({
   molarMass,
   maxWtPct,
   aboveMax,
+  inTheTotal,
   leanRanges,
   densities,
   ...particulars
 }: Particulars<Id>): Method<Injection, Dose, 'wtPct' | 'leanMargin' | 'lean'> & { id: Id } {
   const inhibitor = particulars.variant;
+  const strongest = published(quantity('wtPct', 'Strength in the water phase', 'weightPercent'), {
+    max: maxWtPct,
+    lead: 'Needs',
+    above: aboveMax,
+  });
   return defineMethod({
     name: 'Hammerschmidt',
     estimates: `The ${inhibitor} strength and injection rate that lower the hydrate temperature by a given amount.`,
@@ -104,7 +119,7 @@ function hammerschmidt<Id extends string>({
       'Water is 8.337 lb/gal. Solution densities are at 68 °F, from the CRC Handbook, 102nd ed.',
     ],
     compute: ({ depression, water, lean, rich, temperature }: Injection): Dose => {
-      const wtPct = (100 * molarMass * depression) / (2335 + molarMass * depression);
+      const wtPct = hammerschmidtStrength(molarMass, depression);
       const held = Math.max(wtPct, rich ?? 0);
       const massRate = solutionMass(water, held, lean);
       const lbPerGal = solutionDensity(densities, lean);
@@ -118,11 +133,11 @@ function hammerschmidt<Id extends string>({
       };
     },
     validity: [
-      published(quantity('wtPct', 'Strength in the water phase', 'weightPercent'), {
-        max: maxWtPct,
-        lead: 'Needs',
-        above: aboveMax,
-      }),
+      // Of two equal limits, the first raises the flag.
+      ...(inTheTotal
+        ? [{ ...strongest, only: 'hasTotal' as const, above: `${aboveMax} ${inTheTotal}` }]
+        : []),
+      strongest,
       LEAN_MARGIN,
       ...leanRanges,
     ],
@@ -139,16 +154,16 @@ const ESTIMATED_DEPRESSION = `An empty depression is the hydrate temperature, or
 export const hammerschmidtMethanol = hammerschmidt({
   id: 'hammerschmidtMethanol',
   variant: 'methanol',
-  molarMass: 32,
-  maxWtPct: METHANOL_MAX_WT_PCT,
-  aboveMax: 'Above that it under-doses, so the total uses Nielsen–Bucklin’s strength.',
+  ...METHANOL,
+  aboveMax: 'Above that it under-doses.',
+  inTheTotal: 'The total allows for this, by Nielsen–Bucklin’s strength.',
   leanRanges: [],
   densities: [998.2, 966.6, 934.7, 915.6, 894.4, 871.5, 846.8, 820.4, 791.7],
   constraints: [
-    'Vapour-phase losses are not included in Hammerschmidt’s rate, and are often the larger part. The total adds them.',
+    'The total includes the loss to the gas. Vapour-phase losses are not included in Hammerschmidt’s rate.',
   ],
   notes: [
-    'The total adds the extra for Nielsen–Bucklin’s strength, Moshfeghian’s loss to the gas, and any loss to condensate.',
+    'The total adds the extra for Nielsen–Bucklin’s strength, Moshfeghian’s loss to the gas, and any loss to condensate. It is the most needed anywhere between the coldest point and the hydrate temperature, since warmer gas carries more methanol away.',
     ESTIMATED_DEPRESSION,
   ],
   accuracy: { kind: 'measured', studies: ['methanol'] },

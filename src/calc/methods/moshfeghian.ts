@@ -13,6 +13,16 @@ interface Contact {
   strength: number;
 }
 
+/** lb/MMscf */
+export function moshfeghianLoss({ pressure, temperature, strength }: Contact): number {
+  const p = pressure / 35;
+  const t = rankine(temperature) / 615;
+  const omega = 2.95 - 0.02607 * p + 8.92828e-5 * p * p - 0.851257 / t;
+  const moles = strength / METHANOL_MOLAR_MASS;
+  const x = moles / (moles + (100 - strength) / WATER_MOLAR_MASS);
+  return (84431 * x * Math.exp(5.37 * (1 + omega) * (1 - 1 / t))) / p;
+}
+
 export const moshfeghian = defineMethod({
   id: 'moshfeghian',
   name: 'Moshfeghian vapour loss',
@@ -29,13 +39,7 @@ export const moshfeghian = defineMethod({
     'x, w: methanol in the water, as a mole fraction and in wt%',
     'C: strength as injected, wt%',
   ],
-  compute: ({ pressure, temperature, strength }: Contact) => {
-    const [p, t] = [pressure / 35, rankine(temperature) / 615];
-    const omega = 2.95 - 0.02607 * p + 8.92828e-5 * p * p - 0.851257 / t;
-    const moles = strength / METHANOL_MOLAR_MASS;
-    const x = moles / (moles + (100 - strength) / WATER_MOLAR_MASS);
-    return { lbPerMmscf: (84431 * x * Math.exp(5.37 * (1 + omega) * (1 - 1 / t))) / p };
-  },
+  compute: (contact: Contact) => ({ lbPerMmscf: moshfeghianLoss(contact) }),
   validity: [
     checked(quantity('pressure', 'Line pressure', 'pressure'), {
       min: 100,

@@ -4,6 +4,12 @@ import { defineMethod } from '../declare/defineMethod';
 import { checked } from '../declare/ranges';
 import { INHIBITOR_ARTICLE, LEAN_MARGIN, leanMarginOf } from './hammerschmidt';
 
+/** The wt% of methanol in the water that lowers the hydrate temperature by this many °F. */
+export function nielsenBucklinStrength(depression: number): number {
+  const x = 1 - Math.exp(-depression / 129.6);
+  return (100 * METHANOL_MOLAR_MASS * x) / (METHANOL_MOLAR_MASS * x + WATER_MOLAR_MASS * (1 - x));
+}
+
 export const nielsenBucklin = defineMethod({
   id: 'nielsenBucklin',
   name: 'Nielsen–Bucklin',
@@ -11,8 +17,7 @@ export const nielsenBucklin = defineMethod({
   equations: ['x = 1 − exp(−dT/129.6)', 'w = 100 × 32.04 x / (32.04 x + 18.015 (1 − x))'],
   symbols: ['dT: depression, °F', 'x, w: methanol in the water, as a mole fraction and in wt%'],
   compute: ({ depression, lean }: { depression: number; lean: number }) => {
-    const x = 1 - Math.exp(-depression / 129.6);
-    const strength = (100 * METHANOL_MOLAR_MASS * x) / (METHANOL_MOLAR_MASS * x + WATER_MOLAR_MASS * (1 - x));
+    const strength = nielsenBucklinStrength(depression);
     return { strength, leanMargin: leanMarginOf(lean, strength) };
   },
   validity: [

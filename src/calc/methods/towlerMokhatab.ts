@@ -1,5 +1,6 @@
 import { amount, quantity } from '@/domain/measures';
 import type { Placing } from '@/domain/studies';
+import type { ToolWork } from '@/domain/toolDef';
 import { defineMethod } from '../declare/defineMethod';
 import {
   checked,
@@ -12,7 +13,18 @@ import {
   tabled,
 } from '../declare/ranges';
 
-export const H2S_RAISES_IT = 'H2S raises the real hydrate temperature.';
+interface WetGas {
+  /** psia */
+  pressure: number;
+  sg: number;
+  /** vol%. It only raises a flag: the chart is for sweet gas. */
+  h2s: number | null;
+}
+
+/** vol%: a gas with more H2S than this is sour. */
+export const SWEET_H2S = 0.5;
+
+const warmer = (degF: number): string => amount(degF, 'difference');
 
 export const towlerMokhatab = defineMethod({
   id: 'towlerMokhatab',
@@ -21,7 +33,7 @@ export const towlerMokhatab = defineMethod({
   estimates: 'The temperature below which hydrates can form in a gas with free water.',
   equations: ['T = 13.47 ln P + 34.27 ln SG − 1.675 ln P × ln SG − 20.35'],
   symbols: ['T: hydrate temperature, °F', 'P: pressure, psia', 'SG: gas gravity (air = 1)'],
-  compute: ({ pressure, sg }: { pressure: number; sg: number }) => {
+  compute: ({ pressure, sg }: WetGas) => {
     const [lnP, lnG] = [Math.log(pressure), Math.log(sg)];
     return { hydrateTemp: 13.47 * lnP + 34.27 * lnG - 1.675 * lnP * lnG - 20.35 };
   },
@@ -46,9 +58,13 @@ export const towlerMokhatab = defineMethod({
       above: `Up here the result can read ${amount(2.5, 'difference')} low, or ${amount(11, 'difference')} high.`,
     }),
     tabled(PRESSURE, 100, 1500),
+    checked(quantity('h2s', 'H2S', 'concentration'), {
+      max: SWEET_H2S,
+      above: `In a model of sour gas, hydrates form up to about ${warmer(6)} warmer than this estimate at 2 % H2S, ${warmer(10)} at 5 % and ${warmer(13)} at 15 %.`,
+    }),
   ],
   constraints: ['Assumes sweet natural gas; no free water chemistry effects.'],
-  notes: [H2S_RAISES_IT, 'No published pressure range could be confirmed.'],
+  notes: ['No published pressure range could be confirmed.'],
   accuracy: { kind: 'measured', studies: ['hydrate'] },
   citation:
     'Towler & Mokhatab (2005), Hydrocarbon Processing 84(4), 61–62. Chart: Katz (1945), Trans. AIME 160, 140–149.',
@@ -57,10 +73,18 @@ export const towlerMokhatab = defineMethod({
   linkNote: 'The link is a review of these chart fits, not the original paper.',
 });
 
-/** The field behind a hydrate temperature out of range: a gravity that is not natural gas, or else the pressure. */
-export const hydrateBlame = (sg: number): { hydrateTemp: 'pressure' | 'sg' } => ({
-  hydrateTemp: isNaturalGas(sg) ? 'pressure' : 'sg',
-});
+/** °F. With `asideFor`, the chart's ranges qualify that one output. Otherwise they flag the whole result. */
+export function estimateHydrates<Field extends string, Output extends string>(
+  { apply, applyFor }: ToolWork<Field | 'sg' | 'h2s', Output>,
+  gas: WetGas,
+  pressure: NoInfer<Field>,
+  asideFor?: NoInfer<Output>,
+): number {
+  if (asideFor) return applyFor(asideFor, towlerMokhatab, gas).hydrateTemp;
+  // A gravity that is not natural gas is a likelier slip than the pressure.
+  const hydrateTemp = isNaturalGas(gas.sg) ? pressure : 'sg';
+  return apply(towlerMokhatab, gas, { pressure, hydrateTemp, sg: 'sg', h2s: 'h2s' }).hydrateTemp;
+}
 
 export const hydratePlacing = (pressure: number, sg: number): Placing => ({
   fit: 'hydrate',

@@ -2,7 +2,7 @@ import { GAS_COMPONENTS } from '@/domain/gasComponents';
 import { TOOL_LIST } from '@/calc/tools';
 import { expectNear } from '@tests/support/expectNear';
 import { analysis } from '@tests/support/gasStates';
-import { deliveries } from '@tests/support/handOver';
+import { deliveries, handedTo } from '@tests/support/handOver';
 import { psia, run } from '@tests/support/run';
 import { fieldsIn } from '@tests/support/tableRows';
 import {
@@ -66,7 +66,7 @@ test.each([
 ])('an analysis with %d %% methane and 13 %% of others: accepted is %s', (C1, accepted) => {
   const { error, outputs } = run('gas', { gas: 'mixture', C1 });
   expect(error).toBe(accepted ? null : 'Total must be 100 %');
-  expect(Object.values(outputs).filter((value) => value !== null)).toHaveLength(accepted ? 5 : 0);
+  expect(Object.values(outputs).filter((value) => value !== null)).toHaveLength(accepted ? 6 : 0);
 });
 
 test('an analysis a little off 100 % is normalised', () => {
@@ -106,13 +106,9 @@ testNamedMethods('gas', [
 test('the gravity goes to every tool that has one, in one tap', () => {
   // 16.0428 ÷ 28.9655
   const withGravity = TOOL_LIST.filter(({ inputs }) => inputs.some(({ key }) => key === 'sg'));
-  expect(deliveries('gas')).toEqual([
-    {
-      to: withGravity,
-      edits: { sg: { value: '0.553859', unit: '' } },
-      lines: [expect.stringMatching('0.553859')],
-    },
-  ]);
+  expect(deliveries('gas').map(({ to }) => to)).toEqual([withGravity]);
+  expect(handedTo('flare', 'gas')).toEqual({ sg: '0.554' });
+  expect(handedTo('hydrate', 'gas')).toEqual({ sg: '0.554', h2s: ['', 'vol%'] });
   expect(deliveries('gas', { gas: 'mixture', C1: 80 })).toEqual([]);
 });
 

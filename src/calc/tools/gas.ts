@@ -4,6 +4,7 @@ import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
 import { kareemZ } from '../methods/kareemZ';
 import { kay } from '../methods/kay';
+import { SWEET_H2S } from '../methods/towlerMokhatab';
 import { exceeds } from '../tolerance';
 
 const DEFAULT_ANALYSIS: Record<string, number> = { C1: 87, C2: 6, C3: 3, nC4: 1.2, N2: 1.5, CO2: 1.3 };
@@ -66,8 +67,9 @@ export const gas = defineTool({
     output('sg', 'Specific gravity (air = 1)', 'unitless', OF_THE_GAS),
     output('tpc', 'Pseudo-critical temperature', 'absoluteTemperature', OF_THE_GAS),
     output('ppc', 'Pseudo-critical pressure', 'absolutePressure', OF_THE_GAS),
+    output('h2s', 'H2S', 'concentration', { ...OF_THE_GAS, hiddenAtZero: true }),
   ],
-  handOffs: [{ sends: { sg: { from: 'sg' } } }],
+  handOffs: [{ sends: { sg: { from: 'sg' }, h2s: { from: 'h2s' } } }],
   methods: () => [kareemZ, kay],
   compute: (given, work) => {
     const parts = COMPONENTS.map((part) => ({
@@ -94,14 +96,14 @@ export const gas = defineTool({
       fit: method === kareemZ ? 'zKareem' : 'zVirial',
       at: [z, fluid.acidGas, fluid.methane],
     });
-    if (exceeds(fluid.mixtureH2S, 0.5))
+    if (exceeds(fluid.mixtureH2S, SWEET_H2S))
       work.warnOnHandOff(
-        'This gas has over 0.5 % H2S. Its gravity alone will mislead them: H2S raises the hydrate temperature and lowers Z.',
+        `This gas has over ${SWEET_H2S} % H2S, which raises the hydrate temperature and lowers Z. The hydrate tools will flag it; the others will not.`,
       );
     else if (exceeds(fluid.inerts, 5))
       work.warnOnHandOff(
         'This gas has over 5 % N2 + CO2. Its gravity alone will mislead them, since they take it for a richer gas.',
       );
-    return { ...fluid, z };
+    return { ...fluid, z, h2s: fluid.mixtureH2S };
   },
 });

@@ -1,8 +1,21 @@
 import { run } from '@tests/support/run';
 import { testFieldErrors, testSlips, testTrends } from '@tests/support/testTool';
 
+const BARREL = { waterFrom: 'rate', water: 1 };
+
+test('fresh, 25 MMSCFD at 800 psig and 10 °F is dosed for the water that condenses from 100 °F', () => {
+  expect(run('glycol', { pressure: 800, temperature: 10, flow: 25 })).toMatchObject({
+    value: expect.closeTo(528, 0),
+    flags: [],
+  });
+});
+
+test('a known rate hides the gas flow', () => {
+  expect(run('glycol', { ...BARREL, flow: 'x' }).fieldErrors).toEqual({});
+});
+
 test('20 °F on 1 bbl/d', () => {
-  expect(run('glycol', { depression: 20, flow: '' })).toMatchObject({
+  expect(run('glycol', { ...BARREL, depression: 20 })).toMatchObject({
     unit: 'gal/d',
     value: expect.closeTo(29.25, 2),
     outputs: { wtPct: expect.closeTo(34.69, 2) },
@@ -11,7 +24,7 @@ test('20 °F on 1 bbl/d', () => {
 
 test('a rich strength is held only when it is above the minimum', () => {
   // 70 wt% rich from 80 wt% lean takes 7 lb of lean per lb of water, and a barrel of water is 350.154 lb.
-  const [held, minimum] = [70, 20].map((rich) => run('glycol', { depression: 20, rich }));
+  const [held, minimum] = [70, 20].map((rich) => run('glycol', { ...BARREL, depression: 20, rich }));
   expect(held.outputs.massRate).toBeCloseTo(7 * 350.154, 2);
   expect(minimum.value).toBeCloseTo(29.25, 2);
   expect([held, minimum].map(({ rows }) => rows[0].label)).toEqual([
@@ -41,7 +54,7 @@ testSlips('glycol', [
   ['glycol that can freeze', { lean: 90, temperature: 15 }, 'checked', 'lean', { temperature: 16 }],
   [
     'strong glycol in an unknown cold',
-    { lean: 86, depression: 20, temperature: '' },
+    { ...BARREL, lean: 86, depression: 20, temperature: '' },
     'checked',
     'lean',
     { lean: 85 },

@@ -77,6 +77,12 @@ testMarks('hydrate', [
 
 testSlips('hydrate', [['gravity lighter than methane', { sg: 0.065 }, 'checked', 'sg', { sg: 0.65 }]]);
 
+testLimits('hydrate', [
+  [{ pressure: 30, temperature: 28 }, ['Water can freeze: temperature']],
+  [{ pressure: 30, temperature: 36 }, ['Close to freezing: temperature']],
+  [{ pressure: 30, temperature: 38 }, []],
+]);
+
 const TABLE = readTable('wide/hydrate').map((row) => ({
   fields: fieldsIn(row, { pressure: 'p_psia', sg: 'sg' }),
   real: row.number('t_f'),
@@ -86,15 +92,6 @@ test('a line at the real hydrate temperature is always flagged', () => {
   expect(
     TABLE.filter(({ fields, real }) => run('hydrate', { ...fields, temperature: real }).flags.length === 0),
   ).toEqual([]);
-});
-
-test.each(['methanol', 'glycol'])('%s gets the line as typed, and an empty depression', (to) => {
-  expect(handedTo(to, 'hydrate', { pressure: [55, 'barg'], sg: 0.7, temperature: [4, 'degC'] })).toEqual({
-    depression: ['', 'degF'],
-    pressure: ['55', 'barg'],
-    temperature: ['4', 'degC'],
-    sg: '0.7',
-  });
 });
 
 test('hydrate risk leads to a methanol rate with no number typed twice', () => {

@@ -2,7 +2,8 @@ import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, optional, output } from '../declare/inputs';
 import { EMPTIED, sendTo } from '../declare/sendTo';
-import { H2S_RAISES_IT, hydrateBlame, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
+import { estimateHydrates, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
+import { H2S_INPUT, hydratesIn, iceIn, isIceFirst } from './freezing';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
@@ -11,6 +12,14 @@ const THE_LINE = {
   pressure: { from: 'pressure' },
   temperature: { from: 'temperature' },
   sg: { from: 'sg' },
+  h2s: { from: 'h2s', unlessEmpty: true },
+  hydrateTemp: EMPTIED,
+} as const;
+
+const COLDEST_POINT = {
+  subject: quantity('temperature', 'The line', 'temperature'),
+  input: 'temperature',
+  mark: 'Line',
 } as const;
 
 export const hydrate = defineTool({
@@ -30,34 +39,32 @@ export const hydrate = defineTool({
     input('pressure', 'Pressure', 'pressure', [600, 4000]),
     gravityInput(0.65),
     optional('temperature', 'Coldest point of the line', 'temperature', null),
+    H2S_INPUT,
   ],
   outputs: [
     output('hydrateTemp', 'Hydrate temperature', 'temperature'),
-    output('margin', 'Margin of the line', 'difference', {
+    output('margin', 'Margin above hydrates', 'difference', {
       onlyWith: ['temperature'],
       anySign: true,
     }),
   ],
   limits: [
     {
-      id: 'hydrateTemp',
-      subject: quantity('temperature', 'The line', 'temperature'),
+      ...hydratesIn('the line'),
+      ...COLDEST_POINT,
       against: { key: 'hydrateTemp', label: 'the hydrate temperature' },
+      appliesTo: ({ hydrateTemp }) => !isIceFirst(hydrateTemp),
       flagsWhen: 'atOrBelow',
-      heading: 'Hydrates can form',
-      consequence: 'With free water, the line can plug.',
-      nearHeading: 'Close to hydrate temperature',
-      input: 'temperature',
-      mark: 'Line',
       name: 'Hydrate risk',
     },
+    { ...iceIn('the line'), ...COLDEST_POINT, appliesTo: ({ hydrateTemp }) => isIceFirst(hydrateTemp) },
   ],
   handOffs: [sendTo(methanol, THE_LINE), sendTo(glycol, THE_LINE)],
   methods: () => [towlerMokhatab],
-  constraints: () => [H2S_RAISES_IT],
-  compute: ({ pressure, sg, temperature }, { apply, likely }) => {
-    const { hydrateTemp } = apply(towlerMokhatab, { pressure, sg }, hydrateBlame(sg));
-    likely('hydrateTemp', hydratePlacing(pressure, sg));
+  constraints: (_, isFilled) => (isFilled('h2s') ? [] : ['H2S raises the real hydrate temperature.']),
+  compute: ({ pressure, sg, h2s, temperature }, work) => {
+    const hydrateTemp = estimateHydrates(work, { pressure, sg, h2s }, 'pressure');
+    work.likely('hydrateTemp', hydratePlacing(pressure, sg));
     return { hydrateTemp, margin: temperature === null ? null : temperature - hydrateTemp };
   },
 });

@@ -1,5 +1,4 @@
-import { FREEZING } from '@/domain/constants';
-import { quantity } from '@/domain/measures';
+import { amount, quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { BELOW_INLET, gravityInput, input, optional, output } from '../declare/inputs';
 import { EMPTIED, sendTo } from '../declare/sendTo';
@@ -7,29 +6,29 @@ import { jouleThomson } from '../methods/jouleThomson';
 import { kareemHeat } from '../methods/kareemHeat';
 import { kareemZ } from '../methods/kareemZ';
 import { sutton } from '../methods/sutton';
-import { hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
+import { estimateHydrates, hydratePlacing, SWEET_H2S, towlerMokhatab } from '../methods/towlerMokhatab';
+import { exceeds } from '../tolerance';
+import { H2S_INPUT } from './freezing';
 import { glycol } from './glycol';
+import { LETDOWN_LIMITS } from './letdownLimits';
 import { methanol } from './methanol';
 
 const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
 
-const BELOW = { subject: { ...OUTLET, label: 'The outlet' }, flagsWhen: 'below' } as const;
-const ESTIMATE = { key: 'hydrateEstimate', label: 'the estimated hydrate temperature' } as const;
-const CAN_PLUG = 'With free water, the valve or line can plug.';
-
-/** °F: ordinary carbon steel is often rated down to this. */
-const ORDINARY_MDMT = -20;
-/** °F: a typed hydrate temperature further than this below the estimate may be left from another case. */
-const STALE_GAP = 5;
-
 const AT_THE_OUTLET = {
+  waterFrom: { option: 'gas' },
   depression: EMPTIED,
   pressure: { from: 'p2' },
-  temperature: { from: 't2' },
+  temperature: { from: 't2', coldEnd: true },
   sg: { from: 'sg' },
+  h2s: { from: 'h2s', unlessEmpty: true },
+  hydrateTemp: { from: 'hydrateTemp' },
   inletTemp: { from: 't1' },
   inletPressure: { from: 'p1' },
 } as const;
+
+const dewPointNote = (coldEnd: number): string =>
+  `Hydrates and ice are not checked. To stay dry, the gas needs a water dew point under ${amount(Math.floor(coldEnd), 'temperature')} at the outlet pressure.`;
 
 export const letdown = defineTool({
   id: 'letdown',
@@ -45,13 +44,28 @@ export const letdown = defineTool({
     'sweating', 'wellhead', 'pressure loss', 'delta P', 'dP', 'LTS', 'Thompson', 'valve icing',
     'temperature loss', 'choking', 'choke back', 'chill down',
   ],
+  choices: [
+    {
+      key: 'water',
+      label: 'Water',
+      defaultOption: 'wet',
+      options: [
+        { id: 'wet', label: 'Wet gas' },
+        { id: 'dry', label: 'Dry gas' },
+      ],
+    },
+  ],
   inputs: [
     input('p1', 'Inlet pressure', 'pressure', [800, 5500]),
     input('t1', 'Inlet temperature', 'temperature', [100, 38]),
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     gravityInput(0.65),
-    optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null, { whenEmpty: 'Estimated' }),
+    optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null, {
+      whenEmpty: 'Estimated',
+      shownFor: { water: 'wet' },
+    }),
     optional('mdmt', 'MDMT (coldest metal rating)', 'temperature', null),
+    H2S_INPUT,
   ],
   outputs: [
     OUTLET,
@@ -59,82 +73,24 @@ export const letdown = defineTool({
     output('hydrateEstimate', 'Hydrate estimate', 'temperature'),
     output('mu', 'Mean JT coefficient', 'jtCoefficient', { anySign: true }),
   ],
-  limits: [
-    {
-      ...BELOW,
-      id: 'mdmt',
-      mark: 'MDMT',
-      against: { key: 'mdmt', label: 'your MDMT' },
-      heading: 'Below your MDMT',
-      consequence: 'Steel this cold can turn brittle.',
-      nearHeading: 'Close to your MDMT',
-      input: 'mdmt',
-      name: 'Your MDMT',
-    },
-    {
-      ...BELOW,
-      id: 'coldSteel',
-      mark: 'Steel',
-      against: { value: ORDINARY_MDMT, label: 'a usual rating for carbon steel' },
-      appliesTo: ({ mdmt }) => mdmt === null,
-      heading: 'Colder than ordinary steel’s rating',
-      consequence: 'Steel this cold can turn brittle. Enter your MDMT.',
-      nearHeading: 'Close to ordinary steel’s rating',
-      input: 'mdmt',
-    },
-    {
-      ...BELOW,
-      id: 'hydrateTemp',
-      mark: 'Hydrates',
-      against: { key: 'hydrateTemp', label: 'your hydrate temperature' },
-      heading: 'Below your hydrate temperature',
-      consequence: CAN_PLUG,
-      nearHeading: 'Close to your hydrate temperature',
-      input: 'hydrateTemp',
-    },
-    {
-      ...BELOW,
-      id: 'hydrateEstimate',
-      mark: 'Hydrates',
-      against: ESTIMATE,
-      appliesTo: ({ hydrateTemp, hydrateEstimate }) =>
-        hydrateTemp === null && Number(hydrateEstimate) >= FREEZING,
-      heading: 'Hydrates can form',
-      consequence: CAN_PLUG,
-      nearHeading: 'Close to hydrate temperature',
-      input: 't1',
-    },
-    {
-      ...BELOW,
-      id: 'staleHydrateTemp',
-      mark: 'Estimate',
-      against: ESTIMATE,
-      appliesTo: ({ hydrateTemp, hydrateEstimate }) =>
-        hydrateTemp !== null && Number(hydrateEstimate) - hydrateTemp > STALE_GAP,
-      heading: 'Hydrates can form in wet gas',
-      consequence: 'Yours is right only for dry or inhibited gas; otherwise empty it.',
-      input: 'hydrateTemp',
-    },
-    {
-      ...BELOW,
-      id: 'freezing',
-      mark: 'Ice',
-      against: { value: FREEZING, label: 'freezing' },
-      appliesTo: ({ hydrateTemp, hydrateEstimate }) => Number(hydrateTemp ?? hydrateEstimate) < FREEZING,
-      heading: 'Water can freeze',
-      consequence: 'With free water, ice can plug the valve or line.',
-      nearHeading: 'Close to freezing',
-      input: 't1',
-    },
-  ],
+  limits: LETDOWN_LIMITS,
   handOffs: [sendTo(methanol, AT_THE_OUTLET), sendTo(glycol, AT_THE_OUTLET)],
   methods: () => [jouleThomson, sutton, kareemHeat, kareemZ, towlerMokhatab],
-  compute: (given, { apply, applyFor, likely }) => {
-    const { p1, t1, p2, sg } = given;
-    const { t2 } = apply(jouleThomson, given, { inletTpr: 't1', outletTpr: 'p2' });
-    const { hydrateTemp } = applyFor('hydrateEstimate', towlerMokhatab, { pressure: p2, sg });
-    likely('t2', { fit: 'letdown', at: [t1 - t2, p1] });
-    likely('hydrateEstimate', hydratePlacing(p2, sg));
-    return { t2, drop: t1 - t2, hydrateEstimate: hydrateTemp, mu: (t1 - t2) / (p1 - p2) };
+  compute: (given, work) => {
+    const { p1, t1, p2, sg, h2s } = given;
+    const { t2 } = work.apply(jouleThomson, given, { inletTpr: 't1', outletTpr: 'p2' });
+    work.likely('t2', { fit: 'letdown', at: [t1 - t2, p1] });
+
+    // Where the hydrate check rests on the estimate for a sour gas, a note under its row would be too quiet.
+    const isInDoubt = given.water === 'wet' && given.hydrateTemp === null && exceeds(h2s ?? 0, SWEET_H2S);
+    const hydrateEstimate = estimateHydrates(
+      work,
+      { pressure: p2, sg, h2s },
+      'p2',
+      isInDoubt ? undefined : 'hydrateEstimate',
+    );
+    work.likely('hydrateEstimate', hydratePlacing(p2, sg));
+    if (given.water === 'dry') work.note((likely) => dewPointNote(likely.t2?.low ?? t2));
+    return { t2, drop: t1 - t2, hydrateEstimate, mu: (t1 - t2) / (p1 - p2) };
   },
 });

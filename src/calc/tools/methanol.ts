@@ -1,23 +1,22 @@
+import { amount } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
-import { hammerschmidtMethanol, METHANOL_MAX_WT_PCT, solutionMass } from '../methods/hammerschmidt';
+import { hammerschmidtMethanol, solutionMass } from '../methods/hammerschmidt';
 import { moshfeghian } from '../methods/moshfeghian';
 import { nielsenBucklin } from '../methods/nielsenBucklin';
 import { exceeds, fallsShort } from '../tolerance';
+import { demandMethods, demandOf, missingFrom, tooWeak } from './inhibitorDemand';
 import {
+  DEMAND_LIMITS,
   DEMAND_OUTPUTS,
-  demandMethods,
-  demandOf,
+  FLOW_INPUT,
   INHIBITOR_KEYWORDS,
   LINE_INPUTS,
-  missingFrom,
   RARE_LINE_INPUTS,
-  tooWeak,
-  TYPED_TOO_LOW,
-} from './inhibiting';
-
-/** lb of methanol that a gallon of condensate is allowed to dissolve: 1.5 lb a barrel. */
-const LOSS_TO_CONDENSATE = 1.5 / 42;
+  WATER_FROM,
+  WATER_INPUTS,
+} from './inhibitorForm';
+import { condensateMass, DEEP, makeUp, neediestPoint } from './methanolAlongLine';
 
 const LINE_AND_FLOW = ['flow', 'pressure', 'temperature'] as const;
 
@@ -33,9 +32,12 @@ export const methanol = defineTool({
     'litres per day', 'gal/d', 'gpd', 'alky', 'injection pump', 'Texsteam', 'chemical', 'tote', 'treat',
     'water in gas', ...INHIBITOR_KEYWORDS,
   ],
+  choices: [WATER_FROM],
   inputs: [
     ...LINE_INPUTS,
-    input('lean', 'Methanol strength', 'weightPercent', 100),
+    FLOW_INPUT,
+    ...WATER_INPUTS,
+    input('lean', 'Methanol strength', 'weightPercent', 100, { folded: true }),
     ...RARE_LINE_INPUTS,
     optional('condensate', 'Condensate rate', 'condensateRate', null, { folded: true }),
   ],
@@ -50,10 +52,10 @@ export const methanol = defineTool({
     ...DEMAND_OUTPUTS,
     output('massRate', 'Mass into the water', 'dailyMass'),
   ],
-  limits: [TYPED_TOO_LOW],
-  methods: (_, isFilled) => [
+  limits: DEMAND_LIMITS,
+  methods: (chosen, isFilled) => [
     hammerschmidtMethanol,
-    ...demandMethods(isFilled),
+    ...demandMethods(chosen, isFilled),
     ...(LINE_AND_FLOW.every(isFilled) ? [moshfeghian] : []),
   ],
   constraints: (_, isFilled) => [
@@ -65,41 +67,64 @@ export const methanol = defineTool({
     const { pressure, temperature, flow, lean, condensate } = given;
     const demand = demandOf(given, work);
     const driver = given.depression === null ? 'temperature' : 'depression';
-    const dose = work.apply(
-      hammerschmidtMethanol,
-      { ...demand, lean, rich: null, temperature },
-      { wtPct: driver, leanMargin: 'lean' },
-    );
-
-    const isDeep = exceeds(dose.wtPct, METHANOL_MAX_WT_PCT);
-    const strength = isDeep
-      ? work.apply(nielsenBucklin, { ...demand, lean }, { strength: driver, leanMargin: 'lean' }).strength
-      : dose.wtPct;
-    if (isDeep) work.relabel('wtPct', 'Hammerschmidt’s strength');
-    const isReached = fallsShort(strength, lean);
     const contact =
       pressure !== null && temperature !== null && flow !== null ? { pressure, temperature, flow } : null;
-    if (!contact) work.note(`No total: the loss to the gas needs ${missingFrom(given)}.`);
-    if (!isReached && Number.isFinite(strength)) {
-      // With no total to give, Hammerschmidt's rate stands on its own strength.
-      if (contact || Number.isNaN(dose.rate)) work.reject('lean', tooWeak(strength));
-      else work.note(tooWeak(strength));
-    }
-
-    /** The gal/d of solution that makes up a loss of pure methanol, in lb/d. */
-    const makeUp = (loss: number): number => (loss * (100 - strength)) / (lean - strength) / dose.lbPerGal;
-    const extra = solutionMass(demand.water, strength, lean) / dose.lbPerGal - dose.rate;
-    const vapourLoss =
-      contact && makeUp(contact.flow * work.apply(moshfeghian, { ...contact, strength }, {}).lbPerMmscf);
-    const condensateLoss = strength > 0 ? makeUp((condensate ?? 0) * LOSS_TO_CONDENSATE) : 0;
-    return {
+    const isDeep = exceeds(demand.depression, DEEP);
+    const deep = isDeep
+      ? work.apply(nielsenBucklin, { ...demand, lean }, { strength: driver, leanMargin: 'lean' }).strength
+      : null;
+    const dose = work.apply(
+      hammerschmidtMethanol,
+      { ...demand, lean, rich: null, temperature, hasTotal: contact !== null && fallsShort(deep ?? 0, lean) },
+      { wtPct: driver, leanMargin: 'lean' },
+    );
+    if (isDeep) work.relabel('wtPct', 'Hammerschmidt’s strength');
+    const strength = deep ?? dose.wtPct;
+    const noTotal = {
       ...demand,
       ...dose,
-      total: vapourLoss === null ? null : dose.rate + extra + vapourLoss + condensateLoss,
-      extra: isReached ? extra : null,
-      vapourLoss,
-      condensateLoss: isReached ? condensateLoss : null,
-      strength: isDeep ? strength : null,
+      strength: deep,
+      total: null,
+      extra: null,
+      vapourLoss: null,
+      condensateLoss: null,
+    };
+
+    if (!contact) work.note(`No total: the loss to the gas needs ${missingFrom(given)}.`);
+    if (!fallsShort(strength, lean)) {
+      // With no total to give, Hammerschmidt's rate stands on its own strength.
+      if (Number.isFinite(dose.rate) && !contact) work.note(tooWeak(strength));
+      else if (Number.isFinite(strength)) work.reject('lean', tooWeak(strength));
+      return noTotal;
+    }
+
+    const massRate = solutionMass(demand.water, strength, lean);
+    const toCondensate = condensateMass(condensate, strength, lean);
+    const inLiquids = {
+      ...noTotal,
+      massRate,
+      extra: (massRate - dose.massRate) / dose.lbPerGal,
+      condensateLoss: toCondensate / dose.lbPerGal,
+    };
+    if (!contact) return inLiquids;
+
+    let toGas = makeUp(
+      contact.flow * work.apply(moshfeghian, { ...contact, strength }, {}).lbPerMmscf,
+      strength,
+      lean,
+    );
+    const neediest = neediestPoint({ ...contact, ...demand, needed: demand.needed ?? 0, condensate, lean });
+    if (exceeds(neediest.mass, massRate + toCondensate + toGas)) {
+      toGas = neediest.mass - massRate - toCondensate;
+      work.relabel('vapourLoss', 'Added for loss to the gas');
+      work.note(
+        `The line needs the most where it passes ${amount(Math.round(neediest.temperature), 'temperature')}, since warmer gas carries more away.`,
+      );
+    }
+    return {
+      ...inLiquids,
+      vapourLoss: toGas / dose.lbPerGal,
+      total: (massRate + toCondensate + toGas) / dose.lbPerGal,
     };
   },
 });

@@ -45,7 +45,7 @@ export const velocity = defineTool({
       flagsWhen: 'above',
       heading: 'Above the erosional limit',
       consequence: 'Bends and fittings can wear.',
-      nearHeading: 'Close to the erosional limit',
+      near: { heading: 'Close to the erosional limit', ofRange: 0 },
       mark: 'Limit',
       input: 'flow',
     },

@@ -7,13 +7,14 @@ import { Icon } from '../Icon';
 
 interface Props {
   heading: string;
-  text?: string;
+  /** One line, or several. */
+  text?: string | readonly string[];
   /** For the result bar, which shares the screen with the keyboard. */
   compact?: boolean;
   testID?: string;
 }
 
-export function FlagBanner({ heading, text, compact, testID }: Props): ReactElement {
+export function FlagBanner({ heading, text = [], compact, testID }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View testID={testID} accessible style={[styles.banner, compact && styles.compact]}>
@@ -23,11 +24,16 @@ export function FlagBanner({ heading, text, compact, testID }: Props): ReactElem
           {heading}
         </AppText>
       </View>
-      {text && (
-        <AppText type={compact ? 'compact' : 'body'} tone="cautionInk">
-          {text}
+      {[text].flat().map((line, at) => (
+        <AppText
+          key={at}
+          type={compact ? 'compact' : 'body'}
+          tone="cautionInk"
+          style={at > 0 && styles.nextLine}
+        >
+          {line}
         </AppText>
-      )}
+      ))}
     </View>
   );
 }
@@ -44,4 +50,5 @@ const useStyles = themedStyles((palette) => ({
   compact: { marginTop: GAP.hair, paddingVertical: GAP.hair, paddingHorizontal: GAP.tight },
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight },
   heading: { flex: 1 },
+  nextLine: { marginTop: GAP.hair },
 }));

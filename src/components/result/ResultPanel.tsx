@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
-import { faultText, noteLines } from '@/format/statusText';
+import { bannersOf } from '@/format/banners';
+import { examplesLine, faultText, noteLines } from '@/format/statusText';
 import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -13,9 +14,9 @@ import { MethodsRow } from './MethodsRow';
 import { SourceRow } from './SourceRow';
 
 function Flags(): ReactElement[] {
-  const flags = useOpenTool(({ result }) => result.flags);
-  return flags.map(({ key, kind, heading, message }) => (
-    <FlagBanner key={key} testID={`flag-${kind}`} heading={heading} text={message} />
+  const banners = useOpenTool(({ result }) => bannersOf(result.flags));
+  return banners.map(({ kind, heading, lines }, at) => (
+    <FlagBanner key={at} testID={`flag-${kind}`} heading={heading} text={lines} />
   ));
 }
 
@@ -73,6 +74,7 @@ export function ResultPanel({ headline, onSummaryLayout, children }: Props): Rea
           tone="faultInk"
           text={({ result }) => faultText(result)}
         />
+        <LiveLine testID="result-examples" type="label" text={({ result }) => examplesLine(result)} />
         <Flags />
       </View>
       {children && <RuleUnlessFlagged />}

@@ -2,23 +2,10 @@ import type { ReactElement } from 'react';
 import { totalsOneHundred } from '@/calc';
 import { ActionButton } from '@/components/ActionButton';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
-import { entryOf, isFilled } from '@/domain/form';
-import type { ToolDef } from '@/domain/toolDef';
+import { isFilled } from '@/domain/form';
 import { printTotal } from '@/format/statusText';
-import { guardTaps } from '@/lib/tapGuard';
-import { editInputs } from '@/state/inputs';
-import { currentResult, useOpenTool, useTool } from '@/state/openTool';
-import { showToast } from '@/state/toast';
-
-function clearAnalysis(tool: ToolDef): void {
-  const { form } = currentResult(tool);
-  const typed = form.inputs
-    .filter(({ share }) => share)
-    .map((input) => [input.key, entryOf(form, input)] as const);
-  guardTaps();
-  editInputs(tool, Object.fromEntries(typed.map(([key, { unit }]) => [key, { value: '', unit }])));
-  showToast({ text: 'Analysis cleared', undo: () => editInputs(tool, Object.fromEntries(typed)) });
-}
+import { clearAnalysis } from '@/state/inputs';
+import { useOpenTool, useTool } from '@/state/openTool';
 
 /** The running total of a gas analysis, and the action that empties it. */
 export function AnalysisTotal(): ReactElement {

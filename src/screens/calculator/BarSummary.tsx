@@ -15,6 +15,12 @@ function secondOutput({ outputs }: OpenTool): string | undefined {
   return second && `${second.output.label} ${printOutput(second)}`;
 }
 
+function countExamples({ result: { examples } }: OpenTool): string | undefined {
+  return examples.length > 0
+    ? `From ${examples.length} example value${examples.length > 1 ? 's' : ''}`
+    : undefined;
+}
+
 function faultUnlessFlagged({ result }: OpenTool): string | null {
   const fault = result.flags.length > 0 ? null : faultText(result);
   return fault && result.total !== null ? `${printTotal(result.total)}. ${fault}` : fault;
@@ -54,6 +60,7 @@ export function BarSummary({ isShort }: { isShort: boolean }): ReactElement {
         </AppText>
       </View>
       <LiveLine testID="bar-second" type="compactStrong" text={secondOutput} />
+      <LiveLine testID="bar-examples" type="compact" tone="inkQuiet" text={countExamples} />
       <LiveLine type="compactStrong" tone="faultInk" text={faultUnlessFlagged} />
       <FirstFlag isShort={isShort} />
     </>

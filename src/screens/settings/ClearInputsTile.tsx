@@ -8,10 +8,12 @@ import { showToast } from '@/state/toast';
 
 export function ClearInputsTile(): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
-  const clear = (): void => {
-    clearAllInputs();
+  const clear = async (): Promise<void> => {
     setIsAsking(false);
-    showToast({ text: 'Remembered inputs cleared' });
+    const isCleared = await clearAllInputs();
+    showToast({
+      text: isCleared ? 'Remembered inputs cleared' : 'Could not clear the stored inputs. Try again.',
+    });
   };
   return (
     <>

@@ -12,7 +12,7 @@ test('a flag gives the value, the limit and which way the answer errs, and the v
         kind: 'published',
         heading: 'Outside published range',
         message:
-          'Needs 29.1 wt%; published up to 25 wt%. Above that it under-doses, so the total uses Nielsen–Bucklin’s strength.',
+          'Needs 29.1 wt%; published up to 25 wt%. Above that it under-doses. The total allows for this, by Nielsen–Bucklin’s strength.',
         inputKey: 'depression',
       },
     ],
@@ -41,17 +41,13 @@ test('a flag is in the unit that the result is shown in, whatever was typed', ()
   // The outlet is 33.66 °F, or 0.92 °C.
   const letdown = { p1: psia(1000), t1: 80, p2: psia(300), mdmt: 50 };
   const inCelsius = { 'result:degF': ['field', 'degC'] };
-  expect(messages('letdown', { ...letdown, ...inCelsius })[0]).toMatch(
-    /is 0\.92\d °C; your MDMT is 10 °C\. The outlet is 9\.1 °C below/,
-  );
+  expect(messages('letdown', { ...letdown, ...inCelsius })[0]).toMatch('9.1 °C below your MDMT of 10 °C.');
   expect(messages('letdown', { ...letdown, mdmt: [10, 'degC'] })[0]).toMatch(
-    'is 33.7 °F; your MDMT is 50 °F. The outlet is 16 °F below',
+    '16 °F below your MDMT of 50 °F.',
   );
-  expect(messages('hydrate', { temperature: 50, ...inCelsius })[0]).toMatch(
-    'The line is 10 °C; the hydrate temperature is 13.3 °C',
-  );
+  expect(messages('hydrate', { temperature: 50, ...inCelsius })[0]).toMatch('The line is 3.3 °C below it.');
   expect(messages('velocity', { flow: 80, z: 0.88, 'result:ft/s': ['field', 'm/s'] })[0]).toMatch(
-    /23\.\d m\/s.*17\.\d m\/s/,
+    /5\.\d m\/s above the erosional limit of 17\.\d m\/s/,
   );
 });
 
@@ -71,10 +67,25 @@ test('a range under a condition names the condition', () => {
   );
 });
 
-test('a near limit says that the gap is inside the error, and not what crossing it does', () => {
-  expect(messages('hydrate', { temperature: 58 })[0]).toMatch(
-    /56\.0 °F\. That gap is inside the method’s error\.$/,
+test('a limit’s flag does not repeat the headline', () => {
+  // The outlet is 33.66 °F.
+  expect(messages('letdown', { p1: psia(1000), t1: 80, p2: psia(300) })).toEqual([
+    'Hydrates can form: 12 °F below the estimated 45.8 °F. With free water, the valve or line can plug.',
+  ]);
+});
+
+test('a near limit is called inside the likely range only where the scale draws it so', () => {
+  const { high } = run('hydrate', { pressure: 400 }).likely.hydrateTemp;
+  const says = (temperature) => messages('hydrate', { pressure: 400, temperature })[0];
+  expect(says(high - 0.1)).toMatch(/^Close to.*That is inside the likely range\.$/);
+  expect(says(high + 0.1)).toMatch(/^Close to.*That is too close to rely on\.$/);
+});
+
+test('a typed value goes by the name of its own field', () => {
+  expect(messages('methanol', { inletTemp: 50 })[0]).toMatch(
+    'Saturation temperature is 50 °F; published down to 60 °F.',
   );
+  expect(messages('blowdown', { t1: -45 }).join()).not.toMatch(': Temperature is');
 });
 
 test('the app’s own limits are never called published', () => {

@@ -4,6 +4,8 @@ import { expectNear } from '@tests/support/expectNear';
 import { psia, run } from '@tests/support/run';
 import { testFieldErrors, testLimits, testMarks, testSlips } from '@tests/support/testTool';
 
+const BARREL = { waterFrom: 'rate', water: 1 };
+
 // The hydrate temperature at the default 600 psig and gravity 0.65 is 56.01 °F, so 42 °F needs 14.01 °F.
 describe.each(['methanol', 'glycol'])('%s', (tool) => {
   test('an empty depression is what the line needs, plus the margin', () => {
@@ -20,9 +22,9 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
   });
 
   test('a warm line takes nothing, and is never called safe', () => {
-    const { value, notes, flags } = run(tool, { temperature: 61.1 });
+    const { value, notes, flags } = run(tool, { temperature: 70 });
     expect([value, flags]).toEqual([0, []]);
-    expect(notes.join()).toMatch('warmer than the estimated hydrate temperature plus the margin');
+    expect(notes.join()).toMatch('warmer than the hydrate temperature plus the margin');
     expect(notes.join()).not.toMatch(/safe/i);
     expect(run(tool, { temperature: 61 }).notes.join()).not.toMatch('warmer');
     expect(run(tool, { depression: 0 }).notes.join()).not.toMatch('warmer');
@@ -38,41 +40,57 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
       inletPressure: psia(1000),
     });
     expectNear(outputs.condensed, 506.52, 2e-4);
-    expectNear(outputs.rate, run(tool, { ...line, water: [606.52, 'lb/d'] }).outputs.rate, 2e-4);
+    expectNear(
+      outputs.rate,
+      run(tool, { ...line, waterFrom: 'rate', water: [606.52, 'lb/d'] }).outputs.rate,
+      2e-4,
+    );
   });
 
-  test.each([
-    [{ inletTemp: 90, flow: '' }, 'Condensed water is not counted: enter the gas flow.'],
-    [{}, 'Condensed water is not counted: enter the temperature'],
-    [{ depression: 20, pressure: '' }, 'The depression is not checked against the line'],
-  ])('%j drops only what needs the empty field, and says so', (fields, note) => {
-    const { value, notes } = run(tool, fields);
+  test('a typed depression with no line stands, and says that it is not checked', () => {
+    const { value, notes } = run(tool, { ...BARREL, depression: 20, pressure: '' });
     expect(value).toBeGreaterThan(0);
-    expect(notes.join()).toMatch(note);
+    expect(notes.join()).toMatch('The depression is not checked against the line');
   });
 
-  test('a colder line never lowers the strength', () => {
+  test('a typed hydrate temperature takes the estimate’s place, and the one used is shown', () => {
+    const shown = ({ rows, outputs }) => rows.some(({ key }) => key === 'hydrateTemp') && outputs;
+    expect(shown(run(tool))).toMatchObject({ hydrateTemp: expect.closeTo(56.01, 2) });
+    expect(shown(run(tool, { hydrateTemp: 60 }))).toMatchObject({ hydrateTemp: 60, depression: 23 });
+    expect(shown(run(tool, { ...BARREL, hydrateTemp: 60, pressure: '' }))).toMatchObject({ depression: 23 });
+  });
+
+  test('a colder line never lowers the dose', () => {
     const line = fc.record({
+      waterFrom: fc.constantFrom('gas', 'rate'),
       pressure: between(0, 2500),
       sg: between(0.55, 0.9),
-      flow: fc.constantFrom(5, ''),
+      flow: between(0.1, 100),
+      water: between(-3, 1).map((power) => 10 ** power),
+      inletTemp: between(20, 140),
+      margin: between(0, 10),
     });
+    const fall = between(-2, 1.3).map((power) => 10 ** power);
     fc.assert(
-      fc.property(line, between(-40, 90), between(0, 15), (fields, warm, fall) => {
-        const [before, after] = [warm, warm - fall].map((temperature) => {
-          const { outputs } = run(tool, { ...fields, temperature, lean: 100 });
-          return outputs.strength ?? outputs.wtPct;
-        });
-        expect(after).toBeGreaterThanOrEqual(before);
+      fc.property(line, between(-40, 90), fall, (fields, warm, colder) => {
+        const [before, after] = [warm, warm - colder].map(
+          (temperature) => run(tool, { ...fields, temperature, lean: 100 }).value,
+        );
+        expect(after).toBeGreaterThanOrEqual(before * (1 - 1e-9));
       }),
+      { numRuns: 1000 },
     );
   });
 
   testFieldErrors(tool, [
     [{ water: -1 }, 'water', 'Must be at least 0 bbl/d.'],
     [{ depression: 301 }, 'depression', 'Must be at most 300 °F.'],
-    [{ pressure: '' }, 'pressure', 'Enter the pressure, or type a depression.'],
-    [{ temperature: '' }, 'temperature', 'Enter the coldest temperature, or type a depression.'],
+    [{ flow: '' }, 'flow', 'Enter the gas flow to count the water, or choose Known rate.'],
+    [{ depression: 20, pressure: '' }, 'pressure', /to count the water/],
+    [{ inletTemp: '' }, 'inletTemp', 'Enter a number.'],
+    [{ waterFrom: 'rate' }, 'water', 'Must be above 0 bbl/d.'],
+    [{ ...BARREL, pressure: '' }, 'pressure', 'Enter the pressure, or type a depression.'],
+    [{ ...BARREL, temperature: '' }, 'temperature', 'Enter the coldest temperature, or type a depression.'],
     [{ pressure: -15 }, 'pressure', /vacuum/],
     [{ temperature: -500 }, 'temperature', /absolute zero/],
     [{ flow: -1 }, 'flow', 'Must be at least 0 MMSCFD.'],
@@ -86,7 +104,14 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
   testLimits(tool, [
     [{ depression: 14 }, ['Depression too small for this line: depression']],
     [{ depression: 14.02 }, []],
-    [{ depression: 1, temperature: '' }, []],
+    [{ ...BARREL, depression: 1, temperature: '' }, []],
+    [{ temperature: 58, margin: 0 }, ['Close to hydrate temperature: temperature']],
+    [{ pressure: 30, temperature: 35, margin: 0 }, ['Close to freezing: temperature']],
+    [{ hydrateTemp: 30 }, ['Hydrates can form in wet gas: hydrateTemp']],
+    [{ hydrateTemp: 30, depression: 20 }, []],
+    [{ hydrateTemp: 52 }, []],
+    [{ inletTemp: 65, inletPressure: 1200, pressure: 150, temperature: 35 }, ['No water is counted: water']],
+    [{ inletTemp: 65, inletPressure: 1200, pressure: 150, temperature: 35, water: 1 }, []],
   ]);
 
   testMarks(tool, [

@@ -1,0 +1,65 @@
+import { FREEZING } from '@/domain/constants';
+import type { PlantLimit } from '@/domain/toolDef';
+import { optional } from '../declare/inputs';
+
+/** What the tools that watch for hydrates and ice share. */
+export const H2S_INPUT = optional('h2s', 'H2S in the gas', 'concentration', null, {
+  folded: true,
+  excludesMin: false,
+});
+
+/** A temperature is close to a limit within 5 °F of its estimate, or 2 °F of its likely range. */
+export const closeTo = (what: string): PlantLimit['near'] => ({
+  heading: `Close to ${what}`,
+  ofEstimate: 5,
+  ofRange: 2,
+});
+
+type Wording = Pick<PlantLimit, 'id' | 'flagsWhen' | 'heading' | 'consequence' | 'near'>;
+
+/** `part` is what can plug. */
+export const hydratesIn = (part: string): Wording => ({
+  id: 'hydrateTemp',
+  flagsWhen: 'below',
+  heading: 'Hydrates can form',
+  consequence: (degF, formsAt) =>
+    `With free water, ${part} can plug.${degF < FREEZING && formsAt >= FREEZING ? ' Water freezes to ice too.' : ''}`,
+  near: closeTo('hydrate temperature'),
+});
+
+export const iceIn = (
+  part: string,
+): Wording & { against: { label: string; lead: string; value: number } } => ({
+  id: 'freezing',
+  against: { value: FREEZING, label: 'freezing', lead: 'freezing at' },
+  flagsWhen: 'below',
+  heading: 'Water can freeze',
+  consequence: `With free water, ice can plug ${part}.`,
+  near: closeTo('freezing'),
+});
+
+/** Of hydrates and ice, only the one that forms first is checked. */
+export const isIceFirst = (hydrateTemp: number | null): boolean =>
+  hydrateTemp !== null && hydrateTemp < FREEZING;
+
+export const THE_ESTIMATE = { key: 'hydrateEstimate', label: 'the estimate', lead: 'the estimated' } as const;
+
+/** °F: a typed hydrate temperature further than this below the estimate may be left from another case. */
+const STALE_GAP = 5;
+
+export function isStale({
+  hydrateTemp,
+  hydrateEstimate,
+}: Record<'hydrateTemp' | 'hydrateEstimate', number | null>): boolean {
+  return hydrateTemp !== null && Number(hydrateEstimate) - hydrateTemp > STALE_GAP;
+}
+
+export const STALE_HYDRATE_TEMP = {
+  id: 'staleHydrateTemp',
+  against: THE_ESTIMATE,
+  flagsWhen: 'below',
+  heading: 'Hydrates can form in wet gas',
+  consequence: 'Your hydrate temperature is right only for dry or inhibited gas; otherwise empty it.',
+  near: closeTo('hydrates in wet gas'),
+  input: 'hydrateTemp',
+} as const;

@@ -1,0 +1,124 @@
+import { FREEZING } from '@/domain/constants';
+import { amount } from '@/domain/measures';
+import type { MethodDef } from '@/domain/methodDef';
+import type { ToolWork } from '@/domain/toolDef';
+import { WATER_LB_PER_GAL } from '@/domain/units';
+import { bukacek } from '../methods/bukacek';
+import { estimateHydrates, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
+
+type Known<Key extends string> = Record<Key, number | null>;
+
+type Line = Known<'depression' | 'pressure' | 'temperature' | 'hydrateTemp' | 'h2s' | 'margin'> & {
+  sg: number;
+  water: number;
+} & (({ waterFrom: 'gas'; inletTemp: number } & Known<'flow' | 'inletPressure'>) | { waterFrom: 'rate' });
+
+type LineKey = Exclude<keyof Extract<Line, { waterFrom: 'gas' }>, 'waterFrom'>;
+type Work = ToolWork<LineKey, 'hydrateTemp' | 'hydrateEstimate'>;
+
+/** In °F. */
+interface Depression extends Known<'needed' | 'hydrateTemp' | 'hydrateEstimate'> {
+  /** NaN where it is neither typed nor can be estimated. */
+  depression: number;
+}
+
+export interface Water {
+  /** lb/d */
+  condensed: number | null;
+  /** gal/d at the coldest point, with what condenses. */
+  water: number;
+  /** The same, where the line is at another °F. */
+  waterAt: (degF: number) => number;
+}
+
+const NAMES = { flow: 'the gas flow', pressure: 'the pressure', temperature: 'the coldest temperature' };
+
+function emptyAmong(line: Partial<Known<keyof typeof NAMES>>): (keyof typeof NAMES)[] {
+  return (['flow', 'pressure', 'temperature'] as const).filter((key) => line[key] === null);
+}
+
+/** "the gas flow and the pressure": those of the line's conditions that are empty. */
+export function missingFrom(line: Known<keyof typeof NAMES>): string {
+  return emptyAmong(line)
+    .map((key) => NAMES[key])
+    .join(' and ');
+}
+
+function depressionOf(line: Line, work: Work): Depression {
+  const { pressure, temperature, sg, h2s, hydrateTemp: typed } = line;
+  const estimate =
+    pressure === null || temperature === null
+      ? null
+      : estimateHydrates(
+          work,
+          { pressure, sg, h2s },
+          'pressure',
+          typed === null ? undefined : 'hydrateEstimate',
+        );
+  const hydrateTemp = typed ?? estimate;
+
+  if (temperature === null || hydrateTemp === null) {
+    if (line.depression !== null)
+      work.note(
+        'The depression is not checked against the line: that needs its pressure and coldest temperature.',
+      );
+    else
+      for (const key of emptyAmong({ temperature, pressure: typed ?? pressure }))
+        work.reject(key, `Enter ${NAMES[key]}, or type a depression.`);
+    return { depression: line.depression ?? NaN, needed: null, hydrateTemp: null, hydrateEstimate: null };
+  }
+
+  const shortfall = Math.max(hydrateTemp, FREEZING) - temperature;
+  const depression = line.depression ?? Math.max(0, shortfall + (line.margin ?? 0));
+  if (depression === 0 && shortfall <= 0) {
+    work.note(
+      `The line is warmer than the hydrate temperature${line.depression === null ? ' plus the margin' : ''}, so no depression is called for.`,
+    );
+    // A dose of nothing rests wholly on the estimate, so its range decides whether the line is close.
+    if (pressure !== null)
+      work.likely(typed === null ? 'hydrateTemp' : 'hydrateEstimate', hydratePlacing(pressure, sg));
+  }
+  return {
+    depression,
+    needed: Math.max(0, shortfall),
+    hydrateTemp,
+    hydrateEstimate: typed === null ? null : estimate,
+  };
+}
+
+function waterOf(line: Line, work: Work): Water {
+  const known = { condensed: null, water: line.water, waterAt: () => line.water };
+  if (line.waterFrom === 'rate') return known;
+  const { flow, pressure, temperature, inletTemp } = line;
+  if (flow === null || pressure === null || temperature === null) {
+    for (const key of emptyAmong(line))
+      work.reject(key, `Enter ${NAMES[key]} to count the water, or choose Known rate.`);
+    return known;
+  }
+  const cooling = { inletTemp, inletPressure: line.inletPressure ?? pressure, pressure, temperature };
+  const { condenses } = work.apply(bukacek, cooling, {});
+  const withFree = (lbPerMmscf: number): number => line.water + (flow * lbPerMmscf) / WATER_LB_PER_GAL;
+  return {
+    condensed: flow * condenses,
+    water: withFree(condenses),
+    waterAt: (degF) => withFree(bukacek.compute({ ...cooling, temperature: degF }, work).condenses),
+  };
+}
+
+/** How much depression the line needs, and for how much water. */
+export function demandOf(line: Line, work: Work): Depression & Water {
+  return { ...depressionOf(line, work), ...waterOf(line, work) };
+}
+
+/** The methods behind the demand, as far as the choice and the filled fields tell. */
+export function demandMethods(
+  { waterFrom }: Pick<Line, 'waterFrom'>,
+  isFilled: (key: LineKey) => boolean,
+): MethodDef[] {
+  if (waterFrom === 'gas') return [towlerMokhatab, bukacek];
+  return isFilled('pressure') && isFilled('temperature') ? [towlerMokhatab] : [];
+}
+
+export function tooWeak(wtPct: number): string {
+  return `Too weak: this depression needs more than ${amount(wtPct, 'weightPercent')}.`;
+}
