@@ -1,4 +1,4 @@
-import type { MethodDef, ValidityRange } from './methodDef';
+import type { MethodDef, RangeKind, ValidityRange } from './methodDef';
 import type { ToolResult } from './result';
 import type { Placing } from './studies';
 import type { PlantLimit } from './toolDef';
@@ -31,6 +31,12 @@ export type Readings = Readonly<Record<string, unknown>>;
 export interface MethodRun {
   method: MethodDef;
   readings: Readings;
+}
+
+/** One case's value of a quantity, and the ends of the ranges that bear on it. */
+export interface Standing {
+  value: number;
+  ends: { kind: RangeKind; limit: number; isCrossed: boolean }[];
 }
 
 /** A value that crosses or nears one of the plant's limits. */

@@ -9,6 +9,8 @@ export const RANGE_HEADINGS: Record<RangeKind, string> = {
   checked: 'Outside checked range',
 };
 
+export const RANGE_KINDS: Record<RangeKind, string> = { published: 'Published', checked: 'Checked' };
+
 const LIMIT_FIGURES = 4;
 const MOST_FIGURES = 12;
 

@@ -1,8 +1,8 @@
-import groupBy from 'lodash/groupBy';
 import { parcelsFor, type Delivery, type Parcel } from '@/domain/delivery';
 import type { Entry, ToolDef, ToolValues } from '@/domain/toolDef';
 import { unitDef } from '@/domain/units';
 import { withUnit } from './display';
+import { groupsOf } from './groups';
 
 /** One value in the "Use in…" sheet. */
 export interface SentLine {
@@ -26,20 +26,15 @@ function printEntry({ inputs, choices = [] }: ToolDef, key: string, { value, uni
 
 const namesOf = (tools: readonly ToolDef[]): string => tools.map(({ name }) => name).join(', ');
 
-function lineFor(arrivals: readonly Arrival[], everyTool: number): SentLine[] {
-  const typed = Object.entries(
-    groupBy(
-      arrivals.filter(({ replaces }) => replaces),
-      'replaces',
-    ),
-  );
+function lineFor(arrivals: readonly [Arrival, ...Arrival[]], everyTool: number): SentLine[] {
+  const typed = groupsOf(arrivals, ({ replaces }) => replaces).filter(([{ replaces }]) => replaces);
   const [first] = arrivals;
-  if (!first || (first.text === '' && typed.length === 0)) return [];
+  if (first.text === '' && typed.length === 0) return [];
   const toolsOf = (some: readonly Arrival[]): string => namesOf(some.map(({ tool }) => tool));
   const details = [
     ...(first.remark ? [first.remark] : []),
     ...(first.text !== '' && arrivals.length < everyTool ? [`For ${toolsOf(arrivals)}.`] : []),
-    ...typed.map(([text, where]) => `Replaces your ${text} in ${toolsOf(where)}.`),
+    ...typed.map((where) => `Replaces your ${where[0].replaces} in ${toolsOf(where)}.`),
   ];
   return [{ text: `${first.label}: ${first.text || 'emptied'}`, details }];
 }
@@ -60,7 +55,7 @@ export function describeDeliveries(
       return { ...parcel, tool, text, replaces: own === text ? undefined : own };
     }),
   );
-  const lines = Object.values(groupBy(arrivals, ({ label, text }) => label + text)).flatMap((same) =>
+  const lines = groupsOf(arrivals, ({ label, text }) => label + text).flatMap((same) =>
     lineFor(same, receivers.length),
   );
 

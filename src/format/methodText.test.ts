@@ -1,7 +1,8 @@
+import { checked, GRAVITY, over, PRESSURE, published } from '@/calc/declare/ranges';
 import { METHOD_LIST } from '@/calc/methods';
 import { INITIAL_SETTINGS } from '@/domain/settings';
 import { unitContext } from '@/domain/units';
-import { describeAccuracy, describeRange } from './methodText';
+import { describeAccuracy, describeQuantity, rangesByQuantity } from './methodText';
 
 const display = {
   values: {},
@@ -15,11 +16,40 @@ test.each(METHOD_LIST)('$id says what goes wrong beyond each limit, and how wron
     expect([range.below, range.above].map(Boolean)).toEqual(
       [range.min, range.max].map((limit) => limit !== undefined),
     );
-    const { limits, details } = describeRange(range, display);
-    expect([limits, ...details].join()).not.toMatch(/undefined|NaN|[{}]|°F|psi/);
-    expect(limits.toLowerCase().startsWith(range.kind)).toBe(true);
   }
+  const quantities = rangesByQuantity(method).map((ranges) => describeQuantity(ranges, display));
+  expect(JSON.stringify(quantities.map(Object.values))).not.toMatch(/undefined|NaN|[{}]|°F|psi/);
+  for (const texts of [
+    quantities.map(({ label }) => label),
+    ...quantities.flatMap(({ limits, details }) => [limits, details]),
+  ])
+    expect([...new Set(texts)]).toEqual(texts);
   expect(describeAccuracy(method, display).join()).toMatch(
     /\d+ points.*mean error is \d|exact|not measured/i,
   );
+});
+
+test('a quantity’s published and checked ends stand together, each kind between its tightest', () => {
+  const ranges = [
+    published(GRAVITY, { min: 0.55, max: 1, below: 'A.', above: 'B.' }),
+    checked(GRAVITY, { min: 0.55, below: 'C.' }),
+    checked(GRAVITY, { min: 0.59, max: 0.9, below: 'D.', above: 'E.' }),
+    checked(GRAVITY, { max: 0.7, when: [over(PRESSURE, 14.696 + 145.038)], above: 'F.' }),
+  ];
+  expect(describeQuantity(ranges, display)).toEqual({
+    label: 'Gas gravity',
+    limits: [
+      'Published from 0.55 to 1',
+      'Checked from 0.59 to 0.9',
+      'Checked up to 0.7 when pressure is over 1,000 kPag',
+    ],
+    details: [
+      'Under 0.55: A.',
+      'Under 0.55: C.',
+      'Under 0.59: D.',
+      'Over 1: B.',
+      'Over 0.9: E.',
+      'Over 0.7: F.',
+    ],
+  });
 });

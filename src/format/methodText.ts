@@ -1,7 +1,8 @@
 import type { MethodDef, RangeKind, ValidityRange } from '@/domain/methodDef';
 import { LIKELY_FITS } from '@/domain/studies';
 import { inUserUnits, type Display } from './display';
-import { conditionText, printLimit } from './flagText';
+import { conditionText, printLimit, RANGE_KINDS } from './flagText';
+import { groupsOf } from './groups';
 import { studyDetail } from './studyText';
 
 const RANGE_MEANINGS: Record<RangeKind, string> = {
@@ -24,26 +25,49 @@ export function rangeLegend(method: MethodDef): string[] {
   return hasPublishedRange(method) ? meanings : [NO_PUBLISHED_RANGE, ...meanings];
 }
 
-interface RangeText {
+export type Ranges = readonly [ValidityRange, ...ValidityRange[]];
+
+/** The method's ranges, gathered by the quantity that they limit. */
+export function rangesByQuantity({ validity }: MethodDef): Ranges[] {
+  return groupsOf(validity, ({ label }) => label);
+}
+
+interface QuantityText {
   label: string;
   /** "Published from 0.55 to 1" */
-  limits: string;
+  limits: string[];
+  /** What goes wrong beyond each end. */
   details: string[];
 }
 
-export function describeRange(range: ValidityRange, display: Display): RangeText {
-  const [min, max] = [range.min, range.max].map((limit) =>
-    limit === undefined ? undefined : printLimit(limit, range, display),
-  );
+/** Ranges of one kind that hold in the same cases are one span, between their tightest ends. */
+function describeSpan(ranges: Ranges, display: Display): string {
+  const [first] = ranges;
+  const [min, max] = [
+    Math.max(...ranges.map((range) => range.min ?? -Infinity)),
+    Math.min(...ranges.map((range) => range.max ?? Infinity)),
+  ].map((limit) => Number.isFinite(limit) && printLimit(limit, first, display));
   const span = min && max ? `from ${min} to ${max}` : min ? `down to ${min}` : `up to ${max}`;
-  const beyond =
-    min && max
-      ? [`Under ${min}: ${range.below}`, `Over ${max}: ${range.above}`]
-      : [range.below ?? range.above];
+  const scope = first.scope ? `. ${inUserUnits(first.scope, display)}` : '';
+  return `${RANGE_KINDS[first.kind]} ${span}${conditionText(first.when ?? [], display)}${scope}`;
+}
+
+export function describeQuantity(ranges: Ranges, display: Display): QuantityText {
+  const spans = groupsOf(ranges, ({ kind, when, scope }) =>
+    [kind, conditionText(when ?? [], display), scope].join(),
+  );
+  const beyond = (side: string, range: ValidityRange, limit?: number, meaning = ''): string[] =>
+    limit === undefined
+      ? []
+      : [`${side} ${printLimit(limit, range, display)}: ${inUserUnits(meaning, display)}`];
+  const details = [
+    ...ranges.flatMap((range) => beyond('Under', range, range.min, range.below)),
+    ...ranges.flatMap((range) => beyond('Over', range, range.max, range.above)),
+  ];
   return {
-    label: range.label,
-    limits: `${range.kind === 'published' ? 'Published' : 'Checked'} ${span}${conditionText(range.when ?? [], display)}`,
-    details: [range.scope, ...beyond].flatMap((text) => (text ? inUserUnits(text, display) : [])),
+    label: ranges[0].label,
+    limits: spans.map((same) => describeSpan(same, display)),
+    details: details.filter((text, at) => details.findIndex((other) => other.startsWith(text)) === at),
   };
 }
 

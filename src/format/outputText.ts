@@ -5,9 +5,7 @@ import type { OutputDef } from '@/domain/toolDef';
 import { fromEngine, unitDef } from '@/domain/units';
 import { withUnit } from './display';
 import { printLikely } from './likelyText';
-import { ESTIMATE_FIGURES, EXACT_FIGURES, toDecimals, toFigures, upToFigures } from './number';
-
-const NO_VALUE = '—';
+import { ESTIMATE_FIGURES, EXACT_FIGURES, NO_VALUE, toDecimals, toFigures, upToFigures } from './number';
 
 export interface OutputText {
   output: OutputDef;

@@ -1,5 +1,9 @@
+import type { Standing } from '@/domain/findings';
+import type { Quantity } from '@/domain/measures';
 import type { ToolResult } from '@/domain/result';
-import { printShown, showIn } from './display';
+import { printShown, showIn, type Display } from './display';
+import { printLimit, RANGE_KINDS } from './flagText';
+import { groupsOf } from './groups';
 import { ESTIMATE_FIGURES } from './number';
 import { printOutput, type OutputText } from './outputText';
 
@@ -23,11 +27,15 @@ export interface Scale {
   description: string;
 }
 
-/** A temperature has no natural zero, so its scale is centred on what it shows. Any other starts from zero. */
-function ruler(values: readonly number[], isTemperature: boolean): (value: number) => number {
-  const [least, most] = [isTemperature ? Math.min(...values) : 0, Math.max(...values)];
-  const span = Math.max(most - least, isTemperature ? LEAST_TEMPERATURE_SPAN : Number.MIN_VALUE);
+/** Centred on what it shows, and at least this long. */
+function ruler(values: readonly number[], leastSpan: number = Number.MIN_VALUE): (value: number) => number {
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  const span = Math.max(most - least, leastSpan);
   return (value) => Math.round(50 + (100 * (value - (least + most) / 2)) / span);
+}
+
+function sideOf(value: number, limit: number, { name, reading }: ScaleLimit): string {
+  return `${value === limit ? 'At' : value > limit ? 'Above' : 'Below'} the mark “${name} ${reading}”`;
 }
 
 /** The headline and its likely range against the plant's limits, where there are any. */
@@ -38,7 +46,9 @@ export function describeScale(result: ToolResult, headline: OutputText | undefin
   const likely = result.likely[key];
   const marks = [...result.marks].sort((a, b) => a.value - b.value);
   const ends = likely ? [likely.low, likely.high] : [];
-  const place = ruler([value, ...ends, ...marks.map((mark) => mark.value)], dimension === 'temperature');
+  const drawn = [value, ...ends, ...marks.map((mark) => mark.value)];
+  // A temperature has no natural zero. Any other scale starts from it.
+  const place = dimension === 'temperature' ? ruler(drawn, LEAST_TEMPERATURE_SPAN) : ruler([0, ...drawn]);
 
   const limits = marks.map(({ label, value: limit, flagged }) => ({
     name: label,
@@ -46,11 +56,10 @@ export function describeScale(result: ToolResult, headline: OutputText | undefin
     at: place(limit),
     flagged,
   }));
-  const sides = marks.map(({ value: limit }) => (value === limit ? 'At' : value > limit ? 'Above' : 'Below'));
   const sentences = [
     `${headline.label} ${printOutput(headline)}`,
     headline.likely,
-    ...limits.map(({ name, reading }, index) => `${sides[index]} the mark “${name} ${reading}”`),
+    ...limits.map((limit, index) => sideOf(value, marks[index]?.value ?? NaN, limit)),
   ];
   return {
     estimateAt: place(value),
@@ -58,4 +67,33 @@ export function describeScale(result: ToolResult, headline: OutputText | undefin
     limits,
     description: `${sentences.filter(Boolean).join('. ')}.`,
   };
+}
+
+/** A case's value of one quantity against the ends of a method's ranges. An end that two ranges share is drawn once. */
+export function describeStanding(
+  { value, ends }: Standing,
+  of: Quantity,
+  display: Display,
+): Scale & { reading: string } {
+  const marks = groupsOf(ends, ({ limit }) => limit)
+    .map(([end]) => end)
+    .sort((a, b) => a.limit - b.limit);
+  const limitValues = marks.map(({ limit }) => limit);
+  // One end alone would put the value at the far edge however near it was.
+  const leastSpan =
+    of.dimension === 'temperature'
+      ? LEAST_TEMPERATURE_SPAN
+      : marks.length > 1
+        ? undefined
+        : Math.abs(limitValues[0] ?? 1);
+  const place = ruler([value, ...limitValues], leastSpan);
+  const limits = marks.map(({ kind, limit, isCrossed }) => ({
+    name: RANGE_KINDS[kind],
+    reading: printLimit(limit, of, display),
+    at: place(limit),
+    flagged: isCrossed,
+  }));
+  const reading = `This case: ${printLimit(value, of, display)}`;
+  const sides = limits.map((limit, index) => sideOf(value, limitValues[index] ?? NaN, limit));
+  return { reading, estimateAt: place(value), limits, description: `${[reading, ...sides].join('. ')}.` };
 }

@@ -1,20 +1,26 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { Panel, Rule } from '@/components/Panel';
 import { SourceRow } from '@/components/result/SourceRow';
+import { ScaleBar } from '@/components/ScaleBar';
 import { SectionHeading } from '@/components/SectionHeading';
+import { standingIn } from '@/calc/checkRanges';
 import { findMethod } from '@/calc/methods';
-import { inUserUnits } from '@/format/display';
+import type { Readings } from '@/domain/findings';
+import { inUserUnits, type Display } from '@/format/display';
 import {
   describeAccuracy,
-  describeRange,
+  describeQuantity,
   explainLikely,
   methodTitle,
   rangeLegend,
+  rangesByQuantity,
+  type Ranges,
 } from '@/format/methodText';
-import { useDisplay } from '@/state/useDisplay';
+import { describeStanding } from '@/format/scaleText';
+import { useToolCase } from '@/state/useToolCase';
 import type { Tone } from '@/theme/palettes';
 import type { TypeStep } from '@/theme/typography';
 import { NotFoundPage } from './NotFoundPage';
@@ -43,13 +49,46 @@ function Lines({
   ));
 }
 
+interface QuantityProps {
+  ranges: Ranges;
+  /** Of the case that the page was opened from. */
+  runs: readonly Readings[];
+  display: Display;
+}
+
+function QuantityRanges({ ranges, runs, display }: QuantityProps): ReactElement {
+  const { label, limits, details } = describeQuantity(ranges, display);
+  const standing = standingIn(ranges, runs);
+  const scale = standing && describeStanding(standing, ranges[0], display);
+  return (
+    <>
+      <AppText type="strong">{label}</AppText>
+      <Lines lines={limits} tone="brandInk" />
+      {scale && (
+        <>
+          <AppText
+            testID={`case-${ranges[0].key}`}
+            tone={scale.limits.some(({ flagged }) => flagged) ? 'cautionText' : 'ink'}
+          >
+            {scale.reading}
+          </AppText>
+          <ScaleBar testID={`scale-${ranges[0].key}`} {...scale} />
+        </>
+      )}
+      <Lines lines={details} type="label" tone="inkQuiet" />
+      <Rule />
+    </>
+  );
+}
+
 /** Drawn from the same data that raises the flags. */
 export function MethodPage({ methodId, toolId }: { methodId: string; toolId?: string }): ReactElement {
-  const display = useDisplay(toolId);
+  const { display, runs } = useToolCase(toolId);
   const method = findMethod(methodId);
   if (!method) return <NotFoundPage />;
 
   const { constraints, notes = [] } = method;
+  const readings = runs.flatMap((run) => (run.method === method ? [run.readings] : []));
   const likely = explainLikely(method);
   const localised = (lines: readonly string[]): string[] => lines.map((line) => inUserUnits(line, display));
   return (
@@ -65,17 +104,9 @@ export function MethodPage({ methodId, toolId }: { methodId: string; toolId?: st
           <Lines lines={method.symbols} type="label" tone="inkQuiet" />
         </Section>
         <Section title="Where it holds">
-          {method.validity.map((range, index) => {
-            const { label, limits, details } = describeRange(range, display);
-            return (
-              <Fragment key={index}>
-                <AppText type="strong">{label}</AppText>
-                <AppText tone="brandInk">{limits}</AppText>
-                <Lines lines={details} type="label" tone="inkQuiet" />
-                <Rule />
-              </Fragment>
-            );
-          })}
+          {rangesByQuantity(method).map((ranges) => (
+            <QuantityRanges key={ranges[0].label} ranges={ranges} runs={readings} display={display} />
+          ))}
           <Lines lines={rangeLegend(method)} type="label" tone="inkQuiet" />
         </Section>
         <Section title="Constraints">

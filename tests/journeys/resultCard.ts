@@ -100,6 +100,18 @@ export const resultCard: Journeys = {
     await app.reads('result-value', /^0\.\d{3}$/);
   },
 
+  'a method’s page shows the case that it was opened from against each range': async (app) => {
+    await app.launch('/tool/hydrate');
+    await type(app, { sg: '0.95', pressure: '750' });
+    await app.tapId('methods');
+    await app.reads('case-sg', 'This case: 0.95');
+    await app.reads('scale-sg', /^Published\s0\.55.*Checked\s0\.9\s*Published\s1$/);
+    await app.reads('case-pressure', 'This case: 750 psig');
+    await app.lacks('case-h2s');
+    await app.relaunch('/methods/towlerMokhatab');
+    await app.lacks('case-sg');
+  },
+
   'example values are marked, named and copied until each is typed, even as the same number': async (app) => {
     await app.launch('/tool/hydrate');
     await app.reads('result-examples', 'Still an example: pressure, gravity.');
