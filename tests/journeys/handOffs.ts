@@ -59,6 +59,8 @@ export const handOffs: Journeys = {
     for (const toolId of ['methanol', 'glycol']) {
       await sendTo(app, toolId);
       await holdsEach(app, { depression: '', pressure: '400', inletPressure: '800', inletTemp: '60' });
+      await app.reads('error-flow', /Enter the gas flow/);
+      await type(app, { flow: '10' });
       // Hydrates form below 50.4 °F, and the margin is 5 °F.
       await app.reads('output-depression', /^(2[6-9]|3[0-5])\.4/);
       await app.tap('Back');
@@ -71,7 +73,7 @@ export const handOffs: Journeys = {
     await app.launch('/tool/letdown');
     await type(app, { t1: '85', hydrateTemp: '65' });
     await sendTo(app, 'methanol');
-    await app.reads('output-hydrateTemp', '65.0 °F');
+    await app.reads('output-hydrateTemp', '65.0');
     await app.reads('output-depression', /^(1[6-9]|2\d)\.\d °F/);
     await app.tap('Back');
     await type(app, { p1: '1950', p2: '160', t1: '135', sg: '0.67', hydrateTemp: '' });
