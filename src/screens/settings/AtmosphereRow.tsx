@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { readEntry } from '@/calc';
+import { lastGood, runAfter, type Run } from '@/calc/atmosphereSlip';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { InputRow } from '@/components/inputs/InputRow';
 import { ATMOSPHERE_INPUT, atmosphereInKpa } from '@/domain/settings';
@@ -13,7 +14,7 @@ import { showToast } from '@/state/toast';
 export function AtmosphereRow(): ReactElement {
   const settings = useSettings();
   const context = unitContext(settings.atmPressureKpa);
-  const [kpaOnOpening] = useState(settings.atmPressureKpa);
+  const run = useRef<Run>(undefined);
   const [typed, setTyped] = useState<Entry>();
 
   const entry = typed ?? atmosphereEntry(settings);
@@ -29,15 +30,20 @@ export function AtmosphereRow(): ReactElement {
     // A chip only restates a valid number, and its rounding must not move the setting.
     if (next.unit !== entry.unit && 'value' in read) return;
     const nextRead = readEntry(ATMOSPHERE_INPUT, next, context);
-    // Typing 1013 passes through 101, which must not stay in force once the whole number is refused.
-    changeSettings({ atmPressureKpa: 'error' in nextRead ? kpaOnOpening : atmosphereInKpa(nextRead.value) });
+    const inForce = settings.atmPressureKpa;
+    run.current = runAfter(run.current, entry.value, next.value, inForce);
+    changeSettings({
+      atmPressureKpa:
+        'error' in nextRead ? lastGood(next, run.current, inForce) : atmosphereInKpa(nextRead.value),
+    });
   };
 
   return (
     <>
       <InputRow
         input={ATMOSPHERE_INPUT}
-        {...entry}
+        value={entry.value}
+        unit={entry.unit}
         unitLabel={fieldUnitLabel('pressure', entry.unit, context)}
         getContext={() => context}
         hasDoneKey
