@@ -4,7 +4,9 @@ const LONGEST_TEXT = 32;
 
 /** Nearly all input, read without the steps below. */
 const SIMPLE = /^-?\d{1,15}(\.\d{0,15})?$/;
-const SIGN = /^([+\-−–‑－])\s*/;
+const MINUS = /^[-−–‑－]/;
+const SIGN = new RegExp(`(${MINUS.source}|^\\+)\\s*`);
+const INVISIBLE = /[\u200b\u200e\u200f]/g;
 /** What parts the cells of a spreadsheet. Unlike a space, it never groups thousands. */
 const CELL_BREAK = /[\t-\r\u2028\u2029]/;
 const EXPONENT = /e[+-]?\d+$/i;
@@ -24,7 +26,7 @@ function toWesternDigits(text: string): string {
   return text
     .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[٫．]/g, '.')
-    .replace(/[\u200b\u200e\u200f]/g, '');
+    .replace(INVISIBLE, '');
 }
 
 function decimalText(digits: string): string | undefined {
@@ -56,7 +58,7 @@ export function parseNumber(typed: string, commaIsDecimal: boolean): Parsed {
   if (CELL_BREAK.test(text)) return { error: 'A tab or line break makes this two numbers. Enter one.' };
   if (text.length > LONGEST_TEXT) return { error: `Too long: use at most ${LONGEST_TEXT} characters.` };
 
-  const sign = SIGN.test(text) && !text.startsWith('+') ? '-' : '';
+  const sign = MINUS.test(text) ? '-' : '';
   const exponent = EXPONENT.exec(text)?.[0] ?? '';
   const digits = text.replace(SIGN, '').replace(EXPONENT, '');
 
@@ -71,9 +73,17 @@ export function parseNumber(typed: string, commaIsDecimal: boolean): Parsed {
   return Number.isFinite(value) ? { value: value || 0 } : { error: 'This number is too large.' };
 }
 
-/** What the ± key does to a field's text. */
+const bare = (typed: string): string => typed.replace(INVISIBLE, '').trim();
+
+export function isNegative(typed: string): boolean {
+  return MINUS.test(bare(typed));
+}
+
+/** A minus of any kind, and nothing else. */
+export function isMinus(typed: string): boolean {
+  return bare(typed).length === 1 && isNegative(typed);
+}
+
 export function flipSign(typed: string): string {
-  const text = typed.trim();
-  const unsigned = text.replace(SIGN, '');
-  return unsigned === text || text.startsWith('+') ? `-${unsigned}` : unsigned;
+  return (isNegative(typed) ? '' : '-') + bare(typed).replace(SIGN, '');
 }

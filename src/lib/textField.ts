@@ -1,12 +1,25 @@
+import type { RefObject } from 'react';
 import { Platform, type PressableProps, type TextInput, type TextInputProps } from 'react-native';
 
-export function selectText(field: TextInput, start: number, end: number): void {
+/** Only a browser needs the text. */
+export function selectText(field: TextInput, _text: string, start: number, end: number): void {
   field.setSelection(start, end);
 }
 
-/** Props that report every tap on a field, even one that already has the focus. */
-export function onFieldTap(listener: () => void): TextInputProps {
-  return { onPress: listener };
+export interface FieldEvents {
+  text: string;
+  /** The part of the text that the app has selected. */
+  selected?: string;
+  /** Every tap, even on a field that has the focus. It answers whether the app keeps the selection. */
+  onTap: () => boolean;
+  /** The same text was typed over itself, which neither Android nor a browser reports as a change. */
+  onRetype: () => void;
+}
+
+/** Props for a text input that report what its own events leave out. */
+export function useFieldEvents(_field: RefObject<TextInput | null>, events: FieldEvents): TextInputProps {
+  const { selected, onTap, onRetype } = events;
+  return { onPress: onTap, onKeyPress: ({ nativeEvent }) => nativeEvent.key === selected && onRetype() };
 }
 
 /** Props for a key that must leave the focus in the field beside it. On a phone, every key does. */

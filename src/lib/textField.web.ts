@@ -1,22 +1,47 @@
-import type { SyntheticEvent } from 'react';
+import { useEffect, useEffectEvent, type MouseEvent, type RefObject, type SyntheticEvent } from 'react';
+import type { FieldEvents } from './textField';
 
-/** Twice, since the tap that gives a field the focus places its caret afterwards. */
-export function selectText(field: HTMLInputElement, start: number, end: number): void {
-  const { value } = field;
+let reselection: ReturnType<typeof setTimeout> | undefined;
+let hadLineBreak = false;
+
+document.addEventListener('beforeinput', ({ data }) => {
+  clearTimeout(reselection);
+  hadLineBreak = /[\r\n]/.test(data?.trim() ?? '');
+});
+
+/** Twice, since a phone's browser may place its own caret after the last event of a tap. */
+export function selectText(field: HTMLInputElement, text: string, start: number, end: number): void {
+  // After a key that changes nothing, React puts the text back only later, and that would move the caret.
+  if (field.value !== text) field.value = text;
   field.setSelectionRange(start, end);
-  setTimeout(() => {
-    if (document.activeElement === field && field.value === value) field.setSelectionRange(start, end);
+  clearTimeout(reselection);
+  reselection = setTimeout(() => {
+    if (document.activeElement === field && field.value === text) field.setSelectionRange(start, end);
   });
 }
 
-export function onFieldTap(listener: () => void): { onClick: () => void } {
-  return { onClick: listener };
+export function useFieldEvents(
+  field: RefObject<HTMLInputElement | null>,
+  { text, onTap, onRetype }: FieldEvents,
+): { onMouseDown: (event: MouseEvent) => void } {
+  const hearInput = useEffectEvent(() => field.current?.value === text && onRetype());
+  useEffect(() => {
+    const element = field.current;
+    const listener = (): unknown => hearInput();
+    element?.addEventListener('input', listener);
+    return () => element?.removeEventListener('input', listener);
+  }, [field]);
+
+  // WebKit collapses the selection after `mouseup`, unless that is cancelled. The page may have moved by then.
+  const endTap = (event: Event): void => {
+    if (document.activeElement === field.current && onTap()) event.preventDefault();
+  };
+  return {
+    onMouseDown: ({ button }) => button === 0 && document.addEventListener('mouseup', endTap, { once: true }),
+  };
 }
 
 export const LEAVES_FOCUS = { onMouseDown: (event: SyntheticEvent): void => event.preventDefault() };
-
-let hadLineBreak = false;
-document.addEventListener('beforeinput', ({ data }) => (hadLineBreak = /[\r\n]/.test(data?.trim() ?? '')));
 
 /** A browser turns a pasted line break into a space, which would join two cells into one number. A tab it keeps. */
 export function withPastedBreaks(text: string): string {

@@ -103,11 +103,16 @@ test('Undo after a double tap on Reset restores the typed case', async ({ app, p
   await app.holds('input-pressure', '610');
 });
 
-test('quick taps on a chip or ± all count', async ({ app, page }) => {
+test('a control with two states takes a double tap as one, and a longer cycle takes both', async ({
+  app,
+  page,
+}) => {
   await app.launch('/tool/hydrate');
-  await type(app, { temperature: '60' });
+  await type(app, { temperature: '40' });
   await doubleTap(page, page.getByTestId('sign-temperature'));
-  await app.holds('input-temperature', '60');
+  await app.holds('input-temperature', '-40');
+  await doubleTap(page, page.getByTestId('unit-temperature'));
+  await app.reads('unit-temperature', /^°C/);
   await doubleTap(page, page.getByTestId('unit-pressure'));
   await app.reads('unit-pressure', /^kPag/);
 });

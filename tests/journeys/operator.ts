@@ -3,8 +3,8 @@ import { INITIAL_SETTINGS, type Settings } from '@/domain/settings';
 
 export type Wanted = string | RegExp;
 
-/** A control with two states ignores a quicker second tap, so an operator waits this long to tap one again. */
-export const RETAP_MS = 350;
+/** An operator waits this long to tap the same thing again, or the app or a browser would see a double tap. */
+export const RETAP_MS = 450;
 
 /** What a user can do and see. Each journey is written once against this, and run in Jest and in Chromium. */
 export interface Operator {
@@ -45,6 +45,12 @@ export function accepted(changes: Partial<Settings> = {}): Record<string, string
     disclaimerAcceptedAt: '2027-01-06T06:00:00.000Z',
   };
   return { settings: JSON.stringify({ ...INITIAL_SETTINGS, ...acceptance, ...changes }) };
+}
+
+export function remembering(toolId: string, values: object): Record<string, string> {
+  return {
+    [`lastInputs:${toolId}`]: JSON.stringify({ toolId, values, updatedAt: '2027-01-06T06:00:00.000Z' }),
+  };
 }
 
 export async function type(app: Operator, fields: Record<string, string>): Promise<void> {

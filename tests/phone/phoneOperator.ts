@@ -29,7 +29,7 @@ let unmount: (() => void) | undefined;
 async function quit(): Promise<void> {
   if (!unmount) return;
   await sendToBackground();
-  caret.testID = undefined;
+  caret.field = undefined;
   unmount();
   unmount = undefined;
   useInputsStore.setState(useInputsStore.getInitialState(), true);

@@ -37,6 +37,7 @@ export function InputKeys({
           testID={`sign-${key}`}
           aria-label={`Plus or minus: ${label}`}
           surface="tonal"
+          toggles
           onPress={onFlipSign}
           {...LEAVES_FOCUS}
         >
@@ -48,6 +49,7 @@ export function InputKeys({
           testID={`unit-${key}`}
           of={label}
           unitLabel={unitLabel}
+          unitCount={units.length}
           opensPicker={onPickUnit !== undefined}
           onPress={onPickUnit ? () => setIsPicking(true) : onNextUnit}
         />

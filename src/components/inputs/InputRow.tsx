@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { isMinus } from '@/calc/parseNumber';
 import { withUnit } from '@/format/display';
 import { guardTaps } from '@/lib/tapGuard';
 import { GAP } from '@/theme/metrics';
@@ -16,6 +17,8 @@ export interface InputRowProps extends EditedEntry {
   error?: string;
   alternatives?: readonly string[];
   flagged?: boolean;
+  /** The number is a default that nobody has typed or sent. */
+  isExample?: boolean;
   focus?: FieldFocus;
   /** The chip opens a list, and picking from it keeps the number as typed. */
   picksUnit?: boolean;
@@ -24,9 +27,12 @@ export interface InputRowProps extends EditedEntry {
 }
 
 export function InputRow(props: InputRowProps): ReactElement {
-  const { input, value, unit, unitLabel, error, alternatives, flagged, focus, picksUnit, hasDoneKey } = props;
+  const { input, value, unit, unitLabel, alternatives, flagged, isExample, focus, picksUnit, hasDoneKey } =
+    props;
   const field = useRef<TextInput>(null);
-  const { unconverted, type, focused, tapped, flip, nextUnit, pickUnit } = useEntryKeys(props, field);
+  const { visit, unconverted, box, sign, nextUnit, pickUnit, pickReading } = useEntryKeys(props, field);
+  // A lone minus is waiting for its digits.
+  const error = visit && isMinus(value) ? undefined : props.error;
 
   useEffect(() => {
     focus?.attach(input.key, field.current);
@@ -37,34 +43,34 @@ export function InputRow(props: InputRowProps): ReactElement {
     <View style={styles.stack}>
       <View style={styles.row}>
         <NumberBox
-          ref={field}
+          field={field}
           input={input}
           text={value}
           unitLabel={unitLabel}
           error={error}
           flagged={flagged}
           hasDoneKey={hasDoneKey}
-          onChangeText={type}
-          onTap={tapped}
-          onFocus={() => {
-            focused();
-            focus?.focused(input.key);
-          }}
+          isExample={isExample}
+          visit={visit}
+          keys={box}
+          onFocus={() => focus?.focused(input.key)}
         />
         {(input.signed || input.units.length > 1) && (
           <InputKeys
             input={input}
             unit={unit}
             unitLabel={unitLabel}
-            onFlipSign={flip}
+            onFlipSign={sign}
             onNextUnit={nextUnit}
             onPickUnit={picksUnit ? pickUnit : undefined}
           />
         )}
       </View>
       {error && <FieldMessage testID={`error-${input.key}`} text={error} isError />}
-      {alternatives && <Readings texts={alternatives} unitLabel={unitLabel} onPick={type} />}
-      {unconverted && <Readings verb="Keep " texts={[unconverted]} unitLabel={unitLabel} onPick={type} />}
+      {alternatives && <Readings texts={alternatives} unitLabel={unitLabel} onPick={pickReading} />}
+      {unconverted && (
+        <Readings verb="Keep " texts={[unconverted]} unitLabel={unitLabel} onPick={pickReading} />
+      )}
       {input.hint && <FieldMessage text={input.hint} />}
     </View>
   );

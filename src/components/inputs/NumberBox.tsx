@@ -1,13 +1,16 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, RefObject } from 'react';
+import { TextInput, useWindowDimensions, View, type TextInputSelectionChangeEvent } from 'react-native';
+import type { Visit } from '@/calc/visit';
 import type { InputDef } from '@/domain/toolDef';
-import { onFieldTap, withPastedBreaks } from '@/lib/textField';
+import { useFieldEvents, withPastedBreaks } from '@/lib/textField';
 import { GAP, NARROW_SCREEN, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles, usePalette } from '@/theme/theme';
 import { inputType, maxScaleOf } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { ExampleMark } from './ExampleMark';
+import type { BoxKeys } from './useVisit';
 
 interface Props {
   input: InputDef;
@@ -16,10 +19,11 @@ interface Props {
   error?: string;
   flagged?: boolean;
   hasDoneKey?: boolean;
-  onChangeText: (text: string) => void;
+  isExample?: boolean;
+  visit: Visit | undefined;
+  keys: BoxKeys;
   onFocus: () => void;
-  onTap: () => void;
-  ref?: Ref<TextInput>;
+  field: RefObject<TextInput | null>;
 }
 
 /** Narrower than this, at normal text size, the keys beside the box move under it. */
@@ -28,28 +32,31 @@ const LEAST_WIDTH = 118;
 const LABEL_OVERLAP = 26;
 
 /** A small label over a large number. */
-export function NumberBox({
-  input,
-  text,
-  unitLabel,
-  error,
-  flagged,
-  hasDoneKey,
-  onChangeText,
-  onFocus,
-  onTap,
-  ref,
-}: Props): ReactElement {
+export function NumberBox(props: Props): ReactElement {
+  const { input, text, unitLabel, error, flagged, hasDoneKey, isExample, visit, keys, onFocus, field } =
+    props;
   const styles = useStyles();
   const palette = usePalette();
-  const [isFocused, setIsFocused] = useState(false);
   const scale = useTextScale();
   // Beside a ± key on the narrowest phones, six converted figures fit only in smaller type. Larger text gets its own line.
   const isTight =
     useWindowDimensions().width < NARROW_SCREEN && scale <= 1 && input.signed && text.length > 6;
   const isEmpty = text === '';
-  const state = error ? styles.invalid : flagged ? styles.flagged : isFocused ? styles.focused : undefined;
-  const name = [input.label, unitLabel, error, flagged && 'flagged'].filter(Boolean).join(', ');
+  const state = error ? styles.invalid : flagged ? styles.flagged : visit && styles.focused;
+  const name = [input.label, unitLabel, isExample && 'example', error, flagged && 'flagged']
+    .filter(Boolean)
+    .join(', ');
+  const events = useFieldEvents(field, {
+    text,
+    selected: visit?.selection && text.slice(...visit.selection),
+    onTap: keys.tap,
+    onRetype: () => keys.type(text),
+  });
+  // iOS tells of the selection before the text, and so sends the text with it.
+  const moveCaret = ({ nativeEvent }: TextInputSelectionChangeEvent): void =>
+    keys.moveCaret(
+      ('text' in nativeEvent ? String(nativeEvent.text) : text).length - nativeEvent.selection.end,
+    );
 
   return (
     <View style={[styles.box, { flexBasis: LEAST_WIDTH * scale }, state && styles.thick, state]}>
@@ -60,17 +67,18 @@ export function NumberBox({
           </AppText>
         </View>
         <TextInput
-          ref={ref}
+          ref={field}
           testID={`input-${input.key}`}
           aria-label={name}
           value={text}
-          onChangeText={(typed) => onChangeText(withPastedBreaks(typed))}
+          onChangeText={(typed) => keys.type(withPastedBreaks(typed))}
           onFocus={() => {
-            setIsFocused(true);
+            keys.focus();
             onFocus();
           }}
-          onBlur={() => setIsFocused(false)}
-          {...onFieldTap(onTap)}
+          onBlur={keys.blur}
+          onSelectionChange={moveCaret}
+          {...events}
           keyboardType="decimal-pad"
           returnKeyType={hasDoneKey ? 'done' : undefined}
           autoComplete="off"
@@ -79,7 +87,12 @@ export function NumberBox({
           placeholderTextColor={error ? palette.inkQuiet : palette.inkHint}
           cursorColor={palette.focus}
           maxFontSizeMultiplier={maxScaleOf('entry')}
-          style={[styles.input, isTight && styles.tight, isEmpty && styles.empty]}
+          style={[
+            styles.input,
+            isExample && styles.example,
+            isTight && styles.tight,
+            isEmpty && styles.empty,
+          ]}
         />
       </View>
       {input.units.length === 1 && unitLabel !== '' && (
@@ -87,6 +100,7 @@ export function NumberBox({
           {unitLabel}
         </AppText>
       )}
+      {isExample && <ExampleMark testID={`example-${input.key}`} />}
       {flagged && (
         <View style={styles.mark}>
           <Icon name="alert" tone="cautionText" size="small" />
@@ -127,6 +141,7 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  example: { color: palette.inkQuiet },
   tight: inputType('row'),
   empty: inputType('body'),
   trailing: { paddingRight: GAP.gutter },

@@ -4,6 +4,7 @@ import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { AppText } from '../AppText';
 import { Touch } from '../Touch';
+import { leaveField } from './openVisit';
 
 export interface OptionGridProps<Id extends string> {
   label: string;
@@ -39,7 +40,10 @@ export function OptionGrid<Id extends string>({
             aria-checked={isSelected}
             surface={isSelected ? 'solid' : 'tonal'}
             style={[styles.option, { flexBasis }]}
-            onPress={() => onSelect(option.id)}
+            onPress={() => {
+              leaveField();
+              onSelect(option.id);
+            }}
           >
             <AppText type="strong" tone={isSelected ? 'onBrand' : 'brandInk'} style={styles.label}>
               {option.label}

@@ -12,13 +12,15 @@ interface Props extends Pick<TouchProps, 'surface' | 'style'> {
   of: string;
   unitLabel: string;
   onPress: () => void;
+  /** How many units it steps through. */
+  unitCount?: number;
   /** Opens a list, instead of stepping to the next unit. */
   opensPicker?: boolean;
   testID: string;
 }
 
 export function UnitChip(props: Props): ReactElement {
-  const { of, unitLabel, onPress, opensPicker, testID, surface = 'tonal', style } = props;
+  const { of, unitLabel, onPress, unitCount, opensPicker, testID, surface = 'tonal', style } = props;
   const press = (): void => {
     feelUnitChange();
     onPress();
@@ -29,6 +31,7 @@ export function UnitChip(props: Props): ReactElement {
       aria-label={`${unitLabel}: change the unit of ${of}`}
       surface={surface}
       style={[styles.chip, style]}
+      toggles={unitCount === 2 && !opensPicker}
       onPress={press}
       {...LEAVES_FOCUS}
     >

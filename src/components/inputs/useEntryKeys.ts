@@ -1,93 +1,79 @@
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { flipSign, stepUnit } from '@/calc';
+import { stepUnit } from '@/calc';
+import type { Visit } from '@/calc/visit';
 import type { Entry, InputDef, ToolValues } from '@/domain/toolDef';
 import type { UnitContext } from '@/domain/units';
-import { selectText } from '@/lib/textField';
+import { useVisit, type BoxKeys } from './useVisit';
 
-export interface EditedEntry extends Entry {
+export interface EditedEntry extends Pick<Entry, 'value' | 'unit'> {
   input: InputDef;
   onEdit: (edits: ToolValues) => void;
   /** Asked only when the chip is pressed. */
   getContext: () => UnitContext;
 }
 
-export interface EntryKeys {
+interface EntryKeys {
+  visit: Visit | undefined;
   /** The number as it was typed, while the field shows what the chip made of it. */
   unconverted: string | undefined;
-  type: (text: string) => void;
-  focused: () => void;
-  tapped: () => void;
-  flip: () => void;
+  box: BoxKeys;
+  sign: () => void;
   nextUnit: () => void;
   pickUnit: (unit: string) => void;
+  pickReading: (text: string) => void;
 }
 
-/** What the keypad, the ± key and the chip do to one field. No handler changes as its text does. */
+interface Conversion {
+  from: Entry;
+  to: Entry;
+  /** The operator typed the number, perhaps meaning it in the unit that they went on to choose. */
+  isInDoubt: boolean;
+}
+
+/** Turns what the keypad, the ± key and the chip do to one field into edits. */
 export function useEntryKeys(
   { input, value, unit, onEdit, getContext }: EditedEntry,
-  fieldRef: RefObject<TextInput | null>,
+  field: RefObject<TextInput | null>,
 ): EntryKeys {
-  const shown = useRef<Entry>({ value, unit });
-  /** The text that the operator typed on this visit. */
-  const typed = useRef<string>(undefined);
-  /** The text that further digits add to. Any other text is selected, so that they replace it. */
-  const unfinished = useRef<string>(undefined);
-  const isSignNew = useRef(false);
-  const beforeChip = useRef<Entry>(undefined);
-  const [conversion, setConversion] = useState<{ from: string; to: Entry }>();
+  const latest = useRef<{ entry: Entry; typed?: string }>({ entry: { value, unit } });
+  useLayoutEffect(() => void (latest.current.entry = { value, unit }));
+  const [conversion, setConversion] = useState<Conversion>();
 
-  const select = (): void => {
-    const text = shown.current.value;
-    // A minus that the ± key has just set survives the digits typed after it.
-    const start = text === '-' || (isSignNew.current && text.startsWith('-')) ? 1 : 0;
-    if (fieldRef.current) selectText(fieldRef.current, start, text.length);
-  };
-
-  useLayoutEffect(() => {
-    const isChanged = value !== shown.current.value;
-    shown.current = { value, unit };
-    // Each platform leaves the caret somewhere else when the app sets the text.
-    if (isChanged && value !== unfinished.current && fieldRef.current?.isFocused()) select();
-  });
-
-  const setText = (text: string): void => {
-    beforeChip.current = undefined;
+  const setText = (text: string, isSignOnly: boolean = false): void => {
+    const { entry, typed } = latest.current;
+    // The ± key alone does not make an old number a typed one.
+    if (!isSignOnly || entry.value === typed) latest.current.typed = text;
     setConversion(undefined);
-    onEdit({ [input.key]: { value: text, unit: shown.current.unit } });
+    onEdit({ [input.key]: { value: text, unit: entry.unit } });
   };
+  const [visit, keys] = useVisit(field, value, setText);
+  const isInDoubt = conversion?.isInDoubt && conversion.to.value === value && conversion.to.unit === unit;
 
   return {
-    unconverted: conversion?.to.value === value && conversion.to.unit === unit ? conversion.from : undefined,
-    type: (text) => {
-      typed.current = text;
-      unfinished.current = text;
-      isSignNew.current = false;
+    visit,
+    unconverted: isInDoubt ? conversion.from.value : undefined,
+    box: keys,
+    sign: keys.sign,
+    nextUnit: () => {
+      const { entry: to, typed: from } = stepUnit(
+        input,
+        latest.current.entry,
+        conversion?.from,
+        getContext(),
+      );
+      keys.chip();
+      if (to.unit === unit) return;
+      keys.restate(to.value);
+      setConversion({ from, to, isInDoubt: from.value === latest.current.typed && from.value !== to.value });
+      onEdit({ [input.key]: to });
+    },
+    pickUnit: (id) => {
+      if (id !== unit) onEdit({ [input.key]: { value: latest.current.entry.value, unit: id } });
+    },
+    pickReading: (text) => {
+      keys.restate(text);
       setText(text);
     },
-    focused: () => {
-      unfinished.current = undefined;
-      select();
-    },
-    tapped: () => {
-      unfinished.current = undefined;
-      if (isSignNew.current) select();
-    },
-    flip: () => {
-      const text = shown.current.value;
-      const flipped = flipSign(text);
-      if (typed.current === text) typed.current = flipped;
-      unfinished.current = unfinished.current === text ? flipped : undefined;
-      isSignNew.current = true;
-      setText(flipped);
-    },
-    nextUnit: () => {
-      const { entry, typed: origin } = stepUnit(input, shown.current, beforeChip.current, getContext());
-      const isInDoubt = origin.value === typed.current && origin.value !== entry.value;
-      beforeChip.current = origin;
-      setConversion(isInDoubt ? { from: origin.value, to: entry } : undefined);
-      onEdit({ [input.key]: entry });
-    },
-    pickUnit: (id) => onEdit({ [input.key]: { value: shown.current.value, unit: id } }),
   };
 }
