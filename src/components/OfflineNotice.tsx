@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineCopy, type OfflineCopy } from '@/lib/offlineCopy';
 import { useKeyboardUp } from '@/lib/useKeyboardUp';
 import { GAP } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Panel } from './Panel';
 import { FlagBanner } from './result/FlagBanner';
@@ -41,12 +42,13 @@ export function OfflineStatus(): ReactElement | null {
 export function OfflineNotice(): ReactElement | null {
   const copy = useOfflineCopy();
   const isKeyboardUp = useKeyboardUp();
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
   if (!copy || copy === 'ready' || isKeyboardUp) return room > 0 ? <View style={{ height: room }} /> : null;
   return (
     <View
-      style={[styles.floating, { minHeight: room, bottom: bottom + GAP.tight }]}
+      style={[styles.floating, { minHeight: room, paddingBottom: bottom + GAP.tight }]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
     >
       <FlagBanner compact testID="offline-notice" heading={NOT_READY} text={REASONS[copy]} />
@@ -54,7 +56,16 @@ export function OfflineNotice(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  // Only a browser shows the notice, and React Native's types lack this position.
-  floating: { position: 'sticky' as ViewStyle['position'], marginTop: 'auto', justifyContent: 'flex-end' },
-});
+const useStyles = themedStyles((palette) => ({
+  floating: {
+    // Only a browser shows the notice, and React Native's types lack this position.
+    position: 'sticky' as ViewStyle['position'],
+    bottom: 0,
+    justifyContent: 'flex-end',
+    marginTop: 'auto',
+    marginHorizontal: -GAP.gutter,
+    paddingTop: GAP.hair,
+    paddingHorizontal: GAP.gutter,
+    backgroundColor: palette.canvas,
+  },
+}));

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 /** More than a browser's toolbars take when they slide in, and less than any keyboard. */
 const LEAST_KEYBOARD = 130;
+/** A phone on its side leaves less than the header, a field and the bar take. The browser then shows the field. */
+const LEAST_ROOM = 240;
 
 export const useViewport = create(() => ({
   fullWidth: innerWidth,
@@ -26,13 +28,14 @@ function fit(app: HTMLElement, view: VisualViewport): void {
   const wasKeyboardUp = useViewport.getState().isKeyboardUp;
   useViewport.setState({ ...full, isKeyboardUp });
 
-  const height = isKeyboardUp ? `${room}px` : '';
+  const isFitted = isKeyboardUp && room >= LEAST_ROOM;
+  const height = isFitted ? `${room}px` : '';
   const isResized = app.style.height !== height;
   app.style.height = height;
   // Safari slides the page up to show the field. The app follows, as far as it takes to fill the view.
-  app.style.top = isKeyboardUp ? `${Math.max(0, view.offsetTop + view.height - room)}px` : '';
+  app.style.top = isFitted ? `${Math.max(0, view.offsetTop + view.height - room)}px` : '';
 
-  if (isKeyboardUp && isResized) document.activeElement?.scrollIntoView({ block: 'nearest' });
+  if (isFitted && isResized) document.activeElement?.scrollIntoView({ block: 'nearest' });
   // Android's Back hides the keyboard and leaves the focus, so the next tap would add to the old number.
   if (wasKeyboardUp && !isKeyboardUp) Keyboard.dismiss();
 }

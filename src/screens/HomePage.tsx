@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { RoundButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Page, PageBody } from '@/components/Page';
 import { SectionHeading } from '@/components/SectionHeading';
 import { TermSheet } from '@/components/TermSheet';
@@ -100,6 +101,7 @@ export function HomePage(): ReactElement {
       <PageBody ref={body}>
         <HomeHeader />
         <ToolFinder onSearch={() => body.current?.scrollTo({ y: 0, animated: false })} />
+        <OfflineNotice />
       </PageBody>
     </Page>
   );

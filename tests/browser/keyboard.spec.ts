@@ -106,6 +106,15 @@ test('a low window and a sliding toolbar are no keyboard', async ({ app, page })
   await app.seesNo('Next');
 });
 
+test('on its side, a phone keeps the field rather than the bar', async ({ app, page }) => {
+  await page.setViewportSize({ width: 844, height: 340 });
+  await app.launch('/tool/letdown');
+  await app.tapId('input-p1');
+  await setView(page, { height: 130 });
+  await app.sees('Next');
+  await expectBarAt(page, 340, 'input-p1');
+});
+
 test('a keyboard put away by Back ends the entry, so the next tap replaces the number', async ({
   app,
   page,
