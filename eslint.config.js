@@ -44,6 +44,13 @@ module.exports = defineConfig([
           message: 'Hermes lacks it on one phone or both.',
         })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name=/^(at|findLast|findLastIndex|toReversed|hasOwn)$/]',
+          message: 'The oldest browsers in docs/browser.md lack it.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {
