@@ -1,0 +1,3 @@
+declare module 'selenium-webdriver/net/portprober' {
+  export function findFreePort(): Promise<number>;
+}
