@@ -23,7 +23,7 @@ export function selectText(field: HTMLInputElement, text: string, start: number,
 export function useFieldEvents(
   field: RefObject<HTMLInputElement | null>,
   { text, onTap, onRetype }: FieldEvents,
-): { onMouseDown: (event: MouseEvent) => void } {
+): { onMouseDown: (event: MouseEvent<HTMLInputElement>) => void } {
   const hearInput = useEffectEvent(() => field.current?.value === text && onRetype());
   useEffect(() => {
     const element = field.current;
@@ -36,9 +36,14 @@ export function useFieldEvents(
   const endTap = (event: Event): void => {
     if (document.activeElement === field.current && onTap()) event.preventDefault();
   };
-  return {
-    onMouseDown: ({ button }) => button === 0 && document.addEventListener('mouseup', endTap, { once: true }),
+  const onMouseDown = ({ button, shiftKey, currentTarget }: MouseEvent<HTMLInputElement>): void => {
+    if (button !== 0) return;
+    // A touch on selected text would leave it selected, and place no caret.
+    if (!shiftKey && document.activeElement === currentTarget)
+      currentTarget.setSelectionRange(text.length, text.length);
+    document.addEventListener('mouseup', endTap, { once: true });
   };
+  return { onMouseDown };
 }
 
 export const LEAVES_FOCUS = { onMouseDown: (event: SyntheticEvent): void => event.preventDefault() };

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { RETAP_MS } from '@tests/journeys/operator';
 import { test } from './browserOperator';
 
 test('a mouse replaces the number at its first click, and places the caret at its second', async ({
@@ -13,6 +14,15 @@ test('a mouse replaces the number at its first click, and places the caret at it
   await app.tapId('sign-temperature');
   await app.keys('5');
   await app.holds('input-temperature', '-6500');
+});
+
+test('a second touch on the selected number places the caret where it lands', async ({ app, page }) => {
+  await app.launch('/tool/linefill');
+  await app.tapId('input-temperature');
+  await page.waitForTimeout(RETAP_MS);
+  await page.getByTestId('input-temperature').tap({ position: { x: 27, y: 44 } });
+  await app.keys('5');
+  await app.holds('input-temperature', '650');
 });
 
 test('a pasted minus counts as a press, and pasting the same number is typing', async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { accepted, remembering, tapEach, type, type Journeys, type Operator } from './operator';
+import { visits } from './visits';
 
 const SI = accepted({ unitSystem: 'si', stdCondition: 'si' });
 
@@ -14,6 +15,8 @@ async function switchSystem(app: Operator, system: string, toolId: string): Prom
 }
 
 export const entries: Journeys = {
+  ...visits,
+
   'a chip converts a number that was just typed, and offers to keep it': async (app) => {
     await app.launch('/tool/vessel');
     await app.tapId('unit-length');

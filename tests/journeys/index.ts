@@ -7,13 +7,11 @@ import type { Journeys } from './operator';
 import { referenceTools } from './referenceTools';
 import { resultCard } from './resultCard';
 import { searching } from './searching';
-import { visits } from './visits';
 
 export const JOURNEYS: Journeys = {
   ...acceptance,
   ...disclaimer,
   ...entries,
-  ...visits,
   ...calculators,
   ...resultCard,
   ...handOffs,
