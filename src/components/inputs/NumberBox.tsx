@@ -9,7 +9,7 @@ import { themedStyles, usePalette } from '@/theme/theme';
 import { inputType, maxScaleOf } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { ExampleMark } from './ExampleMark';
+import { OutlineNote } from './OutlineNote';
 import type { BoxKeys } from './useVisit';
 
 interface Props {
@@ -100,7 +100,7 @@ export function NumberBox(props: Props): ReactElement {
           {unitLabel}
         </AppText>
       )}
-      {isExample && <ExampleMark testID={`example-${input.key}`} />}
+      {isExample && <OutlineNote text="Example" testID={`example-${input.key}`} />}
       {flagged && (
         <View style={styles.mark}>
           <Icon name="alert" tone="cautionText" size="small" />
@@ -141,7 +141,7 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  example: { color: palette.inkQuiet },
+  example: { color: palette.inkQuiet, fontFamily: inputType('body').fontFamily },
   tight: inputType('row'),
   empty: inputType('body'),
   trailing: { paddingRight: GAP.gutter },

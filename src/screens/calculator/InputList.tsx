@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { ToolInput } from '@/components/inputs/ToolInput';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
@@ -64,9 +65,12 @@ function InputGroup({ inputs, focus }: GroupProps): ReactElement {
 
 export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
   const inputs = useOpenTool(({ form }) => form.inputs);
+  const isAtTop = useOpenTool(({ form }) => form.choices.length === 0);
   const shares = inputs.filter(({ share }) => share);
   return (
     <>
+      {/* One more gap, or the top of the page would cut the first field's "Example". */}
+      {isAtTop && <View />}
       <InputGroup inputs={shares} focus={focus} />
       {shares.length > 0 && <AnalysisTotal />}
       <InputGroup inputs={inputs.filter(({ share }) => !share)} focus={focus} />
