@@ -15,6 +15,7 @@ function moveKeyboard(verb) {
 
 test('while the keyboard is up, a bar keeps the value, method, flag and estimate line in view', async () => {
   await phone.launch('/tool/methanol');
+  await phone.tap('Known rate');
   expect(screen.getByTestId('input-depression')).toHaveProp('keyboardType', 'decimal-pad');
   await moveKeyboard('Show');
   await type(phone, { depression: '30', water: '5' });
@@ -27,12 +28,12 @@ test('while the keyboard is up, a bar keeps the value, method, flag and estimate
 });
 
 test('Next moves through the fields, then puts the keyboard away', async () => {
-  await phone.launch('/tool/methanol');
+  await phone.launch('/tool/expander');
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   await moveKeyboard('Show');
   for (const [key, dismissals] of [
-    ['water', 0],
-    ['lean', 1],
+    ['p1', 0],
+    ['sg', 1],
   ]) {
     fireEvent(screen.getByTestId(`input-${key}`), 'focus');
     fireEvent.press(within(screen.getByTestId('result-bar')).getByText('Next'));
