@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { Live, LiveLine } from './Live';
 import { ResultUnit } from './ResultUnit';
 
+const ROW_HEIGHT = 36;
 const LONG_NUMBER = 10;
 const LETTER_WIDTH = 8;
 
@@ -23,10 +24,12 @@ interface Props {
   index: number;
   /** The same on every row, which puts the numbers in one column. */
   unitWidth: number;
+  /** Every row is as tall as a chip. Otherwise a chip reaches into the rows beside it. */
+  isRoomy: boolean;
 }
 
 /** An output after the first: its name, number and unit, and its likely range under them. */
-export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
+export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | null {
   const scale = useTextScale();
   const row = useOpenTool(({ outputs, result }) => {
     const shown = outputs[index];
@@ -44,9 +47,10 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
 
   const { key, label } = row.unit.output;
   const isStacked = scale > LARGE_TEXT_SCALE;
+  const isTall = isRoomy && !isStacked;
   const unitCell = isStacked ? undefined : { minWidth: unitWidth * scale };
   return (
-    <View style={isStacked ? styles.stack : styles.row}>
+    <View style={[isStacked ? styles.stack : styles.row, row.hasChip && styles.overNeighbours]}>
       <AppText
         type="label"
         tone="inkQuiet"
@@ -57,7 +61,7 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
       <View
         testID={row.hasChip ? undefined : `output-${key}`}
         accessible={!row.hasChip}
-        style={styles.reading}
+        style={[styles.reading, isTall && styles.tallReading]}
       >
         <AppText
           testID={row.hasChip ? `output-${key}` : undefined}
@@ -72,7 +76,7 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
             testID={`result-unit-${key}`}
             {...row.unit}
             surface="bare"
-            style={[styles.chip, unitCell]}
+            style={[styles.chip, !isTall && !isStacked && styles.reaching, unitCell]}
           />
         ) : (
           <AppText tone="inkQuiet" style={unitCell}>
@@ -88,7 +92,7 @@ export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
         testID={row.isFirstEstimate ? 'result-likely' : `likely-${key}`}
         type="label"
         tone="inkQuiet"
-        style={styles.likely}
+        style={[styles.likely, isTall && styles.raised]}
         text={({ outputs }) => outputs[index]?.likely}
       />
     </View>
@@ -103,11 +107,11 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: GAP.tight,
   },
+  overNeighbours: { zIndex: 1 },
   stack: { marginBottom: GAP.tight },
   name: { flexGrow: 1, flexShrink: 1 },
-  // Two chips can be neighbours, so every row is as tall as one.
   reading: {
-    minHeight: TARGET.least,
+    minHeight: ROW_HEIGHT,
     alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -115,7 +119,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: GAP.hair,
   },
+  tallReading: { minHeight: TARGET.least },
   number: { flexShrink: 1, maxWidth: '100%' },
   chip: { minWidth: TARGET.least, justifyContent: 'flex-start', paddingLeft: GAP.hair, paddingRight: 0 },
-  likely: { width: '100%', marginTop: -GAP.snug, marginBottom: GAP.hair, pointerEvents: 'none' },
+  reaching: { marginVertical: (ROW_HEIGHT - TARGET.least) / 2 },
+  likely: { width: '100%', marginBottom: GAP.hair, pointerEvents: 'none' },
+  raised: { marginTop: -GAP.snug },
 });

@@ -19,17 +19,23 @@ function widthOfUnits({ outputs, result }: OpenTool): number {
   return Math.max(TARGET.least, ...widths);
 }
 
+function hasChipsTogether({ result: { rows } }: OpenTool): boolean {
+  const chips = rows.slice(1).map((row) => ownsUnitChip(row, rows));
+  return chips.some((hasChip, at) => hasChip && chips[at + 1]);
+}
+
 /** Every output but the first. */
 export function OutputRows(): ReactElement | null {
-  const { keys, unitWidth } = useOpenTool((open) => ({
+  const { keys, ...layout } = useOpenTool((open) => ({
     keys: open.result.rows.slice(1).map(({ key }) => key),
     unitWidth: widthOfUnits(open),
+    isRoomy: hasChipsTogether(open),
   }));
   if (keys.length === 0) return null;
   return (
     <View>
       {keys.map((key, at) => (
-        <OutputRow key={key} index={at + 1} unitWidth={unitWidth} />
+        <OutputRow key={key} index={at + 1} {...layout} />
       ))}
     </View>
   );
