@@ -141,6 +141,6 @@ export function clearAnalysis(tool: ToolDef): void {
 export function handOver(from: ToolDef, delivery: Delivery): void {
   const [first = from, ...others] = delivery.to;
   const [text, shownOn] =
-    others.length > 0 ? [`Sent to ${delivery.to.length} tools`, from] : [`Sent from ${from.name}`, first];
+    others.length > 0 ? [`Sent to ${delivery.to.length} tools`, from] : [`Sent to ${first.name}`, first];
   changeWithUndo(text, shownOn, delivery.to, (tool) => receive(valuesOf(tool), parcelsFor(tool, delivery)));
 }

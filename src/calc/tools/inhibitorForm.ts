@@ -44,7 +44,7 @@ export const WATER_INPUTS = [
     ...FROM_GAS,
     whenEmpty: 'Same as the line',
   }),
-  input('water', 'Free water, besides what condenses', 'waterRate', 0, FROM_GAS),
+  input('water', 'Free water in the line', 'waterRate', 0, FROM_GAS),
   input('water', 'All the water, with what condenses', 'waterRate', 0, {
     shownFor: { waterFrom: 'rate' },
     excludesMin: true,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { Sheet } from '@/components/Sheet';
@@ -12,6 +12,7 @@ import { describeDeliveries } from '@/format/handOffText';
 import { faultText } from '@/format/statusText';
 import { openTool } from '@/lib/navigation';
 import { handOver, valuesOf } from '@/state/inputs';
+import { GAP } from '@/theme/metrics';
 
 export interface Offer {
   from: ToolDef;
@@ -39,7 +40,7 @@ function Destination({ delivery, onSend }: { delivery: Delivery; onSend: () => v
   );
 }
 
-/** The sender's flags and the values to be sent, above destinations that stay in view. */
+/** The sender's flags and the values to be sent, under the destinations, which so need no scrolling. */
 export function HandOffSheet({
   from,
   result,
@@ -73,7 +74,7 @@ export function HandOffSheet({
         <FlagBanner key={heading} compact testID="send-flag" heading={heading} />
       ))}
       {deliveries.length === 0 && <AppText tone="faultInk">Nothing to send. {faultText(result)}</AppText>}
-      <View testID="send-values">
+      <View testID="send-values" style={styles.values}>
         {lines.map(({ text, details }) => (
           <View key={text}>
             <AppText>{text}</AppText>
@@ -88,3 +89,5 @@ export function HandOffSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ values: { gap: GAP.hair } });
