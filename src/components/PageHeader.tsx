@@ -6,6 +6,7 @@ import { goBack } from '@/lib/navigation';
 import { COLUMN, GAP } from '@/theme/metrics';
 import { RoundButton } from './ActionButton';
 import { AppText } from './AppText';
+import { ReadingsHost } from './inputs/Readings';
 
 interface Props {
   title: string;
@@ -27,6 +28,7 @@ export function PageHeader({ title, group }: Props): ReactElement {
           {title}
         </AppText>
       </View>
+      <ReadingsHost />
     </View>
   );
 }

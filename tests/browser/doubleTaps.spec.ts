@@ -117,6 +117,29 @@ test('a control with two states takes a double tap as one, and a longer cycle ta
   await app.reads('unit-pressure', /^kPag/);
 });
 
+for (const [keys, name] of [
+  ['800', 'Keep 800 psia'],
+  ['1,200', '1200 psia'],
+] as const) {
+  test(`"${name}" appears where no control was`, async ({ app, page }) => {
+    await app.launch('/tool/linefill');
+    const controls = await page
+      .locator('input, [role=button]')
+      .evaluateAll((all) => all.map((control) => control.getBoundingClientRect().toJSON()));
+    await app.tapId('input-pressure');
+    await app.keys(keys);
+    await app.tapId('unit-pressure');
+    const { x, y, width, height } = await boxOf(page.getByRole('button', { name }));
+    expect(
+      controls.filter(
+        ({ left, right, top, bottom }) => left < x + width && right > x && top < y + height && bottom > y,
+      ),
+    ).toEqual([]);
+    await app.tap(name);
+    await app.holds('input-pressure', keys.replace(',', ''));
+  });
+}
+
 test('two cells from the clipboard are refused, and a number grouped by a space is not', async ({
   app,
   page,

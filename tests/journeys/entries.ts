@@ -34,6 +34,22 @@ export const entries: Journeys = {
     await app.seesNo(/^Keep /);
   },
 
+  'an offer stays on its own screen, and ends when another field is typed in': async (app) => {
+    await app.launch('/tool/converter');
+    await type(app, { pressure: '1,200' });
+    await app.tap('Atmosphere: 14.696 psia');
+    await app.seesNo('1200 psig');
+    await tapEach(app, 'Back', '1.2 psig');
+    await app.holds('input-pressure', '1.2');
+    await app.launch('/tool/vessel');
+    await type(app, { diameter: '48' });
+    await app.tapId('unit-diameter');
+    await app.tapId('input-length');
+    await app.sees('Keep 48 in');
+    await app.keys('9');
+    await app.seesNo(/^Keep /);
+  },
+
   'an atmosphere typed under the wrong unit can be kept': async (app) => {
     await app.launch('/settings');
     await type(app, { atmosphere: '93' });

@@ -6,12 +6,14 @@ import { Icon } from '../Icon';
 
 interface Props {
   text: string;
+  /** A few quiet words at the end of the line. */
+  aside?: string;
   isError?: boolean;
   testID?: string;
 }
 
 /** A hint or an error under a field. */
-export function FieldMessage({ text, isError, testID }: Props): ReactElement {
+export function FieldMessage({ text, aside, isError, testID }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {isError && <Icon name="alert-circle" tone="faultInk" size="medium" />}
@@ -23,6 +25,11 @@ export function FieldMessage({ text, isError, testID }: Props): ReactElement {
       >
         {text}
       </AppText>
+      {aside && (
+        <AppText type="compact" tone="inkQuiet" style={styles.aside}>
+          {aside}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -30,4 +37,5 @@ export function FieldMessage({ text, isError, testID }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight, paddingHorizontal: GAP.tight },
   text: { flex: 1 },
+  aside: { maxWidth: '45%' },
 });

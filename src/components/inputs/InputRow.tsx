@@ -1,13 +1,11 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { isMinus } from '@/calc/parseNumber';
-import { withUnit } from '@/format/display';
-import { guardTaps } from '@/lib/tapGuard';
 import { GAP } from '@/theme/metrics';
-import { ActionButton, ButtonRow } from '../ActionButton';
 import { FieldMessage } from './FieldMessage';
 import { InputKeys } from './InputKeys';
 import { NumberBox } from './NumberBox';
+import { Readings } from './Readings';
 import { useEntryKeys, type EditedEntry } from './useEntryKeys';
 import type { FieldFocus } from './useFieldFocus';
 
@@ -66,39 +64,28 @@ export function InputRow(props: InputRowProps): ReactElement {
           />
         )}
       </View>
-      {error && <FieldMessage testID={`error-${input.key}`} text={error} isError />}
-      {alternatives && <Readings texts={alternatives} unitLabel={unitLabel} onPick={pickReading} />}
+      {error && (
+        <FieldMessage
+          testID={`error-${input.key}`}
+          text={error}
+          aside={alternatives && 'Choose at the top'}
+          isError
+        />
+      )}
+      {alternatives && (
+        <Readings label={input.label} texts={alternatives} unitLabel={unitLabel} onPick={pickReading} />
+      )}
       {unconverted && (
-        <Readings verb="Keep " texts={[unconverted]} unitLabel={unitLabel} onPick={pickReading} />
+        <Readings
+          label={input.label}
+          verb="Keep "
+          texts={[unconverted]}
+          unitLabel={unitLabel}
+          onPick={pickReading}
+        />
       )}
       {input.hint && <FieldMessage text={input.hint} />}
     </View>
-  );
-}
-
-interface ReadingsProps {
-  verb?: string;
-  texts: readonly string[];
-  unitLabel: string;
-  onPick: (text: string) => void;
-}
-
-/** What the operator may have meant. A pick removes the buttons, and the next row takes their place. */
-function Readings({ verb = '', texts, unitLabel, onPick }: ReadingsProps): ReactElement {
-  return (
-    <ButtonRow>
-      {texts.map((text) => (
-        <ActionButton
-          key={text}
-          label={verb + withUnit(text.trim(), unitLabel)}
-          surface="tonal"
-          onPress={() => {
-            guardTaps();
-            onPick(text);
-          }}
-        />
-      ))}
-    </ButtonRow>
   );
 }
 

@@ -4,6 +4,7 @@ import { stepUnit } from '@/calc';
 import type { Visit } from '@/calc/visit';
 import type { Entry, InputDef, ToolValues } from '@/domain/toolDef';
 import type { UnitContext } from '@/domain/units';
+import { useOpenVisit } from './openVisit';
 import { useVisit, type BoxKeys } from './useVisit';
 
 export interface EditedEntry extends Pick<Entry, 'value' | 'unit'> {
@@ -49,6 +50,9 @@ export function useEntryKeys(
   };
   const [visit, keys] = useVisit(field, value, setText);
   const isInDoubt = conversion?.isInDoubt && conversion.to.value === value && conversion.to.unit === unit;
+  // Typing in another field settles the doubt.
+  const hasMovedOn = useOpenVisit((open) => isInDoubt && !visit && open.visit?.phase === 'adding');
+  if (hasMovedOn && conversion) setConversion({ ...conversion, isInDoubt: false });
 
   return {
     visit,
