@@ -117,6 +117,13 @@ test('a control with two states takes a double tap as one, and a longer cycle ta
   await app.reads('unit-pressure', /^kPag/);
 });
 
+test('a result’s chip with two units takes a double tap as one', async ({ app, page }) => {
+  await app.launch('/tool/expander');
+  const chip = page.getByLabel(/change the unit of Outlet temperature/);
+  await doubleTap(page, chip);
+  await expect(chip).toHaveText(/^°C/);
+});
+
 for (const [keys, name] of [
   ['800', 'Keep 800 psia'],
   ['1,200', '1200 psia'],

@@ -13,7 +13,7 @@ interface Props extends Pick<TouchProps, 'surface' | 'style'> {
   unitLabel: string;
   onPress: () => void;
   /** How many units it steps through. */
-  unitCount?: number;
+  unitCount: number;
   /** Opens a list, instead of stepping to the next unit. */
   opensPicker?: boolean;
   testID: string;
