@@ -113,6 +113,8 @@ export const visits: Journeys = {
     await work(app, '±', 'temperature');
     await app.holds('input-temperature', '-');
     await app.lacks('error-temperature');
+    await app.lacks('result-error');
+    await app.reads('result-value', '—');
     await work(app, 'tap', 'pressure');
     await app.reads('error-temperature', /no digits/);
   },

@@ -8,6 +8,7 @@ import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Panel, Rule } from '../Panel';
 import { ConstraintNote } from './ConstraintNote';
+import { FaultLine } from './FaultLine';
 import { FlagBanner } from './FlagBanner';
 import { LiveLine } from './Live';
 import { MethodsRow } from './MethodsRow';
@@ -68,12 +69,7 @@ export function ResultPanel({ headline, onSummaryLayout, children }: Props): Rea
     <Frame>
       <View style={styles.summary} onLayout={onSummaryLayout}>
         {headline}
-        <LiveLine
-          testID="result-error"
-          type="strong"
-          tone="faultInk"
-          text={({ result }) => faultText(result)}
-        />
+        <FaultLine testID="result-error" type="strong" text={({ result }) => faultText(result)} />
         <LiveLine testID="result-examples" type="label" text={({ result }) => examplesLine(result)} />
         <Flags />
       </View>

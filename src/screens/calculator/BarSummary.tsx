@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { FaultLine } from '@/components/result/FaultLine';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { Live, LiveLine } from '@/components/result/Live';
 import { ESTIMATE_ONLY } from '@/domain/disclaimer';
@@ -61,7 +62,7 @@ export function BarSummary({ isShort }: { isShort: boolean }): ReactElement {
       </View>
       <LiveLine testID="bar-second" type="compactStrong" text={secondOutput} />
       <LiveLine testID="bar-examples" type="compact" tone="inkQuiet" text={countExamples} />
-      <LiveLine type="compactStrong" tone="faultInk" text={faultUnlessFlagged} />
+      <FaultLine type="compactStrong" text={faultUnlessFlagged} />
       <FirstFlag isShort={isShort} />
     </>
   );
