@@ -83,6 +83,8 @@ export interface ChoiceDef {
   /** Shown only while these other options are chosen. */
   shownFor?: Chosen;
   hint?: string;
+  /** Its options do not say what is being chosen, so it shows its label even as a tool's only choice. */
+  labelled?: boolean;
   /** Opens a picker sheet, in place of side-by-side options. */
   picker?: boolean;
   /** Narrows the options by the other choices. `fallback` is always offered. */

@@ -14,6 +14,7 @@ export const INHIBITOR_KEYWORDS = [
 export const WATER_FROM = {
   key: 'waterFrom',
   label: 'Water from',
+  labelled: true,
   defaultOption: 'gas',
   options: [
     { id: 'gas', label: 'Saturated gas' },

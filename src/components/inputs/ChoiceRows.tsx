@@ -32,7 +32,7 @@ function ChoiceRow({ choice }: { choice: ChoiceDef }): ReactElement {
   }));
   const props = { label, options, selected, onSelect: (optionId: string) => pick(tool, key, optionId) };
   // A lone choice is plain from its options, and a picker shows its own label.
-  const needsLabel = !picker && tool.choices?.length !== 1;
+  const needsLabel = choice.labelled ?? (!picker && tool.choices?.length !== 1);
   return (
     <>
       {needsLabel && (

@@ -13,9 +13,8 @@ import { AnalysisTotal } from './AnalysisTotal';
 /** An analysis comes first. Within it, and within the rest, folded fields come last. */
 export function fieldOrder(inputs: readonly InputDef[]): string[] {
   const rankOf = ({ share, folded }: InputDef): number => (share ? 0 : 2) + (folded ? 1 : 0);
-  return [0, 1, 2, 3].flatMap((rank) =>
-    inputs.filter((input) => rankOf(input) === rank).map(({ key }) => key),
-  );
+  const ranked = [0, 1, 2, 3].flatMap((rank) => inputs.filter((input) => rankOf(input) === rank));
+  return [...new Set(ranked.map(({ key }) => key))];
 }
 
 interface GroupProps {
