@@ -1,7 +1,7 @@
 import { ATMOSPHERE_INPUT } from '@/domain/settings';
 import type { Entry } from '@/domain/toolDef';
 import { unitContext } from '@/domain/units';
-import { checkEntry, parseEntry } from './readEntry';
+import { checkEntry, parseEntry } from './checkEntry';
 
 /** Edits in a row that build up one text, or that delete it key by key. */
 export interface Run {

@@ -7,7 +7,7 @@ import { describeFault } from '@/format/fieldErrorText';
 import { inWords } from '@/format/resultText';
 import { assess } from './assess';
 import type { Parsed } from './parseNumber';
-import { checkEntry } from './readEntry';
+import { checkEntry } from './checkEntry';
 import { TOOLS, type ToolId } from './tools';
 
 export function evaluateForm(form: ToolForm): ToolResult {

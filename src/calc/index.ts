@@ -1,6 +1,5 @@
 export { evaluateForm, evaluateTool, readEntry } from './evaluate';
 export { deliveriesFrom } from './handOff';
 export { tankHeight, tankOf } from './methods/tankGeometry';
-export { flipSign } from './parseNumber';
 export { totalsOneHundred } from './readForm';
 export { stepUnit } from './unitChip';

@@ -2,7 +2,7 @@ import { chosenOption, entryOf, isFilled, type ToolForm } from '@/domain/form';
 import type { Assessment } from '@/domain/findings';
 import type { InputDef, InputRule } from '@/domain/toolDef';
 import { unitContext } from '@/domain/units';
-import { checkEntry, type Checked } from './readEntry';
+import { checkEntry, type Checked } from './checkEntry';
 import { exceeds, fallsShort, sameButForRounding } from './tolerance';
 
 export type FormReading = Pick<Assessment, 'inputs' | 'faults' | 'total' | 'context'>;

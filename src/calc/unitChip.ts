@@ -2,7 +2,7 @@ import { unitAfter } from '@/domain/form';
 import type { Entry, InputDef } from '@/domain/toolDef';
 import { fromEngine, toEngine, type UnitContext } from '@/domain/units';
 import { EXACT_FIGURES, toFieldText } from '@/format/number';
-import { parseEntry } from './readEntry';
+import { parseEntry } from './checkEntry';
 
 /**
  * The same quantity in another unit, or null if it cannot be worked out. Text that does not parse is kept, but never
