@@ -48,10 +48,7 @@ export interface LimitFinding {
 }
 
 /** An output that has a likely range. */
-export interface Spread extends Placing {
-  output: string;
-  withError?: (error: number) => number;
-}
+export type Spread = Placing & { output: string; withError?: (error: number) => number };
 
 /** A result in numbers. Its sentences still hold `amount()` figures. */
 export interface Assessment extends Pick<
