@@ -1,12 +1,12 @@
 import range from 'lodash/range';
 import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
-import { cornersAround, likelyRange, type Interval, type LikelyFit } from '@/domain/likelyFit';
+import { cornersAround, likelyRange, type Interval, type LikelyFit, type Position } from '@/domain/likelyFit';
 import type { Point } from './points';
 
-export interface FitPlan {
+export interface FitPlan<Axis extends PropertyKey = string> {
   /** For each quantity that the tool places a case by, the grid's values. */
-  knots: number[][];
+  knots: Record<Axis, number[]>;
   /** The share of errors left out at each end. */
   tail: number;
   /** Added each way, in °F or as a share of the estimate, for gases unlike the table's. */
@@ -16,7 +16,9 @@ export interface FitPlan {
 /** An unflagged answer, with the error that would turn it into its reference. */
 interface Miss {
   point: Point;
-  at: readonly number[];
+  at: Position;
+  /** Its likely range under a fit. */
+  rangeBy: (fit: LikelyFit) => Interval;
   error: number;
 }
 
@@ -31,7 +33,11 @@ function missesOf(points: readonly Point[], isRatio: boolean): Miss[] {
   return points.flatMap((point) => {
     const { isFlagged, estimate, reference, placing } = point;
     if (isFlagged || estimate === null || !placing) return [];
-    return { point, at: placing.at, error: isRatio ? reference / estimate : reference - estimate };
+    const { at, withError } = placing;
+    // A range may be built around another figure than the estimate.
+    const centre = withError?.(isRatio ? 1 : 0) ?? estimate;
+    const error = isRatio ? reference / centre : reference - centre;
+    return { point, at, error, rangeBy: (fit: LikelyFit) => likelyRange(fit, at, estimate, withError) };
   });
 }
 
@@ -51,7 +57,7 @@ function bounds(near: { error: number; share: number }[], tail: number): Interva
 }
 
 function fitTo(misses: readonly Miss[], { knots, tail, allowance }: FitPlan, isRatio: boolean): LikelyFit {
-  const size = knots.reduce((count, axis) => count * axis.length, 1);
+  const size = Object.values(knots).reduce((count, axis) => count * axis.length, 1);
   const near = Array.from({ length: size }, (): { error: number; share: number }[] => []);
   // A share is squared, so that a corner follows the rows nearest to it.
   for (const { at, error } of misses) {
@@ -85,9 +91,10 @@ export function fitAndJudge(
   const verdicts = range(FOLDS).flatMap((fold) => {
     const isUnseen = (_: Miss, row: number): boolean => row % FOLDS === fold;
     const fit = fitTo(reject(misses, isUnseen), plan, isRatio);
-    return misses.filter(isUnseen).map(({ point, at, error }): [Point, Verdict] => {
-      const { low, high } = likelyRange(fit, at, isRatio ? 1 : 0);
-      return [point, { isHeld: error >= low && error <= high, width: (isRatio ? 100 : 1) * (high - low) }];
+    return misses.filter(isUnseen).map(({ point, rangeBy }): [Point, Verdict] => {
+      const { low, high } = rangeBy(fit);
+      const width = (high - low) * (isRatio ? 100 / Number(point.estimate) : 1);
+      return [point, { isHeld: point.reference >= low && point.reference <= high, width }];
     });
   });
   return { fit: fitTo(misses, plan, isRatio), verdicts };

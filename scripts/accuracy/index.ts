@@ -4,13 +4,16 @@ import { parseArgs } from 'node:util';
 import mapValues from 'lodash/mapValues';
 import { format, resolveConfig } from 'prettier';
 import { findStudy, type FitId, type StudyId } from '@/domain/studies';
+import { ESTIMATES } from './comparisons';
 import { coverageOf, holdingOf, holdsTooFew } from './coverage';
 import { fitAndJudge } from './fit';
 import { FIT_PLANS } from './fitPlans';
-import { coverageTable, figuresTable } from './markdown';
+import { coverageTable, figuresTable, jobsTable } from './markdown';
+import { largestStep } from './methodStep';
+import { overreaches } from './reach';
 import { missedTargets, rounded, score } from './score';
+import { LEAST_JOB_PERCENT, jobShares } from './shiftJobs';
 import { runTrials } from './trials';
-import { WIDE_TABLES, type WideName } from './wideTables';
 
 const FIGURES_FILE = 'src/domain/studyFigures.json';
 const FITS_FILE = 'src/domain/likelyFits.json';
@@ -27,8 +30,19 @@ async function main(): Promise<void> {
     fitAndJudge(trials[id as FitId].points, plan, findStudy(id as FitId).measure === 'percent'),
   );
   const verdicts = new Map(Object.values(fitted).flatMap((each) => each.verdicts));
-  const coverage = Object.keys(WIDE_TABLES).map((name) => coverageOf(name as WideName, verdicts));
-  const faults = coverage.flatMap((table) => table.faults.map((fault) => `${table.name}: ${fault}.`));
+  const coverage = Object.values(ESTIMATES).flatMap((estimate) => coverageOf(estimate, verdicts));
+  const jobs = jobShares();
+  const step = largestStep();
+  const faults = [
+    ...coverage.flatMap(({ table, faults }) => faults.map((fault) => `${table}: ${fault}.`)),
+    ...Object.entries(ESTIMATES).flatMap(([name, estimate]) =>
+      overreaches(estimate).map((fault) => `${name}: ${fault}.`),
+    ),
+    ...jobs
+      .filter(({ percent }) => percent < LEAST_JOB_PERCENT)
+      .map(({ name }) => `${name}: too few cases get a likely range.`),
+    ...step.faults,
+  ];
 
   const studies = Object.entries(trials).map(([id, trial]) => {
     const { subject, measure } = findStudy(id as StudyId);
@@ -45,7 +59,12 @@ async function main(): Promise<void> {
       figures: { ...rounded({ ...figures, width }), heldPercent: heldPercent && Math.floor(heldPercent) },
     };
   });
-  const blocks = { coverage: coverageTable(coverage), figures: figuresTable(studies) };
+  const blocks = {
+    coverage: coverageTable(coverage),
+    jobs: jobsTable(jobs),
+    step: step.summary,
+    figures: figuresTable(studies),
+  };
   console.log(Object.values(blocks).join('\n\n'));
 
   const files = {

@@ -5,7 +5,7 @@ import { run } from '@tests/support/run';
 import { runMethod } from '@tests/support/runMethod';
 import type { Row } from '../../reference/table';
 import { pointOf, type Point } from './points';
-import type { Comparison } from './wideTables';
+import type { Comparison } from './comparisons';
 
 const NO_LINE = { waterFrom: 'rate', water: 1, pressure: '', flow: '', lean: 100 };
 

@@ -1,6 +1,7 @@
 import type { Study, StudyFigures } from '@/domain/studies';
 import { upToFigures } from '@/format/number';
 import type { Coverage } from './coverage';
+import type { JobShare } from './shiftJobs';
 
 export interface Scored {
   subject: string;
@@ -37,15 +38,31 @@ export function figuresTable(studies: Scored[]): string {
   );
 }
 
+const against = (value: number, unit: string, most: number | undefined): string =>
+  `${value.toFixed(1)} ${unit}${most === undefined ? '' : ` (${most})`}`;
+
 export function coverageTable(tables: Coverage[]): string {
   return table(
-    ['Table', 'Rows', 'Held', 'Mean width (at most)', 'Range-flagged (at most)'],
-    tables.map(({ name, unit, rows, heldPercent, width, maxWidth, flaggedPercent, maxFlaggedPercent }) => [
+    ['Table', 'Rows', 'Held', 'Mean error', 'Mean width', 'No range'],
+    tables.map(({ table: name, targets, unit, rows, heldPercent, meanError, width, noRange }) => [
       `\`${name}\``,
       rows,
       `${heldPercent.toFixed(1)} %`,
-      `${width.toFixed(1)} ${unit} (${maxWidth})`,
-      `${flaggedPercent.toFixed(1)} % (${maxFlaggedPercent})`,
+      against(meanError, unit, targets.meanError),
+      against(width, unit, targets.width),
+      against(noRange, '%', targets.noRange),
+    ]),
+  );
+}
+
+export function jobsTable(jobs: JobShare[]): string {
+  return table(
+    ['Job', 'Conditions, in psig and °F', 'Gravity', 'With a range'],
+    jobs.map(({ name, conditions, gravity, percent }) => [
+      name,
+      conditions,
+      gravity,
+      `${percent.toFixed(1)} %`,
     ]),
   );
 }

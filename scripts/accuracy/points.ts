@@ -1,9 +1,10 @@
+import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import { assess } from '@/calc/assess';
-import type { Placing } from '@/domain/studies';
+import type { Spread } from '@/domain/findings';
 import { formOf, type Fields } from '@tests/support/run';
 import { readTable, type Row } from '../../reference/table';
-import { fieldsOf, WIDE_TABLES, type Comparison, type WideName } from './wideTables';
+import { fieldsOf, type Comparison, type Estimate } from './comparisons';
 
 /** The engine's answer beside a reference answer. */
 export interface Point {
@@ -13,7 +14,7 @@ export interface Point {
   reference: number;
   ruleOfThumb?: number;
   /** Where it falls in the fit of a likely range. */
-  placing?: Placing;
+  placing?: Spread;
 }
 
 export function pointOf(comparison: Comparison, row: Row, more?: Fields): Point {
@@ -28,7 +29,11 @@ export function pointOf(comparison: Comparison, row: Row, more?: Fields): Point 
   };
 }
 
-/** The same objects each time, so that a table can look up how its points fared in a fit. */
-export const widePoints = memoize((name: WideName): Point[] =>
-  readTable(`wide/${name}`).map((row) => pointOf(WIDE_TABLES[name], row)),
+export function tablePoints(comparison: Comparison, table: string): Point[] {
+  return readTable(table).map((row) => pointOf(comparison, row));
+}
+
+/** By table. They are the same objects each time, so that a table can look up how its points fared in a fit. */
+export const pointsByTable = memoize((estimate: Estimate): Record<string, Point[]> =>
+  mapValues(estimate.tables, (_, table) => tablePoints(estimate, table)),
 );

@@ -4,16 +4,16 @@ import { deepMethanolPoints, hammerschmidtPoints } from './inhibitorPoints';
 import { figuresTable, type Scored } from './markdown';
 import { pointOf, type Point } from './points';
 import { rounded, score } from './score';
-import { WIDE_TABLES, type Comparison } from './wideTables';
+import { ESTIMATES, type Comparison } from './comparisons';
 
 const [folder] = process.argv.slice(2);
 if (!folder) throw new Error('Usage: npm run accuracy:published -- <folder>');
 
 const BLOWDOWN: Comparison = {
-  ...WIDE_TABLES.blowdown,
+  ...ESTIMATES.blowdown,
   reference: 'measured_s',
   columns: {
-    ...WIDE_TABLES.blowdown.columns,
+    ...ESTIMATES.blowdown.columns,
     p1: 'p0_psia',
     t1: 't0_F',
     back: 'back_psia',
@@ -28,10 +28,19 @@ function scored(subject: string, measure: Scored['measure'], points: Point[]): S
 }
 
 const hydrates = (name: string): Point[] =>
-  readTable(name, folder).map((row) => pointOf(WIDE_TABLES.hydrate, row));
+  readTable(name, folder).map((row) => pointOf(ESTIMATES.hydrate, row));
 const inhibitors = readTable('inhibitor_measured', folder);
 const blowdown = readTable('blowdown_measured', folder).map((row) => pointOf(BLOWDOWN, row));
-const ignoringFlags = (point: Point): Point => ({ ...point, isFlagged: false });
+
+/** The errors of every point, beside the share that is really flagged. */
+function countingFlagged(subject: string, points: Point[]): Scored {
+  const errors = score(
+    points.map((point) => ({ ...point, isFlagged: false })),
+    'percent',
+  );
+  const { flaggedPercent } = score(points, 'percent');
+  return { subject, measure: 'percent', figures: rounded({ ...errors, flaggedPercent }) };
+}
 
 console.log(
   figuresTable([
@@ -41,6 +50,6 @@ console.log(
     scored('Methanol by Nielsen–Bucklin, measured', 'difference', deepMethanolPoints(inhibitors)),
     scored('Glycol, measured', 'difference', hammerschmidtPoints(inhibitors, 'EG')),
     scored('Isothermal blowdown, measured', 'percent', blowdown),
-    scored('The same, counting flagged points too', 'percent', blowdown.map(ignoringFlags)),
+    countingFlagged('The same, counting flagged points too', blowdown),
   ]),
 );

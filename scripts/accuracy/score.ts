@@ -29,13 +29,7 @@ export function rounded({ points, flaggedPercent, ...errors }: StudyFigures): St
   return { points, flaggedPercent: Math.round(flaggedPercent), ...Object.fromEntries(entries) };
 }
 
-export function missedTargets(
-  { band, maxMean = Infinity }: Trial,
-  { lowest, highest, mean }: StudyFigures,
-): string[] {
+export function missedTargets({ band }: Trial, { lowest, highest }: StudyFigures): string[] {
   const [least, most] = band ?? [-Infinity, Infinity];
-  return [
-    ...(lowest >= least && highest <= most ? [] : [`an unflagged error is outside ${least} to ${most}`]),
-    ...(mean <= maxMean ? [] : [`the mean error is over ${maxMean}`]),
-  ];
+  return lowest >= least && highest <= most ? [] : [`an unflagged error is outside ${least} to ${most}`];
 }

@@ -7,14 +7,13 @@ import {
   vapourLossPoint,
   waterPoint,
 } from './inhibitorPoints';
-import { pointOf, widePoints, type Point } from './points';
-import { WIDE_TABLES, type Comparison } from './wideTables';
+import { pointOf, pointsByTable, tablePoints, type Point } from './points';
+import { ESTIMATES, type Comparison, type Estimate } from './comparisons';
 
 export interface Trial {
   points: Point[];
   /** No unflagged error may fall outside this. */
   band?: readonly [number, number];
-  maxMean?: number;
 }
 
 const PROPANE: Comparison = {
@@ -23,6 +22,12 @@ const PROPANE: Comparison = {
   reference: 'ref_circulation_lb_h',
   columns: { evaporator: 't_evap_F', liquid: 't_liquid_F' },
 };
+
+const pointsOf = (estimate: Estimate): Point[] => Object.values(pointsByTable(estimate)).flat();
+
+/** The same rows, put to the tool in another way. */
+const variedPoints = (estimate: Estimate, change: Partial<Comparison>): Point[] =>
+  Object.keys(estimate.tables).flatMap((table) => tablePoints({ ...estimate, ...change }, table));
 
 const placedIn = (fit: FitId, points: Point[]): Trial => ({
   points: points.filter(({ placing }) => placing?.fit === fit),
@@ -36,10 +41,10 @@ export function runTrials(): Record<StudyId, Trial> {
     band: [-5, 5],
   });
   const water = readTable('water');
-  const analyses = [...widePoints('z_analysis'), ...widePoints('z_blends')];
+  const analyses = [...pointsOf(ESTIMATES.zAnalysis), ...pointsOf(ESTIMATES.zBlends)];
 
   return {
-    hydrate: { points: widePoints('hydrate') },
+    hydrate: { points: pointsOf(ESTIMATES.hydrate) },
     methanol: inhibitor('methanol'),
     glycol: inhibitor('MEG'),
     deepMethanol: { points: deepMethanolPoints(inhibitors), band: [-5, 5] },
@@ -47,24 +52,22 @@ export function runTrials(): Record<StudyId, Trial> {
     dose: { points: readTable('dose').map(dosePoint), band: [-10, Infinity] },
     water: { points: water.map(waterPoint) },
     coldWater: { points: water.filter((row) => row.number('t_f') < 60).map(waterPoint) },
-    letdown: { points: widePoints('letdown') },
-    expander: { points: widePoints('expander') },
-    blowdownIsothermal: { points: widePoints('blowdown') },
-    blowdownAdiabatic: {
-      points: readTable('wide/blowdown').map((row) =>
-        pointOf(WIDE_TABLES.blowdown, row, { mode: 'adiabatic' }),
-      ),
-    },
-    pipeline: { points: widePoints('pipeline'), maxMean: 5 },
+    letdown: placedIn('letdown', pointsOf(ESTIMATES.letdown)),
+    letdownFlash: placedIn('letdownFlash', pointsOf(ESTIMATES.letdown)),
+    expander: { points: pointsOf(ESTIMATES.expander) },
+    expanderFlash: { points: variedPoints(ESTIMATES.expander, { output: 'realT2' }) },
+    blowdownIsothermal: { points: pointsOf(ESTIMATES.blowdown) },
+    blowdownAdiabatic: { points: variedPoints(ESTIMATES.blowdown, { fixed: { mode: 'adiabatic' } }) },
+    pipeline: { points: pointsOf(ESTIMATES.pipeline) },
     propane: {
       points: readTable('propane').map((row) =>
         pointOf(PROPANE, row, { duty: row.number('duty_btu_h') / 1e6 }),
       ),
       band: [-0.5, 0.5],
     },
-    chiller: { points: widePoints('chiller') },
+    chiller: { points: pointsOf(ESTIMATES.chiller) },
     zKareem: placedIn('zKareem', analyses),
     zVirial: placedIn('zVirial', analyses),
-    zGravity: { points: widePoints('z_gravity') },
+    zGravity: { points: pointsOf(ESTIMATES.zGravity) },
   };
 }

@@ -3,8 +3,9 @@ import type { Placing } from '@/domain/studies';
 import { isNaturalGas } from './declare/ranges';
 import { kareemZ } from './methods/kareemZ';
 import { sutton, type GravityState } from './methods/sutton';
-import { suitsVirial, virialZ } from './methods/virialZ';
+import { virialZ } from './methods/virialZ';
 import type { ReducedState } from './physics';
+import { pickZ } from './pickZ';
 
 interface Fluid extends ReducedState {
   /** Null where only the gravity is known. */
@@ -19,7 +20,7 @@ interface Fields<Field> {
   temperature: Field;
 }
 
-/** The virial equation for low pressure and vapours, and Kareem for the rest. Z is NaN where there is none. */
+/** Runs the method that `pickZ` picks. Z is NaN where there is none. */
 export function chooseZ<Field extends string>(
   { apply, refuse }: MethodWork<Field>,
   fluid: Fluid,
@@ -27,7 +28,7 @@ export function chooseZ<Field extends string>(
 ): { z: number; method: MethodDef } {
   const { tpr, ppr } = fluid;
   const omega = fluid.omega ?? 0;
-  if (suitsVirial(tpr, ppr, omega)) {
+  if (pickZ(tpr, ppr, omega).isVirial) {
     return {
       z: apply(virialZ, { ...fluid, omega }, { z: pressure, liquidTpr: temperature }).z,
       method: virialZ,
@@ -62,4 +63,4 @@ export function zFromGravity<Field extends string>(
   ).z;
 }
 
-export const gravityZPlacing = (z: number, sg: number): Placing => ({ fit: 'zGravity', at: [z, sg] });
+export const gravityZPlacing = (z: number, sg: number): Placing => ({ fit: 'zGravity', at: { z, sg } });

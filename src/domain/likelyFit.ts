@@ -8,19 +8,19 @@ export interface LikelyFit {
   /** The error is reference ÷ estimate. Otherwise it is reference − estimate, in °F. */
   isRatio: boolean;
   /** For each quantity, the grid's values in rising order. */
-  knots: readonly (readonly number[])[];
+  knots: Readonly<Record<string, readonly number[]>>;
   /** At each corner of the grid, the last quantity changing fastest. */
   low: readonly number[];
   high: readonly number[];
 }
 
+/** A case's value of each of those quantities. */
+export type Position = Readonly<Record<string, number>>;
+
 /** The corners of the grid around a case, each with its share. They add up to 1, and change with no jump. */
-export function cornersAround(
-  knots: LikelyFit['knots'],
-  at: readonly number[],
-): { index: number; share: number }[] {
+export function cornersAround(knots: LikelyFit['knots'], at: Position): { index: number; share: number }[] {
   let corners = [{ index: 0, share: 1 }];
-  knots.forEach((axis, quantity) => {
+  for (const [quantity, axis] of Object.entries(knots)) {
     const value = at[quantity] ?? NaN;
     const next = axis.findIndex((knot) => knot > value);
     const upper = next < 0 ? axis.length - 1 : Math.max(1, next);
@@ -30,11 +30,11 @@ export function cornersAround(
       { index: index * axis.length + upper - 1, share: share * (1 - along) },
       { index: index * axis.length + upper, share: share * along },
     ]);
-  });
+  }
   return corners;
 }
 
-function likelyError({ knots, low, high }: LikelyFit, at: readonly number[]): Interval {
+function likelyError({ knots, low, high }: LikelyFit, at: Position): Interval {
   const error = { low: 0, high: 0 };
   for (const { index, share } of cornersAround(knots, at)) {
     error.low += share * (low[index] ?? NaN);
@@ -46,7 +46,7 @@ function likelyError({ knots, low, high }: LikelyFit, at: readonly number[]): In
 /** The range that a case's errors give. It always holds the estimate itself. */
 export function likelyRange(
   fit: LikelyFit,
-  at: readonly number[],
+  at: Position,
   estimate: number,
   withError?: (error: number) => number,
 ): Interval {

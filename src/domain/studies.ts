@@ -50,6 +50,17 @@ const blowdownStudy = (subject: string): Study => ({
   measure: 'percent',
 });
 
+const letdownStudy = {
+  against: 'CoolProp 7.1.0 at constant enthalpy, with condensation',
+  measure: 'difference',
+  ruleOfThumb: '7 °F per 100 psi',
+} as const;
+
+const expanderStudy = {
+  against: 'CoolProp 7.1.0, real gas with condensation',
+  measure: 'difference',
+} as const;
+
 const STUDIES = {
   hydrate: {
     subject: 'Hydrate temperature',
@@ -73,17 +84,10 @@ const STUDIES = {
     against: 'a 24-cell isothermal flow model with wall friction',
     measure: 'percent',
   },
-  letdown: {
-    subject: 'Letdown outlet temperature',
-    against: 'CoolProp 7.1.0 at constant enthalpy, with condensation',
-    measure: 'difference',
-    ruleOfThumb: '7 °F per 100 psi',
-  },
-  expander: {
-    subject: 'Expander outlet temperature',
-    against: 'CoolProp 7.1.0, real gas with condensation',
-    measure: 'difference',
-  },
+  letdown: { ...letdownStudy, subject: 'Letdown outlet, by the JT coefficient' },
+  letdownFlash: { ...letdownStudy, subject: 'Letdown outlet, by the flash' },
+  expander: { ...expanderStudy, subject: 'Expander outlet, by the ideal-gas formula' },
+  expanderFlash: { ...expanderStudy, subject: 'Expander outlet, by the flash' },
   blowdownIsothermal: blowdownStudy('Isothermal blowdown time'),
   blowdownAdiabatic: blowdownStudy('Adiabatic blowdown time'),
   propane: { subject: 'Propane circulation', against: 'CoolProp 7.1.0', measure: 'percent' },
@@ -108,8 +112,8 @@ export type FitId = keyof typeof fits;
 
 export const LIKELY_FITS: Record<FitId, LikelyFit> = fits;
 
+/** The quantities by which a fit places a case. */
+export type AxisOf<Id extends FitId> = keyof (typeof fits)[Id]['knots'];
+
 /** Where a case falls in one of those tables. */
-export interface Placing {
-  fit: FitId;
-  at: readonly number[];
-}
+export type Placing = { [Id in FitId]: { fit: Id; at: Record<AxisOf<Id>, number> } }[FitId];

@@ -8,14 +8,6 @@ export function between(low: number, high: number): fc.Arbitrary<number> {
   return fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((step) => low + ((high - low) * step) / 1e6);
 }
 
-/** Ordinary sales gas, and an ordinary line of it. */
-export const ordinaryGas = { sg: between(0.58, 0.75) };
-export const ordinaryLine = fc.record({
-  ...ordinaryGas,
-  pressure: between(0, 1200),
-  temperature: between(40, 140),
-});
-
 export const anySettings: fc.Arbitrary<CalcSettings> = fc.record({
   unitSystem: fc.constantFrom(...UNIT_SYSTEMS),
   stdCondition: fc.constantFrom(...STD_CONDITIONS),

@@ -1,3 +1,4 @@
+import { paraffinVapourPressure } from '@/calc/liquidSigns';
 import type { Fields } from './run';
 import type { RangeCase } from './testRanges';
 
@@ -31,6 +32,13 @@ export function typedZCases(pressure: string, temperature: string): RangeCase[] 
       (gap: number) => state(estimate * (1 - gap / 100), 0.65, 0.1 * suttonPpc(0.65), 1.4),
     ],
     ['checked liquidTpr from 1.05', (tpr: number) => state(0.9, 1.5, 800, tpr)],
+    [
+      'checked condensing to 1.05',
+      (share: number) => ({
+        ...state(0.9, 1.52, share * paraffinVapourPressure(1.52, 80), 1),
+        [temperature]: 80,
+      }),
+    ],
     ['checked naturalTpr from 1.15', (tpr: number) => state(0.9, 0.65, 200, tpr)],
     ['checked richTpr from 1.25', (tpr: number) => state(0.7, 0.8, 1000, tpr)],
   ];

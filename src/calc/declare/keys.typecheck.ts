@@ -91,7 +91,14 @@ defineTool({
     // @ts-expect-error The field at fault.
     reject('renamed', '');
     // @ts-expect-error The output that has a likely range.
-    likely('renamed', { fit: 'hydrate', at: [1, 1] });
+    likely('renamed', { fit: 'hydrate', at: { sg: 1, pressure: 1 } });
+    likely('area', { fit: 'hydrate', at: { sg: 1, pressure: 1 } });
+    // @ts-expect-error A quantity that places the case.
+    likely('area', { fit: 'hydrate', at: { sg: 1, renamed: 1 } });
+    // @ts-expect-error One of them, left out.
+    likely('area', { fit: 'hydrate', at: { sg: 1 } });
+    // @ts-expect-error Those of another fit.
+    likely('area', { fit: 'zGravity', at: { sg: 1, pressure: 1 } });
     return { area: 1 };
   },
 });

@@ -14,7 +14,7 @@ export const checked = rangeOf('checked');
 
 const conditionOf =
   (side: RangeCondition['side']) =>
-  <Key extends string>(of: Quantity<Key>, limit: number): RangeCondition<NoInfer<Key>> => ({
+  <Key extends string>(of: Restatable<Key>, limit: number): RangeCondition<NoInfer<Key>> => ({
     ...of,
     side,
     limit,

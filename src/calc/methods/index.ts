@@ -7,7 +7,6 @@ import { erosional } from './erosional';
 import { hammerschmidtGlycol, hammerschmidtMethanol } from './hammerschmidt';
 import { isentropic } from './isentropic';
 import { jouleThomson } from './jouleThomson';
-import { kareemHeat } from './kareemHeat';
 import { kareemZ } from './kareemZ';
 import { kay } from './kay';
 import { latentHeat } from './latentHeat';
@@ -17,6 +16,7 @@ import { moshfeghian } from './moshfeghian';
 import { nielsenBucklin } from './nielsenBucklin';
 import { nistFactors } from './nistFactors';
 import { orificeDischarge } from './orificeDischarge';
+import { soaveFlash } from './soaveFlash';
 import { sutton } from './sutton';
 import { tankGeometry } from './tankGeometry';
 import { tipMach } from './tipMach';
@@ -32,13 +32,13 @@ export const METHOD_LIST: readonly MethodDef[] = [
   moshfeghian,
   bukacek,
   jouleThomson,
+  soaveFlash,
   isentropic,
   orificeDischarge,
   lineFriction,
   dilutionPurge,
   cyclePurge,
   latentHeat,
-  kareemHeat,
   linePack,
   tankGeometry,
   erosional,

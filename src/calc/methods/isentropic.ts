@@ -1,4 +1,4 @@
-import { amount, quantity } from '@/domain/measures';
+import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import {
   checked,
@@ -10,7 +10,6 @@ import {
   over,
   reducedTemperature,
   tabled,
-  under,
 } from '../declare/ranges';
 import { fahrenheit, rankine } from '../physics';
 import { DENSE, RICH_GAS, suttonCriticals } from './sutton';
@@ -27,7 +26,7 @@ interface Expansion {
   sg: number;
 }
 
-export function expandedTemperature({ p1, t1, p2, efficiency, k }: Expansion): { t2: number; t2s: number } {
+function expandedTemperature({ p1, t1, p2, efficiency, k }: Expansion): { t2: number; t2s: number } {
   const t2s = fahrenheit(rankine(t1) * (p2 / p1) ** ((k - 1) / k));
   return { t2: t1 - (efficiency / 100) * (t1 - t2s), t2s };
 }
@@ -96,24 +95,14 @@ export const isentropic = defineMethod({
       min: -160,
       below: 'Methane itself may condense, and the outlet can be far off either way.',
     }),
-    checked(GRAVITY, {
-      min: 0.58,
-      when: [under(OUTLET, -40)],
-      below: `For very lean, cold gas the result can read ${amount(32, 'difference')} warm.`,
-    }),
-    checked(GRAVITY, {
-      max: 0.7,
-      when: [under(OUTLET, -20)],
-      above:
-        'Rich gas condenses at this temperature, which the method leaves out, so it can be far off either way.',
-    }),
   ],
   constraints: [
-    'Ideal gas; liquid is not calculated.',
+    'The first outlet is for an ideal gas, with no liquid.',
     'Not for checking metal-temperature or freezing limits.',
   ],
   notes: [
-    'Gas gravity does not enter the formula. It only sets the flags, through Sutton’s pseudo-criticals.',
+    'Gas gravity does not enter the formula. It sets the flags, and the real-gas outlet that the Soave–Redlich–Kwong flash gives.',
+    'The likely range is built around the real-gas outlet, and stretched to hold this formula’s answer.',
   ],
   accuracy: { kind: 'measured', studies: ['expander'] },
   citation: 'NASA Glenn Research Center, “Power Turbine Thermodynamics”.',

@@ -1,21 +1,14 @@
 import { amount, quantity } from '@/domain/measures';
-import type { MethodWork, ValidityRange } from '@/domain/methodDef';
+import type { MethodWork } from '@/domain/methodDef';
+import { checkRange } from '../checkRanges';
 import { defineMethod } from '../declare/defineMethod';
-import {
-  checked,
-  INLET_PRESSURE,
-  naturalGasGravity,
-  NOT_COMPARED,
-  reducedTemperature,
-  tabled,
-} from '../declare/ranges';
+import { checked, GRAVITY, INLET_PRESSURE, over, reducedTemperature } from '../declare/ranges';
+import { heatCapacityOverR } from '../heatCapacity';
 import { rankine, type CriticalPoint } from '../physics';
-import { exceeds, fallsShort } from '../tolerance';
-import { heatCapacityOverR, KAREEM_2014, kareemHeat, LOWEST_PPR, LOWEST_TPR } from './kareemHeat';
 import { kareemCompressibility, kareemZ } from './kareemZ';
-import { sutton } from './sutton';
+import { RICH_GAS, sutton, suttonCriticals } from './sutton';
 
-interface Throttling {
+export interface Throttling {
   sg: number;
   /** psia */
   p1: number;
@@ -24,97 +17,116 @@ interface Throttling {
   t1: number;
 }
 
+/** The fits behave only above these. */
+const LOWEST_TPR = 1.2;
+const LOWEST_PPR = 0.2;
 const TPR_STEP = 1e-4;
 const STEPS = 16;
 
+/** °F. `npm run accuracy` checks it. */
+export const LARGEST_STEP = 15;
+
 /** °F after a throttle, by midpoint steps: the coefficient changes too much for its inlet value to serve. */
-function march({ sg, p1, t1, p2 }: Throttling, { tpc, ppc }: CriticalPoint): number {
-  const coefficientAt = (psia: number, degF: number): number => {
+function march(
+  { sg, p1, t1, p2 }: Throttling,
+  { tpc, ppc }: CriticalPoint,
+  inletZ: typeof kareemCompressibility,
+): number {
+  const coefficientAt = (psia: number, degF: number, zAt = kareemCompressibility): number => {
     const tpr = Math.max(rankine(degF) / tpc, LOWEST_TPR);
     const ppr = Math.max(psia / ppc, LOWEST_PPR);
-    const slope =
-      (kareemCompressibility(tpr + TPR_STEP, ppr) - kareemCompressibility(tpr - TPR_STEP, ppr)) /
-      (2 * TPR_STEP);
+    const slope = (zAt(tpr + TPR_STEP, ppr) - zAt(tpr - TPR_STEP, ppr)) / (2 * TPR_STEP);
     return ((tpc / ppc) * ((tpr * tpr) / ppr) * slope) / heatCapacityOverR(sg, tpc, tpr, ppr);
   };
   const drop = (p1 - p2) / STEPS;
   let degF = t1;
   for (let step = 0; step < STEPS; step += 1) {
     const psia = p1 - step * drop;
-    const halfway = degF - (coefficientAt(psia, degF) * drop) / 2;
+    const halfway = degF - (coefficientAt(psia, degF, step === 0 ? inletZ : undefined) * drop) / 2;
     degF -= coefficientAt(psia - drop / 2, halfway) * drop;
   }
   return degF;
 }
 
-function allGas<Key extends string>(
-  key: Key,
-  end: string,
-): ValidityRange<NoInfer<Key> | 'tpc', never> & { key: NoInfer<Key> } {
-  return checked(reducedTemperature(key, `${end} Tpr`, `${end} temperature`), {
-    min: 1.2,
-    below: `The gas is cold enough for liquids, and the outlet can read ${amount(33, 'difference')} warm or ${amount(20, 'difference')} cold.`,
-  });
-}
+const FLASHED = 'Letdown uses the Soave–Redlich–Kwong flash instead.';
+const BEYOND = { below: FLASHED, above: FLASHED };
+const INLET_TPR = reducedTemperature('inletTpr', 'Inlet Tpr', 'Inlet temperature');
 
 export const jouleThomson = defineMethod({
   id: 'jouleThomson',
   name: 'Real-gas JT coefficient',
   estimates: 'The temperature of natural gas after a valve, choke or regulator.',
-  equations: ['T2 = T1 − mu × (P1 − P2)', 'mu = (Tpc/Ppc) × (Tpr²/Ppr) × (dZ/dTpr) / (cp/R)'],
+  equations: [
+    'T2 = T1 − mu × (P1 − P2)',
+    'mu = (Tpc/Ppc) × (Tpr²/Ppr) × (dZ/dTpr) / (cp/R)',
+    'cp/R = cp0/8.314462 + (1 + a)/d + 0.0700681 a x^6/d³',
+    'cp0 = (25.9033 − 10.9602 SG) + (0.21517 SG − 0.068687) K + (8.6387e-5 − 1.3337e-4 SG) K² + (3.1474e-8 SG − 2.8396e-8) K³',
+    'a = (4.80828 x × exp(−4.01563 (1 − 1/Tpr)²))²',
+    'd = 7.71784 − 3.82421 x + 2.36642 x² + 0.0567 x³',
+  ],
   symbols: [
     'T1, T2: inlet and outlet temperature, °F',
     'P1, P2: inlet and outlet pressure, psia',
     'mu: JT coefficient, °F/psi, averaged over 16 steps down the pressure drop',
     'Tpc, Ppc: from gravity (Sutton 2007); Z: Kareem 2016; cp/R: Kareem 2014',
-    'Tpr = T/Tpc and Ppr = P/Ppc, both absolute.',
+    'cp0: ideal-gas heat capacity, J/(mol·K); K: temperature, kelvin; SG: gas gravity',
+    'Tpr = T/Tpc and Ppr = P/Ppc, both absolute; x = Ppr/Tpr',
     'Tpr is held at 1.2 or more, and Ppr at 0.2 or more.',
   ],
-  compute: (given: Throttling, { apply, refuse }: MethodWork<keyof Throttling>) => {
-    const { sg, p1, t1 } = given;
-    // Each part is checked at the inlet. The outlet's own range covers the way down.
-    const inlet = apply(
+  compute: (given: Throttling, { apply }: MethodWork<keyof Throttling>) => {
+    const {
+      tpc,
+      ppc,
+      tpr: inletTpr,
+    } = apply(
       sutton,
-      { sg, pressure: p1, temperature: t1, givesZ: false },
+      { sg: given.sg, pressure: given.p1, temperature: given.t1, givesZ: false },
       { tpr: 't1', pressure: 'p1', temperature: 't1', denseTpr: 't1', denseZ: 'p1' },
     );
-    apply(
-      kareemHeat,
-      { sg, pressure: p1, gasIn: t1, gasOut: t1, isChiller: false },
-      { outletTpr: 't1', pressure: 'p1', gasIn: 't1', gasOut: 't1' },
+    // The first step's Z is worked out by name, and the rest by the same equation.
+    const blame = { tpr: 't1', ppr: 'p1', omega: null } as const;
+    const t2 = march(
+      given,
+      { tpc, ppc },
+      (tpr, ppr) => apply(kareemZ, { tpc, ppc, tpr, ppr, omega: null }, blame).z,
     );
-    apply(
-      kareemZ,
-      { ...inlet, ppr: Math.max(inlet.ppr, LOWEST_PPR), omega: null },
-      { tpr: 't1', ppr: 'p1', omega: null },
-    );
-
-    const t2 = fallsShort(inlet.tpr, 1.05)
-      ? refuse('No result: the inlet is likely to be liquid or close to it.')
-      : exceeds(inlet.ppr, 15)
-        ? refuse('No result: the correlations break down at this inlet pressure.')
-        : march(given, inlet);
-    return { t2, tpc: inlet.tpc, inletTpr: inlet.tpr, outletTpr: rankine(t2) / inlet.tpc };
+    return { t2, tpc, inletTpr, outletTpr: rankine(t2) / tpc };
   },
   validity: [
-    naturalGasGravity('The cooling may be far off.'),
-    allGas('inletTpr', 'Inlet'),
-    allGas('outletTpr', 'Outlet'),
-    tabled(quantity('t1', 'Inlet temperature', 'temperature'), 0, 160),
-    checked(INLET_PRESSURE, {
-      min: 100,
-      max: 2015,
-      below: NOT_COMPARED,
-      above: 'Above that the real outlet can be much colder.',
+    checked(GRAVITY, { min: 0.55, max: 0.9, ...BEYOND }),
+    checked(INLET_PRESSURE, { min: 100, max: 1500, ...BEYOND }),
+    checked(quantity('t1', 'Inlet temperature', 'temperature'), { min: 0, max: 160, ...BEYOND }),
+    checked(INLET_TPR, { min: LOWEST_TPR, below: FLASHED }),
+    checked(INLET_TPR, {
+      min: RICH_GAS.tpr,
+      when: [over(INLET_PRESSURE, RICH_GAS.psia), over(GRAVITY, RICH_GAS.sg)],
+      below: FLASHED,
+    }),
+    checked(reducedTemperature('outletTpr', 'Outlet Tpr', 'Outlet temperature'), {
+      min: LOWEST_TPR,
+      below: FLASHED,
     }),
   ],
-  constraints: ['The inlet is all gas, with no liquid.'],
+  constraints: ['Leaves out any liquid, which warms the outlet.'],
   notes: [
     'Each part is published, but their assembly is this app’s own: no single published approximation was accurate enough.',
-    'There is no result when the inlet Tpr is under 1.05, or the inlet Ppr is over 15.',
+    `Where Letdown changes between this method and the flash, its outlet steps either way, by up to ${amount(LARGEST_STEP, 'difference')} for rich gas and a deep drop. Across that step, a slightly warmer inlet can read a colder outlet.`,
   ],
   accuracy: { kind: 'measured', studies: ['letdown'] },
-  ...KAREEM_2014,
-  citation: `${KAREEM_2014.citation} With Sutton (2007) and Kareem, Iwalewa & Al-Marhoun (2016).`,
+  citation:
+    'Kareem, Iwalewa & Omeke (2014), J. Nat. Gas Sci. Eng. 19, 74–83. With Sutton (2007) and Kareem, Iwalewa & Al-Marhoun (2016).',
+  shortCitation: 'Kareem et al., 2014',
+  sourceUrl: 'https://doi.org/10.1016/j.jngse.2014.04.011',
   linkNote: 'The link is the paper for the heat capacity. The other parts link from their own pages.',
 });
+
+/** Whether a letdown is inside every range above. It names no method and raises no flag. */
+export function suitsCoefficient(given: Throttling): boolean {
+  const criticals = suttonCriticals(given.sg);
+  const isInside = (readings: Record<string, number>): boolean =>
+    !jouleThomson.validity.some((range) => checkRange(range, readings));
+  return (
+    isInside({ ...given, inletTpr: rankine(given.t1) / criticals.tpc }) &&
+    isInside({ outletTpr: rankine(march(given, criticals, kareemCompressibility)) / criticals.tpc })
+  );
+}

@@ -13,7 +13,7 @@ import {
   TPR,
   under,
 } from '../declare/ranges';
-import { testForLiquid, type Constituent } from '../liquidTests';
+import { signsOfLiquid, type Constituent } from '../liquidSigns';
 import { reducedState, type CriticalPoint } from '../physics';
 
 interface Analysis {
@@ -70,7 +70,7 @@ export const kay = defineMethod({
     const state = reducedState(wichertAzizCriticals(averages, co2, h2s), pressure, temperature);
     return {
       ...state,
-      ...testForLiquid(mixture, pressure, temperature, state.tpr),
+      ...signsOfLiquid(mixture, pressure, temperature, state.tpr),
       molarMass,
       omega,
       sg: molarMass / AIR_MOLAR_MASS,

@@ -1,7 +1,6 @@
-import { amount, quantity } from '@/domain/measures';
+import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, over, published } from '../declare/ranges';
-import { exceeds, fallsShort } from '../tolerance';
+import { checked, GRAVITY, NOT_COMPARED, over, published, tabled } from '../declare/ranges';
 
 interface Pipeline {
   /** ft */
@@ -9,6 +8,12 @@ interface Pipeline {
   length: number;
   orifice: number;
   cd: number;
+  sg: number;
+  /** psia */
+  p1: number;
+  target: number;
+  /** °F */
+  t1: number;
 }
 
 /** ft */
@@ -17,7 +22,23 @@ const ROUGHNESS = 0.0007 / 12;
 const cubic = (x: number, c0: number, c1: number, c2: number, c3: number): number =>
   c0 + x * (c1 + x * (c2 + x * c3));
 
+const LENGTH = {
+  as: quantity('length', 'Length', 'lineLength'),
+  by: 'lengthPerResistance',
+  holdsFor: 'this bore',
+} as const;
+
 const AREA_RATIO = quantity('areaRatio', 'The line’s area ÷ the vent’s effective area', 'unitless');
+const FALL = {
+  ...quantity('fall', 'Target ÷ start pressure', 'unitless'),
+  plain: { as: quantity('target', 'Target pressure', 'pressure'), by: 'p1', holdsFor: 'this line' },
+} as const;
+
+/** The line, more than the vent, then sets the time. A flag leaves N out, since an operator would not know it. */
+const FRICTION_RULES = over(
+  { ...quantity('frictionNumber', 'N (the line’s friction against the vent’s)', 'unitless'), plain: LENGTH },
+  1.5,
+);
 
 export const lineFriction = defineMethod({
   id: 'lineFriction',
@@ -35,9 +56,10 @@ export const lineFriction = defineMethod({
     'Cf: friction correction',
     'u = Cd × (orifice/ID)², the inverse of the area ratio',
     'n = log10(f L/ID), at least 0; L: length',
+    'N = u² × f L/ID',
     'f = 1/(2 log10(3.7 ID/0.0007 in))²',
   ],
-  compute: ({ id, length, orifice, cd }: Pipeline) => {
+  compute: ({ id, length, orifice, cd, p1, target }: Pipeline) => {
     const u = cd * (orifice / id) ** 2;
     const resistance = length / id / (2 * Math.log10((3.7 * id) / ROUGHNESS)) ** 2;
     const correction = cubic(
@@ -51,6 +73,8 @@ export const lineFriction = defineMethod({
       correction: Math.max(1, correction),
       areaRatio: 1 / u,
       resistance,
+      frictionNumber: resistance * u * u,
+      fall: target / p1,
       lengthPerResistance: length / resistance,
     };
   },
@@ -61,17 +85,27 @@ export const lineFriction = defineMethod({
     }),
     published(AREA_RATIO, {
       max: 30,
-      when: [over(quantity('correction', 'The friction correction', 'unitless'), 1.1)],
-      above: 'The fit has no data for a vent this small, so the time can be off either way.',
+      when: [FRICTION_RULES],
+      above:
+        'The fit has no data for so small a vent on so long a line, and the real time can be much longer.',
     }),
+    checked(AREA_RATIO, {
+      max: 2000,
+      above: 'The vent is very small for this line. Check the orifice and its unit.',
+    }),
+    checked(FALL, {
+      max: 0.55,
+      when: [FRICTION_RULES],
+      above: 'The far end of so long a line lags, and the real time can be over twice as long.',
+    }),
+    checked(FALL, { max: 0.95, above: NOT_COMPARED }),
+    checked(GRAVITY, { max: 0.8, above: NOT_COMPARED }),
+    tabled(quantity('p1', 'Start pressure', 'pressure'), 45, 1500),
+    tabled(quantity('t1', 'Start temperature', 'temperature'), 25, 120),
     checked(
       {
         ...quantity('resistance', 'Line resistance (f L/ID)', 'unitless'),
-        plain: {
-          as: quantity('length', 'Length', 'lineLength'),
-          by: 'lengthPerResistance',
-          holdsFor: 'this bore',
-        },
+        plain: LENGTH,
       },
       {
         max: 7000,
@@ -79,7 +113,7 @@ export const lineFriction = defineMethod({
       },
     ),
   ],
-  constraints: ['One vent at one end; a plug valve or a long stack takes longer.'],
+  constraints: ['One vent, at one end.'],
   accuracy: { kind: 'measured', studies: ['pipeline'] },
   citation:
     'Weiss, Botros & Jungowski (1988), “Simple method predicts gas line blowdown times”, Oil & Gas Journal, 12 December.',
@@ -88,19 +122,3 @@ export const lineFriction = defineMethod({
     'https://www.cheresources.com/invision/blog/4/entry-356-natural-gas-pipeline-blowdown-time-calculation/',
   linkNote: 'The link is an explanatory article, not the original paper.',
 });
-
-/** The reference table's ends. Beyond them the method applies, but its error was not measured. */
-export function isLikeMeasuredLines({
-  sg,
-  p1,
-  t1,
-  target,
-}: Record<'sg' | 'p1' | 't1' | 'target', number>): boolean {
-  const within = (value: number, min: number, max: number): boolean =>
-    !fallsShort(value, min) && !exceeds(value, max);
-  return sg <= 0.68 && within(p1, 150, 1400) && within(t1, 40, 110) && target / p1 <= 0.51;
-}
-
-export const NO_LINE_LIKE_IT =
-  'No likely range: for pipelines it was measured only with gravity up to 0.68, from ' +
-  `${amount(150, 'absolutePressure')} to ${amount(1400, 'absolutePressure')} and ${amount(40, 'temperature')} to ${amount(110, 'temperature')}, down to half the pressure or less.`;

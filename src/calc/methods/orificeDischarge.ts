@@ -2,7 +2,7 @@ import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, HEAT_RATIO, naturalGasGravity, NOT_COMPARED, tabled } from '../declare/ranges';
 import { circleArea, scfPerCubicFoot, speedOfSound } from '../physics';
-import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from './typedZ';
+import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../typedZ';
 
 interface Discharge {
   /** Vessel volume ÷ (Cd × orifice area × speed of sound at the start), in s. */
@@ -63,6 +63,8 @@ interface Vessel extends ZInUse {
   t1: number;
   sg: number;
   k: number;
+  /** A pipeline may rightly take days, and has its own check on the vent. */
+  isVessel: boolean;
 }
 
 export const orificeDischarge = defineMethod({
@@ -103,22 +105,33 @@ export const orificeDischarge = defineMethod({
     };
   },
   validity: [
+    checked(quantity('orifice', 'Orifice diameter', 'diameter'), {
+      min: 1 / 16 / 12,
+      below: 'That is a pinhole. Check the number and its unit.',
+    }),
     checked(quantity('timeConstant', 'Time constant', 'seconds'), {
       min: 2,
       lead: 'The pressure would fall by two thirds in about',
       below: 'The opening is very wide for this volume. Check the orifice and its unit.',
     }),
+    checked(quantity('timeConstant', 'Time constant', 'time'), {
+      max: 6 * 3600,
+      lead: 'The pressure would fall by two thirds in about',
+      above: 'The opening is very small for this volume. Check the orifice and its unit.',
+      only: 'isVessel',
+      scope: 'For a vessel.',
+    }),
     naturalGasGravity('It may hold liquid, and the time can be off either way.'),
     checked(quantity('p1', 'Start pressure', 'pressure'), {
-      min: 100,
+      min: 35,
       max: 1515,
       below: NOT_COMPARED,
       above: 'Z changes a great deal on the way down, so the time can be off either way.',
     }),
-    tabled(quantity('t1', 'Start temperature', 'temperature'), 20, 140),
+    tabled(quantity('t1', 'Start temperature', 'temperature'), -20, 140),
     ...TYPED_Z_RANGES,
     checked(quantity('z', 'Z at the start', 'unitless'), {
-      min: 0.7,
+      min: 0.65,
       below: 'Gas this dense may drop liquid as it cools, so the time can be off either way.',
     }),
     checked(HEAT_RATIO, {
@@ -128,15 +141,18 @@ export const orificeDischarge = defineMethod({
       above: 'That is higher than for plant gases, and shortens the time; use the ideal-gas value.',
     }),
     checked(quantity('cd', 'Discharge coefficient', 'unitless'), {
-      min: 0.6,
-      below: 'That is lower than for a plain orifice, so something else may be limiting the flow.',
+      min: 0.2,
+      below: 'That is low even for a valve and stack; check the number.',
     }),
   ],
-  constraints: ['Gas only, inflow shut off, no fire.', 'Cold metal is not checked.'],
+  constraints: [
+    'The time and its likely range are for a bare orifice; a valve or stack takes longer.',
+    'Gas only, inflow shut off, no fire. Cold metal is not checked.',
+  ],
   notes: [
     'Isothermal means the steel keeps the gas warm; adiabatic means the gas gets no heat. Isothermal is the default because it tends to read long.',
     'Gas vented is counted once the gas left behind has warmed again. A typed Z serves at both pressures. The peak rate is the rate at the start.',
-    'API 521’s guideline is about 15 minutes to 50 % of design pressure (pool fire) or to 100 psig (690 kPag). It is a reference, not a pass mark.',
+    'For a vessel, API 521’s guideline is about 15 minutes to 50 % of design pressure (pool fire) or to 100 psig (690 kPag). It is a reference, not a pass mark.',
   ],
   accuracy: { kind: 'measured', studies: ['blowdownIsothermal', 'blowdownAdiabatic'] },
   citation: 'Botros, Jungowski & Weiss (1989), Can. J. Chem. Eng. 67(4), 529–539.',

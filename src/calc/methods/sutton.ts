@@ -13,8 +13,7 @@ import {
   TPR,
 } from '../declare/ranges';
 import { reducedState, type CriticalPoint } from '../physics';
-import { kareemCompressibility } from './kareemZ';
-import { suitsVirial } from './virialZ';
+import { pickZ } from '../pickZ';
 
 export interface GravityState {
   sg: number;
@@ -45,12 +44,8 @@ export const sutton = defineMethod({
   symbols: ['Tpc: pseudo-critical temperature, °R', 'Ppc: pseudo-critical pressure, psia', 'SG: gas gravity'],
   compute: ({ sg, pressure, temperature, givesZ }: GravityState & { givesZ: boolean }) => {
     const state = reducedState(suttonCriticals(sg), pressure, temperature);
-    const isDense = givesZ && !suitsVirial(state.tpr, state.ppr, 0);
-    return {
-      ...state,
-      denseTpr: state.tpr,
-      denseZ: isDense ? kareemCompressibility(state.tpr, state.ppr) : null,
-    };
+    const picked = givesZ ? pickZ(state.tpr, state.ppr, 0) : null;
+    return { ...state, denseTpr: state.tpr, denseZ: picked && !picked.isVirial ? picked.z : null };
   },
   validity: [
     naturalGasGravity('For nitrogen, air, acid gas or any other gas, type Z.'),
@@ -67,7 +62,7 @@ export const sutton = defineMethod({
     checked(PRESSURE, { max: 3000, above: NOT_COMPARED, ...FOR_Z }),
     { ...tabled(TEMPERATURE, -40, 250), ...FOR_Z },
   ],
-  constraints: ['For sweet natural gas, with N2 + CO2 under 5 %.'],
+  constraints: ['Knows the gas by its gravity alone; H2S or over 5 % N2 + CO2 misleads it.'],
   notes: [
     'Gravity alone cannot tell whether some of the gas has condensed.',
     'Some public copies print 425 in place of 429. The references fit 429 better.',

@@ -2,16 +2,7 @@ import { amount, quantity } from '@/domain/measures';
 import type { Placing } from '@/domain/studies';
 import type { ToolWork } from '@/domain/toolDef';
 import { defineMethod } from '../declare/defineMethod';
-import {
-  checked,
-  GRAVITY,
-  isNaturalGas,
-  NO_LIGHTER_THAN_METHANE,
-  NOT_COMPARED,
-  PRESSURE,
-  published,
-  tabled,
-} from '../declare/ranges';
+import { checked, GRAVITY, NO_LIGHTER_THAN_METHANE, PRESSURE, published, tabled } from '../declare/ranges';
 
 interface WetGas {
   /** psia */
@@ -45,26 +36,18 @@ export const towlerMokhatab = defineMethod({
       above: 'The chart has no line for a gas this heavy.',
     }),
     NO_LIGHTER_THAN_METHANE,
-    checked(GRAVITY, {
-      min: 0.59,
-      max: 0.9,
-      above: NOT_COMPARED,
-      below: `The result can be off either way. For very lean gas it mostly reads high, by up to ${amount(17, 'difference')}.`,
-    }),
-    checked(quantity('hydrateTemp', 'Hydrate temperature', 'temperature'), {
-      min: 32,
-      max: 65,
-      below: 'Free water freezes first, so ice can plug the line before hydrate does.',
-      above: `Up here the result can read ${amount(2.5, 'difference')} low, or ${amount(11, 'difference')} high.`,
-    }),
-    tabled(PRESSURE, 100, 1500),
+    tabled(GRAVITY, 0.555, 0.9),
+    tabled(PRESSURE, 50, 5000),
     checked(quantity('h2s', 'H2S', 'concentration'), {
       max: SWEET_H2S,
       above: `In a model of sour gas, hydrates form up to about ${warmer(6)} warmer than this estimate at 2 % H2S, ${warmer(10)} at 5 % and ${warmer(13)} at 15 %.`,
     }),
   ],
   constraints: ['Assumes sweet natural gas; no free water chemistry effects.'],
-  notes: ['No published pressure range could be confirmed.'],
+  notes: [
+    'No published pressure range could be confirmed.',
+    'For lean gas and at high pressure the fit mostly reads warm, so there the likely range lies mostly below it.',
+  ],
   accuracy: { kind: 'measured', studies: ['hydrate'] },
   citation:
     'Towler & Mokhatab (2005), Hydrocarbon Processing 84(4), 61–62. Chart: Katz (1945), Trans. AIME 160, 140–149.',
@@ -81,12 +64,10 @@ export function estimateHydrates<Field extends string, Output extends string>(
   asideFor?: NoInfer<Output>,
 ): number {
   if (asideFor) return applyFor(asideFor, towlerMokhatab, gas).hydrateTemp;
-  // A gravity that is not natural gas is a likelier slip than the pressure.
-  const hydrateTemp = isNaturalGas(gas.sg) ? pressure : 'sg';
-  return apply(towlerMokhatab, gas, { pressure, hydrateTemp, sg: 'sg', h2s: 'h2s' }).hydrateTemp;
+  return apply(towlerMokhatab, gas, { pressure, sg: 'sg', h2s: 'h2s' }).hydrateTemp;
 }
 
 export const hydratePlacing = (pressure: number, sg: number): Placing => ({
   fit: 'hydrate',
-  at: [sg, pressure],
+  at: { sg, pressure },
 });

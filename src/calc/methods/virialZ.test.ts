@@ -1,7 +1,7 @@
 import { virialSlope } from '@tests/support/gasStates';
 import { runMethod } from '@tests/support/runMethod';
 import { testRanges } from '@tests/support/testRanges';
-import { suitsVirial, virialZ } from './virialZ';
+import { virialZ } from './virialZ';
 
 const PROPANE = {
   tpc: 665.8,
@@ -25,19 +25,6 @@ test('a vapour that would have a Z under 0.70 is taken for a liquid', () => {
     out: { z: NaN, liquidTpr: 1 },
     refusal: expect.stringMatching(/liquid/),
   });
-});
-
-test.each([
-  [{ tpr: 1.5, ppr: 0.199 }, true],
-  [{ tpr: 1.5, ppr: 0.2 }, false],
-  [{ tpr: 1.149, ppr: 0.3 }, true],
-  [{ tpr: 1.15, ppr: 0.3 }, false],
-  [giving(0.801, 1.1), true],
-  [giving(0.799, 1.1), false],
-  [{ tpr: 1.049, ppr: 2 }, true],
-  [{ tpr: 1.05, ppr: 2 }, false],
-])('it is chosen over Kareem at %j: %s', ({ tpr, ppr }, isChosen) => {
-  expect(suitsVirial(tpr, ppr, 0)).toBe(isChosen);
 });
 
 testRanges(virialZ, PROPANE, [

@@ -3,7 +3,7 @@ import type { MethodWork } from '@/domain/methodDef';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, reducedTemperature } from '../declare/ranges';
 import type { ReducedState } from '../physics';
-import { REDUCED_SYMBOLS, Z_NOTES } from './zText';
+import { REDUCED_SYMBOLS, Z_NOTES } from '../zText';
 
 interface Vapour extends ReducedState {
   omega: number;
@@ -16,11 +16,6 @@ interface Vapour extends ReducedState {
 /** Pitzer's second virial coefficient, in Abbott's form. */
 export function pitzerAbbottCompressibility(tpr: number, ppr: number, omega: number): number {
   return 1 + ((0.083 - 0.422 / tpr ** 1.6 + omega * (0.139 - 0.172 / tpr ** 4.2)) * ppr) / tpr;
-}
-
-/** Where this equation is used in place of Kareem's. */
-export function suitsVirial(tpr: number, ppr: number, omega: number): boolean {
-  return tpr < 1.05 || ((ppr < 0.2 || tpr < 1.15) && pitzerAbbottCompressibility(tpr, ppr, omega) >= 0.8);
 }
 
 export const isLiquidLike = (tpr: number, z: number): boolean => tpr < 1.05 && !(z >= 0.7);

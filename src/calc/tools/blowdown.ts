@@ -2,16 +2,23 @@ import { quantity } from '@/domain/measures';
 import { zFromGravity } from '../chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, heatRatioInput, input, optional, output, Z_INPUT } from '../declare/inputs';
-import { isLikeMeasuredLines, lineFriction, NO_LINE_LIKE_IT } from '../methods/lineFriction';
+import { lineFriction } from '../methods/lineFriction';
 import { orificeDischarge } from '../methods/orificeDischarge';
 import { sutton } from '../methods/sutton';
-import { typedZBlame } from '../methods/typedZ';
+import { typedZBlame } from '../typedZ';
 import { circleArea, scfPerCubicFoot } from '../physics';
 
 const VESSEL = { shownFor: { system: 'vessel' } } as const;
 const PIPELINE = { shownFor: { system: 'pipeline' } } as const;
 
 const GUIDELINE = 'API 521 guideline, not a pass mark: about 15 min to half of design pressure.';
+
+/** Why the blowdown has no time to half of design pressure, or null if it has one. Pressures are in psia. */
+function noGuidelineTime(halfDesign: number, start: number, back: number): string | null {
+  if (Number.isNaN(halfDesign)) return 'Enter the design pressure under More inputs.';
+  if (start <= halfDesign) return 'The start is already at or under half of design.';
+  return back > halfDesign ? 'The back pressure is above half of design, so it never gets there.' : null;
+}
 
 export const blowdown = defineTool({
   id: 'blowdown',
@@ -74,14 +81,18 @@ export const blowdown = defineTool({
       ],
     }),
     { ...heatRatioInput(1.28), folded: true },
-    input('cd', 'Discharge coefficient Cd', 'unitless', 0.85, { max: 1, folded: true }),
+    input('cd', 'Discharge coefficient Cd', 'unitless', 0.85, {
+      max: 1,
+      folded: true,
+      hint: '0.85 suits a bare orifice. A valve and stack pass less, so a lower Cd is right for them.',
+    }),
     { ...Z_INPUT, label: 'Z factor at the start', folded: true },
     optional('design', 'Design pressure', 'pressure', null, { folded: true }),
   ],
   outputs: [
     output('time', 'Time to target', 'time'),
     output('otherTime', 'By the other model', 'time', VESSEL),
-    output('guidelineTime', 'To half of design pressure', 'time', { onlyWith: ['design'] }),
+    output('guidelineTime', 'To half of design pressure', 'time', { ...VESSEL, onlyWith: ['design'] }),
     output('vented', 'Gas vented', 'standardVolume'),
     output('peakFlow', 'Peak rate', 'standardFlow'),
   ],
@@ -101,8 +112,7 @@ export const blowdown = defineTool({
     orificeDischarge,
     ...(isFilled('z') ? [] : [sutton]),
   ],
-  constraints: ({ system }) =>
-    system === 'vessel' ? ['Vent piping makes it longer. For a long line, choose Pipeline.'] : [],
+  constraints: ({ system }) => (system === 'vessel' ? ['For a long line, choose Pipeline.'] : []),
   compute: (given, work) => {
     const { p1, t1, sg, target, back, design, atmosphere } = given;
     const zAt = (pressure: number): number =>
@@ -111,37 +121,37 @@ export const blowdown = defineTool({
     const volume = given.system === 'vessel' ? given.volume : circleArea(given.id) * given.length;
     const discharge = work.apply(
       orificeDischarge,
-      { ...given, volume, z, typedZ: given.z },
-      { ...typedZBlame('t1'), timeConstant: 'orifice', z: given.z === null ? 'p1' : 'z' },
+      { ...given, volume, z, typedZ: given.z, isVessel: given.system === 'vessel' },
+      { ...typedZBlame('p1', 't1'), timeConstant: 'orifice', z: given.z === null ? 'p1' : 'z' },
     );
-    const friction =
-      given.system === 'vessel'
-        ? 1
-        : work.apply(lineFriction, given, { areaRatio: 'orifice', resistance: 'length' }).correction;
-
-    const adiabatic = given.system === 'vessel' && given.mode === 'adiabatic';
-    if (given.system === 'pipeline') work.relabel('time', 'Time to target, at the far end');
-    else work.relabel('otherTime', adiabatic ? 'If isothermal' : 'If adiabatic');
-
+    const vented =
+      volume * Math.max(0, scfPerCubicFoot(p1, t1, z) - scfPerCubicFoot(target, t1, zAt(target)));
+    const { peakFlow, timeTo } = discharge;
     const fall = target / p1;
-    if (given.system === 'vessel')
-      work.likely('time', { fit: adiabatic ? 'blowdownAdiabatic' : 'blowdownIsothermal', at: [fall, p1] });
-    else if (isLikeMeasuredLines(given)) work.likely('time', { fit: 'pipeline', at: [friction, fall] });
-    else work.note(NO_LINE_LIKE_IT);
 
+    if (given.system === 'pipeline') {
+      const { correction, frictionNumber } = work.apply(lineFriction, given, {
+        areaRatio: 'orifice',
+        resistance: 'length',
+        fall: 'target',
+      });
+      work.relabel('time', 'Time to target, at the far end');
+      work.likely('time', { fit: 'pipeline', at: { frictionNumber, fall, z } });
+      return { time: correction * timeTo(target, false), vented, peakFlow };
+    }
+
+    const adiabatic = given.mode === 'adiabatic';
+    work.relabel('otherTime', adiabatic ? 'If isothermal' : 'If adiabatic');
+    work.likely('time', { fit: adiabatic ? 'blowdownAdiabatic' : 'blowdownIsothermal', at: { fall, z } });
     const halfDesign = ((design ?? NaN) + atmosphere) / 2;
-    const passesHalf = halfDesign >= back && halfDesign < p1;
-    work.note(
-      passesHalf
-        ? GUIDELINE
-        : `${GUIDELINE} ${design === null ? 'Enter the design pressure under More inputs.' : 'This blowdown does not pass through it.'}`,
-    );
+    const whyNot = noGuidelineTime(halfDesign, p1, back);
+    work.note(whyNot ? `${GUIDELINE} ${whyNot}` : GUIDELINE);
     return {
-      time: friction * discharge.timeTo(target, adiabatic),
-      otherTime: discharge.timeTo(target, !adiabatic),
-      guidelineTime: passesHalf ? friction * discharge.timeTo(halfDesign, adiabatic) : null,
-      vented: volume * Math.max(0, scfPerCubicFoot(p1, t1, z) - scfPerCubicFoot(target, t1, zAt(target))),
-      peakFlow: discharge.peakFlow,
+      time: timeTo(target, adiabatic),
+      otherTime: timeTo(target, !adiabatic),
+      guidelineTime: whyNot ? null : timeTo(halfDesign, adiabatic),
+      vented,
+      peakFlow,
     };
   },
 });

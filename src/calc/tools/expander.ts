@@ -1,9 +1,7 @@
 import { defineTool } from '../declare/defineTool';
 import { BELOW_INLET, gravityInput, heatRatioInput, input, output } from '../declare/inputs';
-import { expandedTemperature, isentropic } from '../methods/isentropic';
-
-/** The error was measured at this k, and the real outlet does not move with the one typed. */
-const MEASURED_K = 1.3;
+import { isentropic } from '../methods/isentropic';
+import { soaveFlash } from '../methods/soaveFlash';
 
 export const expander = defineTool({
   id: 'expander',
@@ -22,21 +20,31 @@ export const expander = defineTool({
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     input('efficiency', 'Isentropic efficiency', 'percent', 80),
     heatRatioInput(1.3),
-    { ...gravityInput(0.62), hint: 'At the expander inlet. Used only for the flags.' },
+    {
+      ...gravityInput(0.62),
+      hint: 'At the expander inlet. It sets the real-gas outlet and the likely range.',
+    },
   ],
   outputs: [
     output('t2', 'Outlet temperature', 'temperature'),
+    output('realT2', 'Allowing for real gas and liquid', 'temperature'),
     output('t2s', 'Outlet at 100 % efficiency', 'temperature'),
   ],
-  methods: () => [isentropic],
+  methods: () => [isentropic, soaveFlash],
   compute: (given, { apply, likely }) => {
     const outlet = apply(isentropic, given, { pressureRatio: 'p2', inletTpr: 't1', t2: 't1' });
-    const asMeasured = expandedTemperature({ ...given, k: MEASURED_K }).t2;
+    const { sg, p1, t1, p2, efficiency } = given;
+    const real = apply(
+      soaveFlash,
+      { sg, p1, t1, through: { kind: 'expander', p2, efficiency } },
+      { t2: null },
+    );
+    if (Number.isNaN(real.t2)) return { ...outlet, realT2: null };
     likely(
       't2',
-      { fit: 'expander', at: [given.sg, given.p1 - given.p2, asMeasured] },
-      (error) => asMeasured + error,
+      { fit: 'expander', at: { drop: t1 - real.t2, liquid: real.liquid, sg } },
+      (error) => real.t2 + error,
     );
-    return outlet;
+    return { ...outlet, realT2: real.t2 };
   },
 });

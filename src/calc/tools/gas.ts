@@ -94,7 +94,7 @@ export const gas = defineTool({
     work.lead(method);
     work.likely('z', {
       fit: method === kareemZ ? 'zKareem' : 'zVirial',
-      at: [z, fluid.acidGas, fluid.methane],
+      at: { z, acidGas: fluid.acidGas, methane: fluid.methane },
     });
     if (exceeds(fluid.mixtureH2S, SWEET_H2S))
       work.warnOnHandOff(

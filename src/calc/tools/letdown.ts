@@ -1,9 +1,9 @@
 import { amount, quantity } from '@/domain/measures';
+import { letDown } from '../chooseLetdown';
 import { defineTool } from '../declare/defineTool';
 import { BELOW_INLET, gravityInput, input, optional, output } from '../declare/inputs';
 import { EMPTIED, sendTo } from '../declare/sendTo';
 import { jouleThomson } from '../methods/jouleThomson';
-import { kareemHeat } from '../methods/kareemHeat';
 import { kareemZ } from '../methods/kareemZ';
 import { sutton } from '../methods/sutton';
 import { estimateHydrates, hydratePlacing, SWEET_H2S, towlerMokhatab } from '../methods/towlerMokhatab';
@@ -59,7 +59,7 @@ export const letdown = defineTool({
     input('p1', 'Inlet pressure', 'pressure', [800, 5500]),
     input('t1', 'Inlet temperature', 'temperature', [100, 38]),
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
-    gravityInput(0.65),
+    { ...gravityInput(0.65), hint: 'Of the whole stream, with any liquid.' },
     optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null, {
       whenEmpty: 'Estimated',
       shownFor: { water: 'wet' },
@@ -75,11 +75,10 @@ export const letdown = defineTool({
   ],
   limits: LETDOWN_LIMITS,
   handOffs: [sendTo(methanol, AT_THE_OUTLET), sendTo(glycol, AT_THE_OUTLET)],
-  methods: () => [jouleThomson, sutton, kareemHeat, kareemZ, towlerMokhatab],
+  methods: () => [jouleThomson, sutton, kareemZ, towlerMokhatab],
   compute: (given, work) => {
     const { p1, t1, p2, sg, h2s } = given;
-    const { t2 } = work.apply(jouleThomson, given, { inletTpr: 't1', outletTpr: 'p2' });
-    work.likely('t2', { fit: 'letdown', at: [t1 - t2, p1] });
+    const t2 = letDown(given, work);
 
     // Where the hydrate check rests on the estimate for a sour gas, a note under its row would be too quiet.
     const isInDoubt = given.water === 'wet' && given.hydrateTemp === null && exceeds(h2s ?? 0, SWEET_H2S);

@@ -4,7 +4,7 @@ import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
 import { sendTo } from '../declare/sendTo';
 import { linePack } from '../methods/linePack';
 import { sutton } from '../methods/sutton';
-import { typedZBlame } from '../methods/typedZ';
+import { typedZBlame } from '../typedZ';
 import { blowdown } from './blowdown';
 import { purge } from './purge';
 
@@ -26,7 +26,12 @@ export const linefill = defineTool({
     input('pressure', 'Pressure', 'pressure', [500, 3500], { signed: true }),
     input('temperature', 'Temperature', 'temperature', [60, 15]),
     Z_INPUT,
-    { ...gravityInput(0.65), replacedBy: 'z', hint: 'Estimates Z, or checks a typed one.' },
+    {
+      ...gravityInput(0.65),
+      required: false,
+      whenEmpty: 'Needed without Z',
+      hint: 'Estimates Z, or checks a typed one.',
+    },
   ],
   outputs: [
     output('actual', 'Actual volume', 'volume'),
@@ -47,13 +52,17 @@ export const linefill = defineTool({
   ],
   methods: (_, isFilled) => [linePack, ...(isFilled('z') ? [] : [sutton])],
   compute: (given, work) => {
+    if (given.sg === null && given.z === null) {
+      work.reject('sg', 'Enter the gravity, or a Z.');
+      return { actual: null, standard: null, z: null };
+    }
     const sg = given.sg ?? NaN;
     const z =
       given.z ?? zFromGravity(work, { ...given, sg }, { pressure: 'pressure', temperature: 'temperature' });
     const { actual, standard } = work.apply(
       linePack,
       { ...given, z, typedZ: given.z },
-      typedZBlame('temperature'),
+      typedZBlame('pressure', 'temperature'),
     );
     if (given.sg === null) work.note('The typed Z is not checked: that needs the gravity.');
     if (given.z === null) {

@@ -1,10 +1,9 @@
-import { R_HEAT } from '@/domain/constants';
 import { MEASURES, quantity } from '@/domain/measures';
+import type { ToolWork } from '@/domain/toolDef';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output } from '../declare/inputs';
-import { kareemHeat } from '../methods/kareemHeat';
 import { latentHeat } from '../methods/latentHeat';
-import { sutton } from '../methods/sutton';
+import { soaveFlash } from '../methods/soaveFlash';
 import { lbmolPerHour } from '../physics';
 
 const FROM_GAS = { shownFor: { mode: 'gas' } } as const;
@@ -14,6 +13,23 @@ const CHILLER_PRESSURE = {
   ...quantity('chillerPressure', 'Pressure in the chiller', 'absolutePressure'),
   units: MEASURES.pressure.units,
 };
+
+type GasFlow = Record<'flow' | 'pressure' | 'sg' | 'gasIn' | 'gasOut', number>;
+const BY_THE_DUTY = ['duty', 'boiloff', 'circulation'] as const;
+
+/** Btu/h, with a likely range for it and for the rates that follow from it. */
+function chillerDuty(
+  { flow, pressure, sg, gasIn, gasOut }: GasFlow,
+  { apply, likely }: ToolWork<keyof GasFlow, (typeof BY_THE_DUTY)[number]>,
+): number {
+  const { heatRemoved, liquid } = apply(
+    soaveFlash,
+    { sg, p1: pressure, t1: gasIn, through: { kind: 'chiller', t2: gasOut } },
+    { p1: 'pressure', p2: 'pressure', t1: 'gasIn', t2: 'gasOut' },
+  );
+  for (const key of BY_THE_DUTY) likely(key, { fit: 'chiller', at: { liquid, pressure, sg } });
+  return lbmolPerHour(flow) * heatRemoved;
+}
 
 export const propane = defineTool({
   id: 'propane',
@@ -50,7 +66,7 @@ export const propane = defineTool({
     input('duty', 'Chiller duty', 'duty', [1, 300], { shownFor: { mode: 'duty' } }),
     input('flow', 'Gas flow', 'standardFlow', [10, 280], FROM_GAS),
     input('pressure', 'Gas pressure', 'pressure', [800, 5500], FROM_GAS),
-    { ...gravityInput(0.6), ...FROM_GAS },
+    { ...gravityInput(0.6), ...FROM_GAS, hint: 'Of the whole stream, with any liquid.' },
     input('gasIn', 'Gas inlet temperature', 'temperature', [60, 15], FROM_GAS),
     input('gasOut', 'Gas outlet temperature', 'temperature', [0, -18], {
       ...FROM_GAS,
@@ -77,23 +93,15 @@ export const propane = defineTool({
       input: 'evaporator',
     },
   ],
-  methods: ({ mode }) => (mode === 'gas' ? [latentHeat, kareemHeat, sutton] : [latentHeat]),
+  methods: ({ mode }) => (mode === 'gas' ? [latentHeat, soaveFlash] : [latentHeat]),
   constraints: ({ mode }) =>
-    mode === 'gas' ? ['Duty covers cooling the gas only, not condensing any of it.'] : [],
-  compute: (given, { apply, reject, likely }) => {
-    const duty =
-      given.mode === 'duty'
-        ? given.duty
-        : lbmolPerHour(given.flow) *
-          R_HEAT *
-          (given.gasIn - given.gasOut) *
-          apply(kareemHeat, { ...given, isChiller: true }, { outletTpr: 'gasOut' }).meanCpOverR;
+    mode === 'gas' ? ['Duty covers the gas and what condenses from it, but not water or glycol.'] : [],
+  compute: (given, work) => {
+    const { apply, reject } = work;
+    const duty = given.mode === 'duty' ? given.duty : chillerDuty(given, work);
     const { netCooling, ...rates } = apply(latentHeat, { ...given, duty }, {});
     if (netCooling <= 0)
       reject('liquid', 'Too warm: all of it would flash across the valve and cool nothing.');
-    if (given.mode === 'gas')
-      for (const key of ['duty', 'boiloff', 'circulation'] as const)
-        likely(key, { fit: 'chiller', at: [given.pressure, given.gasOut] });
     return { ...rates, duty };
   },
 });

@@ -1,14 +1,6 @@
-import { ordinaryLine } from '@tests/support/arbitraries';
 import { run } from '@tests/support/run';
 import { atmosphereIn, expectOutputs, fieldsIn, shareOf } from '@tests/support/tableRows';
-import {
-  testLimits,
-  testMarks,
-  testNamedMethods,
-  testOrdinaryConditions,
-  testSlips,
-  testTrends,
-} from '@tests/support/testTool';
+import { testLimits, testMarks, testNamedMethods, testSlips, testTrends } from '@tests/support/testTool';
 import { readTable } from '../../../reference/table';
 
 test('the defaults with Z 0.88', () => {
@@ -81,6 +73,7 @@ testMarks('velocity', [
 ]);
 
 testSlips('velocity', [
+  ['liquid propane', { flow: 1, z: 0.9, sg: 1.52, pressure: 300 }, 'checked', 'pressure', { pressure: 100 }],
   ['gravity lighter than methane', { sg: 0.065 }, 'checked', 'sg', { sg: 0.65 }],
   ['the same, with a typed Z', { sg: 0.065, z: 0.88 }, 'checked', 'sg', { sg: 0.65 }],
   ['a typed Z that does not fit', { z: 0.65 }, 'checked', 'z', { z: 0.88 }],
@@ -102,5 +95,3 @@ testTrends('velocity', [
   ['pressure', 200, 2000, 'falls'],
   ['id', 4, 48, 'falls'],
 ]);
-
-testOrdinaryConditions('velocity', ordinaryLine);

@@ -4,7 +4,7 @@ import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
 import { erosional } from '../methods/erosional';
 import { sutton } from '../methods/sutton';
-import { typedZBlame } from '../methods/typedZ';
+import { typedZBlame } from '../typedZ';
 
 const VELOCITY = quantity('velocity', 'Gas velocity', 'speed');
 
@@ -58,7 +58,11 @@ export const velocity = defineTool({
     // Near atmospheric, a flow that is too fast more likely comes from the pressure than from the flow.
     const mach = given.pressure < 2 * given.atmosphere ? 'pressure' : 'flow';
     return {
-      ...work.apply(erosional, { ...given, z, typedZ: given.z }, { ...typedZBlame('temperature'), mach }),
+      ...work.apply(
+        erosional,
+        { ...given, z, typedZ: given.z },
+        { ...typedZBlame('pressure', 'temperature'), mach },
+      ),
       z,
     };
   },

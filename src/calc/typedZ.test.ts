@@ -25,3 +25,18 @@ test.each([
 ])('gravity %d at %d psia is tested as rich gas: %s', (sg, psia, isRich) => {
   expect(testTypedZ(0.7, sg, psia, degFAt(1.2, sg)).richTpr !== null).toBe(isRich);
 });
+
+// Vapour pressures at 80 °F, in psia: ethane 630, propane 144, isobutane 53, isopentane 14.
+test.each([
+  ['ethane', 1.038, 550, 720],
+  ['propane', 1.52, 144, 160],
+  ['isobutane', 2.007, 53, 60],
+  ['isopentane', 2.49, 14, 17],
+])('%s is a vapour up to its vapour pressure, and a liquid above it', (_, sg, vapour, liquid) => {
+  const [below, above] = [vapour, liquid].map((psia) => testTypedZ(0.9, sg, psia, 80));
+  expect([below.condensing < 1.05, below.liquidTpr, above.condensing > 1.05]).toEqual([true, null, true]);
+});
+
+test.each([0.967, 1])('nitrogen and air (%d) are not taken for a paraffin', (sg) => {
+  expect(testTypedZ(1, sg, 400, 0).condensing).toBeNaN();
+});

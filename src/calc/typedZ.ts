@@ -1,10 +1,11 @@
 import { amount, quantity } from '@/domain/measures';
-import { checked, isNaturalGas, reducedTemperature } from '../declare/ranges';
-import { reducedState } from '../physics';
-import { exceeds } from '../tolerance';
-import { kareemCompressibility } from './kareemZ';
-import { RICH_GAS, suttonCriticals } from './sutton';
-import { isLiquidLike, pitzerAbbottCompressibility, suitsVirial } from './virialZ';
+import { checked, isNaturalGas, PRESSURE, reducedTemperature } from './declare/ranges';
+import { paraffinVapourPressure } from './liquidSigns';
+import { RICH_GAS, suttonCriticals } from './methods/sutton';
+import { isLiquidLike } from './methods/virialZ';
+import { reducedState } from './physics';
+import { pickZ } from './pickZ';
+import { exceeds } from './tolerance';
 
 /** What a method that takes a Z needs in order to judge a typed one. */
 export interface ZInUse {
@@ -21,7 +22,20 @@ interface TypedZTests {
   liquidTpr: number | null;
   naturalTpr: number | null;
   richTpr: number | null;
+  /** The pressure over the vapour pressure, for a gas heavier than air. */
+  condensing: number | null;
+  vapourPressure: number;
 }
+
+const UNTESTED: TypedZTests = {
+  zMismatch: null,
+  tpc: NaN,
+  liquidTpr: null,
+  naturalTpr: null,
+  richTpr: null,
+  condensing: null,
+  vapourPressure: NaN,
+};
 
 /** Gravity here only judges the typed Z, and no number on the result comes from it. */
 export function testTypedZ(
@@ -30,18 +44,19 @@ export function testTypedZ(
   psia: number,
   degF: number,
 ): TypedZTests {
-  if (typedZ === null || sg === null)
-    return { zMismatch: null, tpc: NaN, liquidTpr: null, naturalTpr: null, richTpr: null };
+  if (typedZ === null || sg === null) return UNTESTED;
   const { tpc, tpr, ppr } = reducedState(suttonCriticals(sg), psia, degF);
-  const virial = pitzerAbbottCompressibility(tpr, ppr, 0);
-  const isLiquid = isLiquidLike(tpr, virial);
-  const estimate = suitsVirial(tpr, ppr, 0) ? virial : kareemCompressibility(tpr, ppr);
+  const { z: estimate } = pickZ(tpr, ppr, 0);
+  const isLiquid = isLiquidLike(tpr, estimate);
+  const vapourPressure = paraffinVapourPressure(sg, degF);
   return {
     zMismatch: isNaturalGas(sg) && !isLiquid ? 100 * Math.abs(typedZ / estimate - 1) : null,
     tpc,
     liquidTpr: isLiquid ? tpr : null,
     naturalTpr: isNaturalGas(sg) ? tpr : null,
     richTpr: isNaturalGas(sg) && exceeds(sg, RICH_GAS.sg) && exceeds(psia, RICH_GAS.psia) ? tpr : null,
+    condensing: isLiquid ? null : psia / vapourPressure,
+    vapourPressure,
   };
 }
 
@@ -64,6 +79,18 @@ export const TYPED_Z_RANGES = [
       'At this pressure a hydrocarbon of this gravity is liquid or close to it, and the result is for gas only.',
     scope: 'With a typed Z, where the virial equation gives under 0.70.',
   }),
+  checked(
+    {
+      ...quantity('condensing', 'Pressure ÷ vapour pressure', 'unitless'),
+      plain: { as: PRESSURE, by: 'vapourPressure', holdsFor: 'this gravity and temperature' },
+    },
+    {
+      // A saturated vapour is left unflagged, whatever the vapour pressure's own error.
+      max: 1.05,
+      above: 'A hydrocarbon is then liquid, and the result is for gas only.',
+      scope: 'With a typed Z, and a gas heavier than air, taken as a paraffin of that gravity.',
+    },
+  ),
   checked(reducedTemperature('naturalTpr', 'Tpr', 'Temperature'), {
     min: 1.15,
     below: 'The gas is cold enough for liquids, and the result is for gas only.',
@@ -76,13 +103,15 @@ export const TYPED_Z_RANGES = [
   }),
 ] as const;
 
-/** The fields behind those ranges, given the tool's own key for its temperature. */
+/** The fields behind those ranges, given the tool's own keys for its pressure and temperature. */
 export function typedZBlame<const Key extends string>(
+  pressure: Key,
   temperature: Key,
-): { typedZ: 'z'; zMismatch: 'z'; liquidTpr: Key; naturalTpr: Key; richTpr: Key } {
+): Record<'typedZ' | 'zMismatch', 'z'> & Record<'condensing' | 'liquidTpr' | 'naturalTpr' | 'richTpr', Key> {
   return {
     typedZ: 'z',
     zMismatch: 'z',
+    condensing: pressure,
     liquidTpr: temperature,
     naturalTpr: temperature,
     richTpr: temperature,

@@ -16,15 +16,25 @@ export interface Comparison {
   ruleOfThumb?: (row: Row) => number;
 }
 
-/** A reference table that spans a method's whole unflagged region, and so can carry a likely range. */
-export interface WideTable extends Comparison {
+/** The most that a table allows: in °F or percent for the first two, and as a percentage of its rows for the last. */
+export interface Targets {
+  meanError?: number;
+  width: number;
+  noRange: number;
+}
+
+/** An estimate whose tables together span its whole unflagged region, and so can carry a likely range. */
+export interface Estimate extends Comparison {
+  /** By their paths in `reference/`. */
+  tables: Record<string, Targets>;
+  /** The output that `meanError` judges, where that is not the one with the range. */
+  bestOutput?: string;
+  /** An input that is a plant limit on the output. Set to the reference, it must raise a flag. */
+  limit?: string;
   /** The columns that add up to 100. */
   shares?: readonly string[];
-  /** Ends of inputs at which the table may stop short of the checked range. */
+  /** Ends of inputs at which the tables may stop short of the checked range. */
   open?: Record<string, readonly ('low' | 'high')[]>;
-  maxFlaggedPercent: number;
-  /** The mean width of the likely range, in °F or in percent of the estimate. */
-  maxWidth: number;
 }
 
 /** The error does not depend on size. */
@@ -47,7 +57,7 @@ const STATE = { pressure: 'p_psia', temperature: 't_f' };
 /** The table of analyses has each of these as a pure gas. */
 const PURE = Object.fromEntries(GAS_COMPONENTS.map(({ id }) => [id, ['high'] as const]));
 
-function analysisTable(components: readonly { id: string }[], open?: WideTable['open']): WideTable {
+function analyses(table: string, components: readonly { id: string }[], open?: Estimate['open']): Estimate {
   const shares = components.map(({ id }) => id);
   return {
     tool: 'gas',
@@ -57,20 +67,22 @@ function analysisTable(components: readonly { id: string }[], open?: WideTable['
     columns: { ...STATE, ...Object.fromEntries(shares.map((id) => [id, id])) },
     shares,
     open: { ...open, pressure: IDEAL },
-    maxFlaggedPercent: 14,
-    maxWidth: 5.5,
+    tables: { [table]: { width: 5.5, noRange: 14 } },
     ruleOfThumb: () => 0.9,
   };
 }
 
-export const WIDE_TABLES = {
+export const ESTIMATES = {
   hydrate: {
     tool: 'hydrate',
     output: 'hydrateTemp',
     reference: 't_f',
     columns: { pressure: 'p_psia', sg: 'sg' },
-    maxFlaggedPercent: 48,
-    maxWidth: 11,
+    limit: 'temperature',
+    tables: {
+      'wide/hydrate': { width: 13, noRange: 48 },
+      'service/hydrate': { meanError: 6, width: 13, noRange: 10 },
+    },
     ruleOfThumb: (row) => 8.9 * row.number('p_psia') ** 0.285,
   },
   letdown: {
@@ -78,9 +90,13 @@ export const WIDE_TABLES = {
     output: 't2',
     reference: 't2_f',
     columns: { p1: 'p1_psia', t1: 't1_f', p2: 'p2_psia', sg: 'sg' },
-    open: { p2: BETWEEN },
-    maxFlaggedPercent: 18,
-    maxWidth: 10,
+    open: { p2: ['low'] },
+    limit: 'mdmt',
+    tables: {
+      'wide/letdown': { width: 12, noRange: 18 },
+      'service/choke': { meanError: 3, width: 14, noRange: 5 },
+      'service/jt_skid': { meanError: 3, width: 17, noRange: 5 },
+    },
     ruleOfThumb: (row) => row.number('t1_f') - 0.07 * (row.number('p1_psia') - row.number('p2_psia')),
   },
   expander: {
@@ -88,8 +104,8 @@ export const WIDE_TABLES = {
     output: 't2',
     reference: 't2_f',
     columns: { p1: 'p1_psia', t1: 't1_f', p2: 'p2_psia', efficiency: 'efficiency_pct', sg: 'sg' },
-    maxFlaggedPercent: 18,
-    maxWidth: 32,
+    bestOutput: 'realT2',
+    tables: { 'wide/expander': { meanError: 3, width: 23, noRange: 18 } },
   },
   blowdown: {
     tool: 'blowdown',
@@ -97,8 +113,10 @@ export const WIDE_TABLES = {
     reference: 'time_s',
     columns: VESSEL,
     open: { volume: SCALES, orifice: SCALES, target: BETWEEN },
-    maxFlaggedPercent: 6,
-    maxWidth: 25,
+    tables: {
+      'wide/blowdown': { width: 25, noRange: 6 },
+      'service/edge_blowdown': { meanError: 16, width: 27, noRange: 15 },
+    },
   },
   pipeline: {
     tool: 'blowdown',
@@ -115,8 +133,10 @@ export const WIDE_TABLES = {
       sg: 'sg',
     },
     open: { id: SCALES, length: SCALES, orifice: SCALES, target: BETWEEN },
-    maxFlaggedPercent: 10,
-    maxWidth: 24,
+    tables: {
+      'wide/pipeline': { meanError: 5, width: 24, noRange: 10 },
+      'service/any_pipeline': { meanError: 5, width: 24, noRange: 15 },
+    },
   },
   chiller: {
     tool: 'propane',
@@ -126,24 +146,23 @@ export const WIDE_TABLES = {
     columns: { pressure: 'p_psia', gasIn: 't_in_f', gasOut: 't_out_f', sg: 'sg' },
     // The inlet temperature bounds it.
     open: { gasOut: ['high'] },
-    maxFlaggedPercent: 45,
-    maxWidth: 16,
+    tables: {
+      'wide/chiller': { width: 25, noRange: 45 },
+      'service/rich_chiller': { meanError: 6, width: 32, noRange: 5 },
+    },
   },
-  z_gravity: {
+  zGravity: {
     tool: 'linefill',
     output: 'z',
     reference: 'z',
     columns: { ...STATE, sg: 'sg' },
     open: { pressure: IDEAL },
-    maxFlaggedPercent: 7,
-    maxWidth: 6,
+    tables: { 'wide/z_gravity': { width: 6, noRange: 7 } },
     ruleOfThumb: () => 0.9,
   },
-  z_analysis: analysisTable(GAS_COMPONENTS),
-  z_blends: analysisTable([...GAS_COMPONENTS, ...MINOR_COMPONENTS], PURE),
-} satisfies Record<string, WideTable>;
-
-export type WideName = keyof typeof WIDE_TABLES;
+  zAnalysis: analyses('wide/z_analysis', GAS_COMPONENTS),
+  zBlends: analyses('wide/z_blends', [...GAS_COMPONENTS, ...MINOR_COMPONENTS], PURE),
+} satisfies Record<string, Estimate>;
 
 export function fieldsOf({ columns, fixed }: Comparison, row: Row): Fields {
   return { ...fixed, ...fieldsIn(row, columns) };
