@@ -97,7 +97,7 @@ export const isentropic = defineMethod({
     }),
   ],
   constraints: [
-    'The first outlet is for an ideal gas, with no liquid.',
+    'Ideal gas with no liquid, except in the real-gas row.',
     'Not for checking metal-temperature or freezing limits.',
   ],
   notes: [

@@ -46,8 +46,8 @@ testRanges(
   VESSEL,
   [
     ['checked timeConstant from 2', (tau) => ({ volume: tau / TAU_PER_FT3 })],
-    ['checked timeConstant to 21600 if isVessel', (tau) => ({ volume: tau / TAU_PER_FT3 })],
-    `checked orifice from ${1 / 16 / 12}`,
+    ['checked timeConstant to 21600 if isVesselWithNoPinhole', (tau) => ({ volume: tau / TAU_PER_FT3 })],
+    `checked orifice from ${1 / 16 / 12} if isVessel`,
     'checked sg from 0.55 to 0.9',
     'checked p1 from 35 to 1515',
     'checked t1 from -20 to 140',

@@ -2,6 +2,7 @@ import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, HEAT_RATIO, naturalGasGravity, NOT_COMPARED, tabled } from '../declare/ranges';
 import { circleArea, scfPerCubicFoot, speedOfSound } from '../physics';
+import { fallsShort } from '../tolerance';
 import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../typedZ';
 
 interface Discharge {
@@ -50,6 +51,9 @@ function botrosTime({ timeScale, k, start, back }: Discharge, target: number, ad
   return choked + timeScale * scale * tail;
 }
 
+/** ft */
+const PINHOLE = 1 / 16 / 12;
+
 interface Vessel extends ZInUse {
   /** ft³ */
   volume: number;
@@ -92,12 +96,13 @@ export const orificeDischarge = defineMethod({
     'Isothermal: s = k, n = (3 − k)/(2(k − 1))',
     'Adiabatic: s = (P1/Pb)^e, n = (2 − k)/(k − 1)',
   ],
-  compute: ({ volume, orifice, cd, p1, back, t1, sg, k, z, typedZ }: Vessel) => {
+  compute: ({ volume, orifice, cd, p1, back, t1, sg, k, z, typedZ, isVessel }: Vessel) => {
     const timeScale = volume / (cd * circleArea(orifice) * speedOfSound(k, z, t1, sg));
     const flux = fluxAt(k, Math.min(1, throatMach(k, p1, back)));
     return {
       ...testTypedZ(typedZ, sg, p1, t1),
       timeConstant: timeScale / fluxAt(k, 1),
+      isVesselWithNoPinhole: isVessel && !fallsShort(orifice, PINHOLE),
       /** MMSCFD */
       peakFlow: ((volume * scfPerCubicFoot(p1, t1, z) * flux) / timeScale) * (86400 / 1e6),
       timeTo: (target: number, adiabatic: boolean): number =>
@@ -106,8 +111,10 @@ export const orificeDischarge = defineMethod({
   },
   validity: [
     checked(quantity('orifice', 'Orifice diameter', 'diameter'), {
-      min: 1 / 16 / 12,
+      min: PINHOLE,
       below: 'That is a pinhole. Check the number and its unit.',
+      only: 'isVessel',
+      scope: 'For a vessel.',
     }),
     checked(quantity('timeConstant', 'Time constant', 'seconds'), {
       min: 2,
@@ -118,7 +125,7 @@ export const orificeDischarge = defineMethod({
       max: 6 * 3600,
       lead: 'The pressure would fall by two thirds in about',
       above: 'The opening is very small for this volume. Check the orifice and its unit.',
-      only: 'isVessel',
+      only: 'isVesselWithNoPinhole',
       scope: 'For a vessel.',
     }),
     naturalGasGravity('It may hold liquid, and the time can be off either way.'),

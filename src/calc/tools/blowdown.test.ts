@@ -71,6 +71,12 @@ test('a back pressure above half of design never gets there', () => {
   });
 });
 
+test.each([{}, { volume: 5 }, PIPELINE])('0.75 mm for 0.75 in raises one flag in %j', (system) => {
+  expect(run('blowdown', { ...system, orifice: [0.75, 'mm'] }).flags).toMatchObject([
+    { inputKey: 'orifice' },
+  ]);
+});
+
 test('a pipeline has no guideline', () => {
   const { rows, notes } = run('blowdown', { ...PIPELINE, design: 1000 });
   expect([rows.map(({ key }) => key), notes]).toEqual([['time', 'vented', 'peakFlow'], []]);
