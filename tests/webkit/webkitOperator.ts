@@ -101,28 +101,33 @@ function operate(browser: WebDriver, site: FolderServer): Operator {
   };
 }
 
-/** Each test has its own browser and server, and also fails on an error in its last page. */
-export const test = base.extend<{ app: Operator }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  app: async ({}, provide) => {
-    const port = await findFreePort();
-    const driver = new DriverService('WebKitWebDriver', {
-      port,
-      args: [`--port=${port}`],
-      hostname: '127.0.0.1',
-    });
-    const site = await serveFolder(join(__dirname, '../../dist'));
-    const browser = await new Builder()
-      .usingServer(await driver.start())
-      .forBrowser('MiniBrowser')
-      .build();
-    try {
+/** Tests share a browser. Each has its own server, and so its own storage, and fails on an error in its last page. */
+export const test = base.extend<{ app: Operator }, { webkit: WebDriver }>({
+  webkit: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const port = await findFreePort();
+      const driver = new DriverService('WebKitWebDriver', {
+        port,
+        args: [`--port=${port}`],
+        hostname: '127.0.0.1',
+      });
+      const browser = await new Builder()
+        .usingServer(await driver.start())
+        .forBrowser('MiniBrowser')
+        .build();
       await browser.manage().window().setRect(WINDOW);
-      await provide(operate(browser, site));
-      expect(await browser.executeScript('return traces.faults')).toEqual([]);
-    } finally {
-      site.stop();
+      await provide(browser);
       await browser.quit().finally(() => driver.kill());
-    }
+    },
+    { scope: 'worker', timeout: 60_000 },
+  ],
+  app: async ({ webkit }, provide) => {
+    const site = await serveFolder(join(__dirname, '../../dist'));
+    await provide(operate(webkit, site));
+    const faults = await webkit.executeScript('return traces.faults');
+    await webkit.get('about:blank');
+    site.stop();
+    expect(faults).toEqual([]);
   },
 });
