@@ -1,7 +1,7 @@
 /** How a stream divides into vapour and liquid, by successive substitution of K = y/x = φ(liquid)/φ(vapour). */
 import { fugacityIn, type Fugacity, type Terms } from './srk';
 
-/** A component of the stream. The split changes it in place, since it runs at every key press. */
+/** A component of the stream. For speed, the split changes it in place and counts its loops. */
 export interface Share extends Terms {
   /** Mole fraction in the whole stream. */
   z: number;
@@ -13,7 +13,7 @@ export interface Share extends Terms {
 
 const MOST_ROUNDS = 120;
 /** The K-values have settled when a round changes ln K by less than this. */
-const SETTLED = 1e-5;
+const SETTLED = 5e-5;
 /** With ln K this near to 0, the two phases are one. */
 const ALIKE = 0.01;
 
@@ -21,7 +21,8 @@ const ALIKE = 0.01;
 function vapourFraction(shares: readonly Share[], guess: number): number {
   let bubble = 0;
   let dew = 0;
-  for (const { z, k } of shares) {
+  for (let i = 0; i < shares.length; i += 1) {
+    const { z, k } = shares[i] as Share;
     bubble += z * k;
     dew += z / k;
   }
@@ -34,7 +35,8 @@ function vapourFraction(shares: readonly Share[], guess: number): number {
   while (high - low > 1e-12) {
     let sum = 0;
     let slope = 0;
-    for (const { z, k } of shares) {
+    for (let i = 0; i < shares.length; i += 1) {
+      const { z, k } = shares[i] as Share;
       const term = (k - 1) / (1 - vapour + vapour * k);
       sum += z * term;
       slope += z * term * term;
@@ -57,7 +59,8 @@ function equilibriumOf(shares: readonly Share[], vapour: number): Fugacity {
   let ySum = 0;
   let ya = 0;
   let yb = 0;
-  for (const { z, k, a, b } of shares) {
+  for (let i = 0; i < shares.length; i += 1) {
+    const { z, k, a, b } = shares[i] as Share;
     const x = z / (1 - vapour + vapour * k);
     const y = k * x;
     xSum += x;
@@ -92,7 +95,8 @@ export function split(shares: readonly Share[]): number {
   let longestLeap = 20;
   let lastRatio = NaN;
   for (let round = 0; round < MOST_ROUNDS; round += 1) {
-    for (const share of shares) {
+    for (let i = 0; i < shares.length; i += 1) {
+      const share = shares[i] as Share;
       share.lnK += leap * share.change;
       share.k = Math.exp(share.lnK);
     }
@@ -103,7 +107,8 @@ export function split(shares: readonly Share[]): number {
     let size = 0;
     let moved = 0;
     let along = 0;
-    for (const share of shares) {
+    for (let i = 0; i < shares.length; i += 1) {
+      const share = shares[i] as Share;
       const lnK = constant + perA * share.a + perB * share.b;
       const change = lnK - share.lnK;
       size += lnK * lnK;

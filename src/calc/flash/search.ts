@@ -7,8 +7,9 @@ export const COLDEST = 90;
 export const HOTTEST = 600;
 
 const TOLERANCE = 0.005;
-/** Enthalpy jumps where a lone phase boils. The search closes in on that point roughly for a guess, or else finely. */
-const ROUGHLY = 0.5;
+/** A first guess need only be this near. */
+const ROUGHLY = 2;
+/** Enthalpy jumps where pure methane boils, and the search then closes in on that point. */
 const FINELY = 1e-7;
 const MOST_STEPS = 60;
 /** cp/R of no stream here is under this, so it turns a miss into the most that the temperature can be off. */
@@ -47,7 +48,8 @@ function solve(
     const miss = stream[key] - target;
     if (Number.isNaN(miss)) break;
     const mostOff = (key === 'entropy' ? miss * kelvin : miss) / LEAST_CP;
-    if (Math.abs(mostOff) < TOLERANCE) return last ? between(last, stream, key, target) : stream;
+    if (Math.abs(mostOff) < Math.max(TOLERANCE, narrowest))
+      return last ? between(last, stream, key, target) : stream;
 
     if (miss < 0) cold = stream;
     else warm = stream;
@@ -73,5 +75,6 @@ export function searchFrom(near: Stream, gas: Gas, psia: number, key: Conserved,
 export function flashTo(inlet: Stream, gas: Gas, psia: number, key: Conserved): Stream {
   const dryAt = (kelvin: number): Stream => asOnePhase(gas, psia, kelvin);
   const dry = solve(dryAt, key, inlet[key], dryAt(inlet.kelvin), ROUGHLY);
-  return searchFrom(atEquilibrium(gas, psia, dry.kelvin || inlet.kelvin), gas, psia, key, inlet[key]);
+  const guess = Math.min(HOTTEST, Math.max(COLDEST, dry.kelvin || inlet.kelvin));
+  return searchFrom(atEquilibrium(gas, psia, guess), gas, psia, key, inlet[key]);
 }
