@@ -13,6 +13,7 @@ import { useFontsReady } from '@/theme/fonts';
 import { PALETTES } from '@/theme/palettes';
 import { setSystemTheme } from '@/theme/systemTheme';
 import { ThemeContext } from '@/theme/theme';
+import { BrokenPage } from './BrokenPage';
 import { DisclaimerGate, type GatedScreen } from './DisclaimerGate';
 
 void SplashScreen.preventAutoHideAsync();
@@ -58,6 +59,7 @@ export function AppShell(): ReactElement | null {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
         screenLayout={gateScreen}
+        unstable_screenErrorBoundary={BrokenPage}
       />
       <ToastHost />
     </ThemeContext>
