@@ -8,12 +8,12 @@ test.each([49.9, 110.1, NaN])('an atmosphere of %d kPa gives no result', (atmPre
 });
 
 test('crossed limits come first, then near ones, then the main method’s ranges, then the others’', () => {
-  const letdown = run('letdown', { p1: 2100, t1: 170, p2: 1900, hydrateTemp: 200, mdmt: 162 });
+  const letdown = run('letdown', { p1: 2100, t1: 230, p2: 2050, hydrateTemp: 250, mdmt: 225 });
   expect(flagKeys(letdown)).toEqual([
     'limit.hydrateTemp',
     'near.mdmt',
-    'jouleThomson.t1.checked',
-    'jouleThomson.p1.checked',
+    'soaveFlash.t1.checked',
+    'soaveFlash.p2.checked.p1',
   ]);
   expect(flagKeys(run('velocity', { c: 300, temperature: 300 }))).toEqual([
     'erosional.c.published',
@@ -42,8 +42,8 @@ test('with no answer there is no limit, mark, note or likely range, and the meth
 });
 
 test('under a range flag, "close to" still reaches as far as the nearest likely range', () => {
-  const dense = { p1: 2000, t1: 34, p2: 900, sg: 0.599, mdmt: -20 };
-  const result = run('letdown', { ...dense, p1: 2001 });
+  const result = run('letdown', { p1: 2001, t1: 34, p2: 900, sg: 0.599, mdmt: -30 });
+  expect(result.value).toBeGreaterThan(-25);
   expect(result.likely).toEqual({});
   expect(flagKeys(result)).toContain('near.mdmt');
 });

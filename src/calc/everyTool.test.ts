@@ -16,9 +16,11 @@ const turns = fc.integer({ min: 0, max: 29 });
 
 /** Which of these runs depends on the numbers, so a tool cannot declare them ahead. */
 const CHOSEN_BY_THE_CASE = ['kareemZ', 'virialZ', 'nielsenBucklin'];
-const declarable = (methods) =>
+/** Beyond the coefficient's ranges, Letdown runs the flash in their place. */
+const STANDS_FOR = { 'letdown soaveFlash': ['jouleThomson', 'sutton'] };
+const declarable = (tool, methods) =>
   methods
-    .map(({ id }) => id)
+    .flatMap(({ id }) => STANDS_FOR[`${tool.id} ${id}`] ?? id)
     .filter((id) => !CHOSEN_BY_THE_CASE.includes(id))
     .sort();
 
@@ -53,7 +55,7 @@ const ALWAYS = {
   'runs the methods that it declares, all of them registered': ({ methods, value }, form) => {
     assert(methods.every((method) => METHOD_LIST.includes(method)));
     const declared = form.tool.methods(form.chosen, (key) => isFilled(form, key));
-    if (value !== null) assert.deepEqual(declarable(methods), declarable(declared));
+    if (value !== null) assert.deepEqual(declarable(form.tool, methods), declarable(form.tool, declared));
   },
   'has at most four constraints, none twice': ({ constraints }) => {
     assert(constraints.length <= 4 && new Set(constraints).size === constraints.length, constraints.join());

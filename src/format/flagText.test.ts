@@ -1,4 +1,3 @@
-import { expectNear } from '@tests/support/expectNear';
 import { psia, run, SI } from '@tests/support/run';
 
 const messages = (...args) => run(...args).flags.map(({ heading, message }) => `${heading}: ${message}`);
@@ -25,14 +24,8 @@ test('digits are added until the value differs from its limit', () => {
 });
 
 test('flags and constraints speak the user’s units', () => {
-  const [inField, inSi] = [{}, SI].map((settings) =>
-    Number(
-      messages('hydrate', { sg: 0.57 }, settings)[0].match(
-        settings === SI ? /([\d.]+) °C/ : /([\d.]+) °F/,
-      )[1],
-    ),
-  );
-  expectNear(inSi, inField / 1.8, 0.03);
+  expect(messages('hydrate', { h2s: 4 })[0]).toMatch('10 °F at 5 %');
+  expect(messages('hydrate', { h2s: 4 }, SI)[0]).toMatch('5.6 °C at 5 %');
   expect(messages('blowdown', { p1: [110, 'bara'] })[0]).toMatch('110 bara; checked up to 104.5 bara');
   expect(run('glycol', {}, SI).constraints).toContain('Very strong glycol can freeze: pure EG at −12.8 °C.');
 });
@@ -62,8 +55,8 @@ test('a reduced value is given as the temperature or pressure that it stands for
 });
 
 test('a range under a condition names the condition', () => {
-  expect(messages('expander', { sg: 0.57 })[0]).toMatch(
-    '0.57; checked down to 0.58 when outlet temperature is under −40 °F.',
+  expect(messages('letdown', { p1: 2500, t1: 50, water: 'dry' }).join()).toMatch(
+    '50 °F; checked down to 60 °F when inlet pressure is over 2,000 psig.',
   );
 });
 

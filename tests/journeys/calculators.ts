@@ -60,7 +60,7 @@ export const calculators: Journeys = {
 
   'a letdown tells a plant limit from a checked range, and copies both': async (app) => {
     await app.launch('/tool/letdown');
-    await type(app, { p1: '900', t1: '40', p2: '60', mdmt: '-20' });
+    await type(app, { p1: '900', t1: '-15', p2: '500', mdmt: '-20' });
     await app.reads('result-panel', /Below your MDMT.*below your MDMT of −20 °F.*Outside checked range/);
     await app.tap('Copy result');
     await app.sees('Result copied');
@@ -69,11 +69,11 @@ export const calculators: Journeys = {
       /^Joule–Thomson letdown$/m,
       /Inlet pressure: 900 psig/,
       /Atmosphere in use: 14.696 psia/,
-      /Outlet temperature: -3\d\.\d °F/,
-      /Method: Real-gas JT coefficient; Sutton/,
+      /Outlet temperature: -4\d\.\d °F/,
+      /Method: Soave–Redlich–Kwong flash; Katz/,
       /Below your MDMT\./,
       /Outside checked range\./,
-      /The inlet is all gas/,
+      /Takes a typical analysis/,
       /Estimate only\. Check against your facility’s approved methods\.$/,
     ]) {
       assert.match(copied, line);
@@ -154,15 +154,16 @@ export const calculators: Journeys = {
     await app.launch('/tool/expander');
     await app.tapId('unit-p1');
     await app.tapId('methods');
+    await app.tapId('method-isentropic');
     await app.sees(/^Checked from .* to 1,415\spsia$/);
-    await app.sees('Checked up to 0.7 when outlet temperature is under −20 °F');
+    await app.sees(/^Checked down to .* when inlet pressure is over 700\spsia/);
     await app.sees('No published range.');
     await app.sees(/\d points/);
     await app.relaunch('/settings');
     await tapEach(app, 'SI', 'About and method list');
     await app.tapId('method-towlerMokhatab');
     await app.sees('Published from 0.55 to 1');
-    await app.sees('Checked from 0 °C to 18.33 °C');
+    await app.sees(/^Checked from 243\.4\skPag to 34,370\skPag$/);
     await app.sees(/a review of these chart fits, not the original paper/);
   },
 };

@@ -118,8 +118,8 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
     [{ depression: 60 }, 'wtPct', 'depression'],
     [{ temperature: 0 }, 'wtPct', 'temperature'],
     [{ lean: tool === 'glycol' ? 36 : 24 }, 'leanMargin', 'lean'],
-    [{ pressure: 1400 }, 'hydrateTemp', 'pressure'],
-    [{ sg: 0.065 }, 'hydrateTemp', 'sg'],
+    [{ pressure: 5100 }, 'pressure', 'pressure'],
+    [{ sg: 0.065 }, 'sg', 'sg'],
     [{ inletTemp: 50 }, 'inletTemp', 'inletTemp'],
   ]);
 
