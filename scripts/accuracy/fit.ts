@@ -11,6 +11,8 @@ export interface FitPlan<Axis extends PropertyKey = string> {
   tail: number;
   /** Added each way, in °F or as a share of the estimate, for gases unlike the table's. */
   allowance: number;
+  /** Added to the low end alone, where missing it is the unsafe way. */
+  lowGuard?: number;
 }
 
 /** An unflagged answer, with the error that would turn it into its reference. */
@@ -56,7 +58,11 @@ function bounds(near: { error: number; share: number }[], tail: number): Interva
   return { low: Math.min(low, mean - spread), high: Math.max(high, mean + spread) };
 }
 
-function fitTo(misses: readonly Miss[], { knots, tail, allowance }: FitPlan, isRatio: boolean): LikelyFit {
+function fitTo(
+  misses: readonly Miss[],
+  { knots, tail, allowance, lowGuard = 0 }: FitPlan,
+  isRatio: boolean,
+): LikelyFit {
   const size = Object.values(knots).reduce((count, axis) => count * axis.length, 1);
   const near = Array.from({ length: size }, (): { error: number; share: number }[] => []);
   // A share is squared, so that a corner follows the rows nearest to it.
@@ -70,7 +76,7 @@ function fitTo(misses: readonly Miss[], { knots, tail, allowance }: FitPlan, isR
   return {
     isRatio,
     knots,
-    low: corners.map(({ low }) => rounded(low - allowance)),
+    low: corners.map(({ low }) => rounded(low - allowance - lowGuard)),
     high: corners.map(({ high }) => rounded(high + allowance)),
   };
 }

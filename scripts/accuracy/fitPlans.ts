@@ -19,11 +19,13 @@ export const FIT_PLANS: { [Id in FitId]: FitPlan<AxisOf<Id>> } = {
     knots: { drop: [0, 10, 30, 60, 100], t2: [-30, 20, 60, 140], p1: [200, 900, 1500] },
     tail: 0.005,
     allowance: 0.5,
+    lowGuard: 1,
   },
   letdownFlash: {
     knots: { drop: [0, 20, 45, 80, 130], liquid: [0, 1, 5, 25], p1: [800, 1500, 3000, 5000] },
     tail: 0.005,
     allowance: 0.7,
+    lowGuard: 1,
   },
   expander: {
     knots: { drop: [20, 60, 110], liquid: [0, 5, 25], sg: [0.58, 0.66, 0.85] },
@@ -40,7 +42,7 @@ export const FIT_PLANS: { [Id in FitId]: FitPlan<AxisOf<Id>> } = {
   chiller: {
     knots: { liquid: [0, 2, 8, 30], pressure: [200, 700, 1200], sg: [0.57, 0.65, 0.85] },
     tail: 0.01,
-    allowance: 0.005,
+    allowance: 0.018,
   },
   zGravity: {
     knots: { z: [0.6, 0.75, 0.87, 0.95, 1], sg: [0.56, 0.6, 0.66, 0.8] },

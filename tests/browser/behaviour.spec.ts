@@ -25,6 +25,7 @@ test('no result is ever in the document before the disclaimer is accepted, even 
 });
 
 test('once up, the bar stays while a number is typed', async ({ app, page }) => {
+  await page.setViewportSize({ width: 430, height: 1000 });
   await app.launch('/tool/letdown');
   await app.reads('result-value', '71.3');
   await app.lacks('result-bar');
