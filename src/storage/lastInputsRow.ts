@@ -8,7 +8,7 @@ import { readRow, removeRow, removeRowsUnder, writeRow } from './rows';
 
 const PREFIX = 'lastInputs:';
 
-const FORMAT = 3;
+export const FORMAT = 3;
 
 /** It may have any shape. */
 const NEWER = type({ format: min(number(), FORMAT, { exclusive: true }) });
