@@ -34,12 +34,15 @@ export function highestOf(valueAt: (x: number) => number, from: number, to: numb
   const values = Array.from({ length: SAMPLES + 1 }, (_, index) => valueAt(from + index * step));
   let best = { at: to, value: values[SAMPLES] ?? NaN };
   values.forEach((value, index) => {
-    if (value < (values[index - 1] ?? -Infinity) || value <= (values[index + 1] ?? -Infinity)) return;
-    // Most often it is still rising at the end, and there is no peak to look for.
-    if (index === SAMPLES && valueAt(to - step * 1e-5) <= value) return;
+    const isPeak = value >= (values[index - 1] ?? -Infinity) && value > (values[index + 1] ?? -Infinity);
+    if (!isPeak) return;
     const at = from + index * step;
-    for (const peak of [{ at, value }, climb(valueAt, Math.max(from, at - step), Math.min(to, at + step))])
-      if (peak.value > best.value) best = peak;
+    // Most often it is still rising as it meets an end, and there is no peak inside to look for.
+    const isEnd = index % SAMPLES === 0 && valueAt(at + (index === 0 ? step : -step) * 1e-5) <= value;
+    if (value > best.value) best = { at, value };
+    if (isEnd) return;
+    const peak = climb(valueAt, Math.max(from, at - step), Math.min(to, at + step));
+    if (peak.value > best.value) best = peak;
   });
   return best;
 }

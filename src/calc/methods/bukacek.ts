@@ -16,13 +16,11 @@ interface Cooling {
 function waterVapourPressure(degF: number): number {
   const reduced = rankine(degF) / 1.8 / 647.096;
   const t = 1 - reduced;
+  const root = Math.sqrt(t);
+  const t3 = t * t * t;
   const sum =
-    -7.85951783 * t +
-    1.84408259 * t ** 1.5 -
-    11.7866497 * t ** 3 +
-    22.6807411 * t ** 3.5 -
-    15.9618719 * t ** 4 +
-    1.80122502 * t ** 7.5;
+    t * (-7.85951783 + 1.84408259 * root) +
+    t3 * (-11.7866497 + 22.6807411 * root - 15.9618719 * t + 1.80122502 * t3 * t * root);
   return 3200.11 * Math.exp(sum / reduced);
 }
 
@@ -50,7 +48,8 @@ export const bukacek = defineMethod({
   ],
   compute: ({ inletPressure, inletTemp, pressure, temperature }: Cooling) => {
     const held = waterContent(inletPressure, inletTemp);
-    return { held, condenses: Math.max(0, held - waterContent(pressure, temperature)) };
+    const condensesBy = (degF: number): number => Math.max(0, held - waterContent(pressure, degF));
+    return { held, condenses: condensesBy(temperature), condensesBy };
   },
   validity: [
     published(quantity('inletTemp', 'Temperature where last saturated', 'temperature'), {

@@ -96,12 +96,12 @@ function waterOf(line: Line, work: Work): Water {
     return known;
   }
   const cooling = { inletTemp, inletPressure: line.inletPressure ?? pressure, pressure, temperature };
-  const { condenses } = work.apply(bukacek, cooling, {});
+  const { condenses, condensesBy } = work.apply(bukacek, cooling, {});
   const withFree = (lbPerMmscf: number): number => line.water + (flow * lbPerMmscf) / WATER_LB_PER_GAL;
   return {
     condensed: flow * condenses,
     water: withFree(condenses),
-    waterAt: (degF) => withFree(bukacek.compute({ ...cooling, temperature: degF }, work).condenses),
+    waterAt: (degF) => withFree(condensesBy(degF)),
   };
 }
 

@@ -42,7 +42,8 @@ export function neediestPoint(line: DosedLine): { temperature: number; mass: num
   const massBy =
     (strengthFor: (depression: number) => number) =>
     (depression: number): number => {
-      const [temperature, strength] = [undosedAt - depression, strengthFor(depression)];
+      const temperature = undosedAt - depression;
+      const strength = strengthFor(depression);
       return (
         solutionMass(waterAt(temperature), strength, lean) +
         makeUp(flow * moshfeghianLoss({ pressure, temperature, strength }), strength, lean) +
