@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { IconName } from '@/domain/icons';
 import type { GroupId } from '@/domain/toolDef';
+import { Box } from '@/lib/plain';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 import { Icon } from './Icon';
@@ -13,9 +14,9 @@ export interface BadgeProps {
 
 export function IconBadge({ icon, tint = 'brand' }: BadgeProps): ReactElement {
   return (
-    <View style={[styles.badge, { backgroundColor: usePalette()[`${tint}Wash`] }]}>
+    <Box style={[styles.badge, { backgroundColor: usePalette()[`${tint}Wash`] }]}>
       <Icon name={icon} tone={`${tint}Ink`} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GROUP_NAMES } from '@/calc/tools';
 import type { GroupId } from '@/domain/toolDef';
 import { goBack } from '@/lib/navigation';
+import { Box } from '@/lib/plain';
 import { COLUMN, GAP } from '@/theme/metrics';
 import { RoundButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -16,9 +17,9 @@ interface Props {
 
 export function PageHeader({ title, group }: Props): ReactElement {
   return (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       <RoundButton label="Back" icon="chevron-left" surface="bare" onPress={goBack} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {group && (
           <AppText type="compact" tone={`${group}Ink`}>
             {GROUP_NAMES[group]}
@@ -27,9 +28,9 @@ export function PageHeader({ title, group }: Props): ReactElement {
         <AppText role="heading" type="title">
           {title}
         </AppText>
-      </View>
+      </Box>
       <ReadingsHost />
-    </View>
+    </Box>
   );
 }
 

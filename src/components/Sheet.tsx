@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/lib/plain';
 import { closeOnBack } from '@/lib/sheetHistory';
 import { COLUMN, GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -32,9 +33,9 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: top }]}>
+      <Box style={[styles.scrim, { paddingTop: top }]}>
         <Pressable role="button" aria-label="Dismiss" style={styles.backdrop} onPress={onClose} />
-        <View style={[styles.sheet, { paddingBottom: bottom + GAP.gutter }]}>
+        <Box style={[styles.sheet, { paddingBottom: bottom + GAP.gutter }]}>
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -50,9 +51,9 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
             <ActionButton label={closeLabel} onPress={onClose} />
             {action}
           </ButtonRow>
-        </View>
+        </Box>
         <TapCover />
-      </View>
+      </Box>
     </Modal>
   );
 }

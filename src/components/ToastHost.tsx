@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/lib/announce';
+import { Box } from '@/lib/plain';
 import { guardTaps } from '@/lib/tapGuard';
 import { endUndo, showToast, useToastStore } from '@/state/toast';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
@@ -39,9 +39,9 @@ export function ToastHost(): ReactElement | null {
     undo?.restore();
   };
   return (
-    <View style={[styles.stack, { top: top + GAP.hair }]}>
+    <Box style={[styles.stack, { top: top + GAP.hair }]}>
       {undo && (
-        <View testID="toast" style={styles.toast}>
+        <Box testID="toast" style={styles.toast}>
           <AppText type="compactStrong" tone="toastInk" style={styles.text}>
             {undo.text}
           </AppText>
@@ -50,16 +50,16 @@ export function ToastHost(): ReactElement | null {
               Undo
             </AppText>
           </Touch>
-        </View>
+        </Box>
       )}
       {message && (
-        <View testID={undo ? 'toast-message' : 'toast'} style={[styles.toast, styles.untouchable]}>
+        <Box testID={undo ? 'toast-message' : 'toast'} style={[styles.toast, styles.untouchable]}>
           <AppText type="compactStrong" tone="toastInk" style={[styles.text, styles.untouchable]}>
             {message.text}
           </AppText>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

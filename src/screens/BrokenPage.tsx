@@ -5,7 +5,7 @@ import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
-import { resetInputs } from '@/state/inputs';
+import { resetInputs } from '@/state/undoable';
 
 /** Stands in for a screen that threw. Stored inputs could make it throw at every opening, so it offers to reset them. */
 export function BrokenPage({ retry }: ErrorBoundaryProps): ReactElement {

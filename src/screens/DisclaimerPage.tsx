@@ -1,5 +1,4 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -11,6 +10,7 @@ import { FlagBanner } from '@/components/result/FlagBanner';
 import { DISCLAIMER_POINTS, DISCLAIMER_TITLE, hasAccepted } from '@/domain/disclaimer';
 import { RANGE_HEADINGS } from '@/format/flagText';
 import { goBack, stackFor, useReplaceStack } from '@/lib/navigation';
+import { Box } from '@/lib/plain';
 import { usePendingLink } from '@/state/pendingLink';
 import { acceptDisclaimer, currentSettings } from '@/state/settings';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
@@ -30,9 +30,9 @@ export function DisclaimerPage(): ReactElement {
       {isRereading && <PageHeader title="Disclaimer" />}
       <PageBody>
         {!isRereading && (
-          <View style={styles.mark}>
+          <Box style={styles.mark}>
             <Icon name="approximately-equal" tone="onBrand" size="logo" />
-          </View>
+          </Box>
         )}
         <AppText role="heading" type="display" style={styles.spaced}>
           {DISCLAIMER_TITLE}
@@ -41,13 +41,13 @@ export function DisclaimerPage(): ReactElement {
           {DISCLAIMER_POINTS.map(({ icon, heading, text }, index) => (
             <Fragment key={heading}>
               {index > 0 && <Rule />}
-              <View style={styles.point}>
+              <Box style={styles.point}>
                 <IconBadge icon={icon} />
-                <View style={styles.words}>
+                <Box style={styles.words}>
                   <AppText type="row">{heading}</AppText>
                   <AppText tone="inkQuiet">{text}</AppText>
-                </View>
-              </View>
+                </Box>
+              </Box>
             </Fragment>
           ))}
         </Panel>
@@ -55,7 +55,7 @@ export function DisclaimerPage(): ReactElement {
           Every result names its method. Outside that method’s range, you will see a flag like this:
         </AppText>
         <FlagBanner heading={RANGE_HEADINGS.published} />
-        <View style={styles.filler} />
+        <Box style={styles.filler} />
         <ButtonRow>
           <ActionButton
             label="I understand"

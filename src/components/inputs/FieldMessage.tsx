@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/lib/plain';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -15,7 +16,7 @@ interface Props {
 /** A hint or an error under a field. */
 export function FieldMessage({ text, aside, isError, testID }: Props): ReactElement {
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {isError && <Icon name="alert-circle" tone="faultInk" size="medium" />}
       <AppText
         testID={testID}
@@ -30,7 +31,7 @@ export function FieldMessage({ text, aside, isError, testID }: Props): ReactElem
           {aside}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { InputDef } from '@/domain/toolDef';
 import { unitDef } from '@/domain/units';
+import { Box } from '@/lib/plain';
 import { LEAVES_FOCUS } from '@/lib/textField';
 import { GAP } from '@/theme/metrics';
 import { Icon } from '../Icon';
@@ -31,7 +32,7 @@ export function InputKeys({
   const { key, label, dimension, units, signed } = input;
   const [isPicking, setIsPicking] = useState(false);
   return (
-    <View style={styles.keys}>
+    <Box style={styles.keys}>
       {signed && (
         <Touch
           testID={`sign-${key}`}
@@ -63,7 +64,7 @@ export function InputKeys({
           onClose={() => setIsPicking(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

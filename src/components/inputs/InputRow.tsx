@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { isMinus } from '@/calc/parseNumber';
+import { Box } from '@/lib/plain';
 import { GAP } from '@/theme/metrics';
 import { FieldMessage } from './FieldMessage';
 import { InputKeys } from './InputKeys';
@@ -38,8 +39,8 @@ export function InputRow(props: InputRowProps): ReactElement {
   }, [focus, input.key]);
 
   return (
-    <View style={styles.stack}>
-      <View style={styles.row}>
+    <Box style={styles.stack}>
+      <Box style={styles.row}>
         <NumberBox
           field={field}
           input={input}
@@ -63,7 +64,7 @@ export function InputRow(props: InputRowProps): ReactElement {
             onPickUnit={picksUnit ? pickUnit : undefined}
           />
         )}
-      </View>
+      </Box>
       {error && (
         <FieldMessage
           testID={`error-${input.key}`}
@@ -85,7 +86,7 @@ export function InputRow(props: InputRowProps): ReactElement {
         />
       )}
       {input.hint && <FieldMessage text={input.hint} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, RefObject } from 'react';
-import { TextInput, useWindowDimensions, View, type TextInputSelectionChangeEvent } from 'react-native';
+import { TextInput, useWindowDimensions, type TextInputSelectionChangeEvent } from 'react-native';
 import type { Visit } from '@/calc/visit';
 import type { InputDef } from '@/domain/toolDef';
+import { Box } from '@/lib/plain';
 import { useFieldEvents, withPastedBreaks } from '@/lib/textField';
 import { GAP, NARROW_SCREEN, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -59,13 +60,13 @@ export function NumberBox(props: Props): ReactElement {
     );
 
   return (
-    <View style={[styles.box, { flexBasis: LEAST_WIDTH * scale }, state && styles.thick, state]}>
-      <View style={styles.column}>
-        <View aria-hidden style={styles.labelRow}>
+    <Box style={[styles.box, { flexBasis: LEAST_WIDTH * scale }, state && styles.thick, state]}>
+      <Box style={styles.column}>
+        <Box aria-hidden style={styles.labelRow}>
           <AppText type="label" tone={flagged && !error ? 'cautionText' : 'inkQuiet'} style={styles.label}>
             {input.label}
           </AppText>
-        </View>
+        </Box>
         <TextInput
           ref={field}
           testID={`input-${input.key}`}
@@ -94,7 +95,7 @@ export function NumberBox(props: Props): ReactElement {
             isEmpty && styles.empty,
           ]}
         />
-      </View>
+      </Box>
       {input.units.length === 1 && unitLabel !== '' && (
         <AppText testID={`unit-${input.key}`} aria-hidden type="row" tone="inkQuiet" style={styles.trailing}>
           {unitLabel}
@@ -102,11 +103,11 @@ export function NumberBox(props: Props): ReactElement {
       )}
       {isExample && <OutlineNote text="Example" testID={`example-${input.key}`} />}
       {flagged && (
-        <View style={styles.mark}>
+        <Box style={styles.mark}>
           <Icon name="alert" tone="cautionText" size="small" />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

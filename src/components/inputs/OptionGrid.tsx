@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Box } from '@/lib/plain';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { AppText } from '../AppText';
@@ -29,7 +30,7 @@ export function OptionGrid<Id extends string>({
   const longest = Math.max(...options.map((option) => option.label.length));
   const flexBasis = longest * LETTER_WIDTH * useTextScale() + 2 * GAP.tight;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
+    <Box role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map((option) => {
         const isSelected = option.id === selected;
         return (
@@ -51,7 +52,7 @@ export function OptionGrid<Id extends string>({
           </Touch>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/lib/plain';
 import { GAP, TARGET } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -22,12 +23,12 @@ export function PickerField({
         style={styles.field}
         onPress={() => setIsOpen(true)}
       >
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <AppText type="label" tone="inkQuiet">
             {choice.label}
           </AppText>
           <AppText type="entry">{current}</AppText>
-        </View>
+        </Box>
         <Icon name="chevron-down" />
       </Touch>
       {isOpen && <PickerSheet {...choice} onClose={() => setIsOpen(false)} />}

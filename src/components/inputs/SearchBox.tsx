@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
+import { Box } from '@/lib/plain';
 import { LONGEST_QUERY } from '@/lookup/search';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/theme';
@@ -17,7 +18,7 @@ interface Props {
 export function SearchBox({ label, query, onChange, onFocus }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       <Icon name="magnify" />
       <TextInput
         testID="search"
@@ -38,7 +39,7 @@ export function SearchBox({ label, query, onChange, onFocus }: Props): ReactElem
       {query !== '' && (
         <RoundButton label="Clear search" icon="close" surface="bare" onPress={() => onChange('')} />
       )}
-    </View>
+    </Box>
   );
 }
 

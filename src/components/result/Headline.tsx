@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { printOutput, type OutputText } from '@/format/outputText';
+import { Box } from '@/lib/plain';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
 import { GAP, NARROW_SCREEN } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -43,16 +44,16 @@ export function Headline(): ReactElement | null {
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN * useTextScale();
   if (!main) return null;
   return (
-    <View>
+    <Box>
       <AppText type="label" tone="inkQuiet">
         {main.label}
       </AppText>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <Value isTight={isNarrow && !!main.chip} />
         {main.chip && <ResultUnit testID="result-unit" {...main.chip} />}
-      </View>
+      </Box>
       <LiveLine testID="result-likely" type="row" text={({ outputs }) => outputs[0]?.likely} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { openMethod } from '@/lib/navigation';
+import { Box } from '@/lib/plain';
 import { useOpenTool, useTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -33,7 +34,7 @@ export function MethodsRow(): ReactElement | null {
         style={styles.row}
         onPress={() => (helpers ? setIsListing(true) : open(main.id))}
       >
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <AppText type="row" tone="brandInk">
             {main.name}
           </AppText>
@@ -42,7 +43,7 @@ export function MethodsRow(): ReactElement | null {
               {helpers}
             </AppText>
           )}
-        </View>
+        </Box>
         <Icon name="chevron-right" />
       </Touch>
       {isListing && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
+import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { GAP, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -50,7 +51,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
   const isTall = isRoomy && !isStacked;
   const unitCell = isStacked ? undefined : { minWidth: unitWidth * scale };
   return (
-    <View style={[isStacked ? styles.stack : styles.row, row.hasChip && styles.overNeighbours]}>
+    <Box style={[isStacked ? styles.stack : styles.row, row.hasChip && styles.overNeighbours]}>
       <AppText
         type="label"
         tone="inkQuiet"
@@ -58,7 +59,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
       >
         {label}
       </AppText>
-      <View
+      <Box
         testID={row.hasChip ? undefined : `output-${key}`}
         accessible={!row.hasChip}
         style={[styles.reading, isTall && styles.tallReading]}
@@ -87,7 +88,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
             />
           </AppText>
         )}
-      </View>
+      </Box>
       <LiveLine
         testID={row.isFirstEstimate ? 'result-likely' : `likely-${key}`}
         type="label"
@@ -95,7 +96,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
         style={[styles.likely, isTall && styles.raised]}
         text={({ outputs }) => outputs[index]?.likely}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -4,9 +4,9 @@ import type { ToolDef } from '@/domain/toolDef';
 import { logText } from '@/format/logText';
 import { copyText } from '@/lib/clipboard';
 import { feelCopied } from '@/lib/haptics';
-import { resetInputs } from '@/state/inputs';
 import { currentResult, useOpenTool, useTool } from '@/state/openTool';
 import { showToast } from '@/state/toast';
+import { resetInputs } from '@/state/undoable';
 import { ActionButton, ButtonRow } from '../ActionButton';
 
 async function copy(tool: ToolDef): Promise<void> {

@@ -3,6 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { bannersOf } from '@/format/banners';
 import { examplesLine, faultText, noteLines } from '@/format/statusText';
+import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -44,13 +45,13 @@ function Notes(): ReactElement | null {
   const notes = useOpenTool(({ form, result, outputs }) => noteLines(form, result, outputs));
   if (notes.length === 0) return null;
   return (
-    <View testID="result-status" style={styles.notes}>
+    <Box testID="result-status" style={styles.notes}>
       {notes.map((note) => (
         <AppText key={note} type="label" tone="inkQuiet">
           {note}
         </AppText>
       ))}
-    </View>
+    </Box>
   );
 }
 

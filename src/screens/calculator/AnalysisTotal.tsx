@@ -4,8 +4,8 @@ import { ActionButton } from '@/components/ActionButton';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { isFilled } from '@/domain/form';
 import { printTotal } from '@/format/statusText';
-import { clearAnalysis } from '@/state/inputs';
 import { useOpenTool, useTool } from '@/state/openTool';
+import { clearAnalysis } from '@/state/undoable';
 
 /** The running total of a gas analysis, and the action that empties it. */
 export function AnalysisTotal(): ReactElement {

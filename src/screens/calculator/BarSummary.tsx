@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FaultLine } from '@/components/result/FaultLine';
 import { FlagBanner } from '@/components/result/FlagBanner';
@@ -8,6 +8,7 @@ import { ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { printOutput } from '@/format/outputText';
 import { faultText, printTotal } from '@/format/statusText';
 import { keepUnitsWhole } from '@/format/unbroken';
+import { Box } from '@/lib/plain';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 
@@ -44,22 +45,22 @@ function FirstFlag({ isShort }: { isShort: boolean }): ReactElement | undefined 
 export function BarSummary({ isShort }: { isShort: boolean }): ReactElement {
   return (
     <>
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <AppText type="compact" tone="inkQuiet" style={styles.label}>
           <Live text={({ outputs }) => outputs[0]?.output.label} />
         </AppText>
         <AppText type="compact" tone="inkQuiet">
           {ESTIMATE_ONLY}
         </AppText>
-      </View>
-      <View style={[styles.line, styles.wrapping]}>
+      </Box>
+      <Box style={[styles.line, styles.wrapping]}>
         <AppText type="title" style={styles.shrinking}>
           <Live text={({ outputs: [main] }) => main && keepUnitsWhole(printOutput(main))} />
         </AppText>
         <AppText type="compactStrong" tone="brandInk" style={styles.shrinking}>
           <Live text={({ result }) => result.methods[0]?.name} />
         </AppText>
-      </View>
+      </Box>
       <LiveLine testID="bar-second" type="compactStrong" text={secondOutput} />
       <LiveLine testID="bar-examples" type="compact" tone="inkQuiet" text={countExamples} />
       <FaultLine type="compactStrong" text={faultUnlessFlagged} />

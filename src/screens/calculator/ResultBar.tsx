@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Touch } from '@/components/Touch';
+import { Box } from '@/lib/plain';
 import { guardTaps } from '@/lib/tapGuard';
 import { LEAVES_FOCUS } from '@/lib/textField';
 import { useFullHeight } from '@/lib/viewport';
@@ -40,7 +41,7 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
   const key = !hasKeysBeside && styles.filling;
 
   return (
-    <View
+    <Box
       testID="result-bar"
       style={[
         styles.bar,
@@ -57,7 +58,7 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
         <BarSummary isShort={isShort} />
       </Touch>
       {onNext && (
-        <View style={[styles.keys, hasKeysBeside && width < NARROW_WINDOW && styles.stackedKeys]}>
+        <Box style={[styles.keys, hasKeysBeside && width < NARROW_WINDOW && styles.stackedKeys]}>
           <Touch surface="tonal" style={key} onPress={onNext} {...LEAVES_FOCUS}>
             <AppText type="compactStrong" tone="brandInk">
               Next
@@ -68,9 +69,9 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
               Done
             </AppText>
           </Touch>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

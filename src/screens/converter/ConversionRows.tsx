@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Live } from '@/components/result/Live';
+import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -20,7 +21,7 @@ interface RowProps {
 function ConversionRow({ index, unit, label, isLong }: RowProps): ReactElement {
   const isInline = useTextScale() <= LARGE_TEXT_SCALE;
   return (
-    <View accessible style={isInline && styles.row}>
+    <Box accessible style={isInline && styles.row}>
       <AppText type="label" tone="inkQuiet" style={isInline && styles.label}>
         {label}
       </AppText>
@@ -31,7 +32,7 @@ function ConversionRow({ index, unit, label, isLong }: RowProps): ReactElement {
       >
         <Live text={({ outputs }) => outputs[index]?.text} />
       </AppText>
-    </View>
+    </Box>
   );
 }
 
