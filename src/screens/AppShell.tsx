@@ -15,6 +15,7 @@ import { setSystemTheme } from '@/theme/systemTheme';
 import { ThemeContext } from '@/theme/theme';
 import { BrokenPage } from './BrokenPage';
 import { DisclaimerGate, type GatedScreen } from './DisclaimerGate';
+import { Rehearsal } from './Rehearsal';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -62,6 +63,7 @@ export function AppShell(): ReactElement | null {
         unstable_screenErrorBoundary={BrokenPage}
       />
       <ToastHost />
+      <Rehearsal />
     </ThemeContext>
   );
 }
