@@ -15,4 +15,9 @@ test('vertical, 2:1 heads, 132 in × 120 in, level 60 in', () => {
   expect(runMethod(tankGeometry, TANK).out.liquid / 231).toBeCloseTo(2902.83, 2);
 });
 
-testRanges(tankGeometry, TANK, ['checked ofSpan from 0 to 100']);
+testRanges(
+  tankGeometry,
+  { ...TANK, diameter: 11, length: 10, level: 5 },
+  ['checked ofSpan from 0 to 100', 'checked diameter to 20 if isSquat'],
+  { heads: 'flat' },
+);

@@ -74,7 +74,8 @@ export const tankGeometry = defineMethod({
     const tank = tankOf(shape);
     const total = tankCapacity(tank);
     const liquid = jonesLiquidVolume(tank, level);
-    return { liquid, total, vapour: total - liquid, percentFull: 100 * (liquid / total) };
+    const isSquat = tank.headDepth > 0 && shape.length > 0 && shape.length < shape.diameter;
+    return { liquid, total, vapour: total - liquid, percentFull: 100 * (liquid / total), isSquat };
   },
   validity: [
     checked(quantity('ofSpan', 'Level in the transmitter’s span', 'percent'), {
@@ -83,6 +84,12 @@ export const tankGeometry = defineMethod({
       below: BEYOND_THE_SPAN,
       above: BEYOND_THE_SPAN,
       scope: 'While a transmitter’s span is entered.',
+    }),
+    checked(quantity('diameter', 'Inside diameter', 'vesselSize'), {
+      max: 20,
+      above: 'That is very wide for a vessel this short. Check the unit.',
+      only: 'isSquat',
+      scope: 'With curved heads, on a shell that is shorter than it is wide.',
     }),
   ],
   constraints: ['A level vessel with no internals or boot.'],

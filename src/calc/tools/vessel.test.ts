@@ -1,7 +1,7 @@
 import { handedTo } from '@tests/support/handOver';
 import { run } from '@tests/support/run';
 import { expectOutputs, fieldsIn } from '@tests/support/tableRows';
-import { testFieldErrors, testTrends } from '@tests/support/testTool';
+import { testFieldErrors, testSlips, testTrends } from '@tests/support/testTool';
 import { readTable } from '../../../reference/table';
 
 const SPANNED = {
@@ -87,3 +87,14 @@ test('blowdown gets the vapour space, and purge the total volume', () => {
 });
 
 testTrends('vessel', [['level', 0, 6, 'rises']]);
+
+testSlips('vessel', [
+  ['inches typed as feet', { diameter: 48, length: 12 }, 'checked', 'diameter', { diameter: [48, 'in'] }],
+  [
+    'but not a storage sphere',
+    { diameter: 48, length: 12, heads: 'hemispherical' },
+    'checked',
+    'diameter',
+    { length: 0 },
+  ],
+]);
