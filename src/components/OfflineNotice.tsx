@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineCopy, type OfflineCopy } from '@/lib/offlineCopy';
@@ -10,6 +10,9 @@ import { Panel } from './Panel';
 import { FlagBanner } from './result/FlagBanner';
 
 const NOT_READY = 'Not ready offline';
+
+/** With a good signal the download is over by then, and Home's notice would only flash. */
+const QUICK_DOWNLOAD_MS = 1500;
 
 const REASONS: Record<Exclude<OfflineCopy, 'ready'>, string> = {
   saving: 'The app is still downloading. Keep it open, with a signal.',
@@ -45,7 +48,14 @@ export function OfflineNotice(): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
-  if (!copy || copy === 'ready' || isKeyboardUp) return room > 0 ? <View style={{ height: room }} /> : null;
+  const [isEarly, setIsEarly] = useState(true);
+  useEffect(() => {
+    if (copy !== 'saving') return;
+    const timer = setTimeout(() => setIsEarly(false), QUICK_DOWNLOAD_MS);
+    return () => clearTimeout(timer);
+  }, [copy]);
+  if (!copy || copy === 'ready' || (copy === 'saving' && isEarly) || isKeyboardUp)
+    return room > 0 ? <View style={{ height: room }} /> : null;
   return (
     <View
       style={[styles.floating, { minHeight: room, paddingBottom: bottom + GAP.tight }]}
