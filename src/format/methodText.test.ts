@@ -53,3 +53,8 @@ test('a quantity’s published and checked ends stand together, each kind betwee
     ],
   });
 });
+
+test('ends with the same consequence share a line', () => {
+  const range = checked(GRAVITY, { min: 0.55, max: 0.9, below: 'A.', above: 'A.' });
+  expect(describeQuantity([range], display).details).toEqual(['Under 0.55 or over 0.9: A.']);
+});

@@ -52,22 +52,35 @@ function describeSpan(ranges: Ranges, display: Display): string {
   return `${RANGE_KINDS[first.kind]} ${span}${conditionText(first.when ?? [], display)}${scope}`;
 }
 
+/** Each consequence once, after all the ends that have it: "Under 50 psia or over 5,000 psia: …". */
+function describeBeyond(ranges: Ranges, display: Display): string[] {
+  const endsOn = (
+    side: string,
+    end: 'min' | 'max',
+    way: 'below' | 'above',
+  ): { where: string; meaning: string }[] =>
+    ranges.flatMap((range) => {
+      const limit = range[end];
+      return limit === undefined
+        ? []
+        : { where: `${side} ${printLimit(limit, range, display)}`, meaning: range[way] ?? '' };
+    });
+  const ends = [...endsOn('under', 'min', 'below'), ...endsOn('over', 'max', 'above')];
+  const lines = groupsOf(ends, ({ meaning }) => meaning).map((same) => {
+    const places = [...new Set(same.map(({ where }) => where))].join(' or ');
+    return `${places.charAt(0).toUpperCase()}${places.slice(1)}: ${inUserUnits(same[0].meaning, display)}`;
+  });
+  return lines.filter((line, at) => lines.findIndex((other) => other.startsWith(line)) === at);
+}
+
 export function describeQuantity(ranges: Ranges, display: Display): QuantityText {
   const spans = groupsOf(ranges, ({ kind, when, scope }) =>
     [kind, conditionText(when ?? [], display), scope].join(),
   );
-  const beyond = (side: string, range: ValidityRange, limit?: number, meaning = ''): string[] =>
-    limit === undefined
-      ? []
-      : [`${side} ${printLimit(limit, range, display)}: ${inUserUnits(meaning, display)}`];
-  const details = [
-    ...ranges.flatMap((range) => beyond('Under', range, range.min, range.below)),
-    ...ranges.flatMap((range) => beyond('Over', range, range.max, range.above)),
-  ];
   return {
     label: ranges[0].label,
     limits: spans.map((same) => describeSpan(same, display)),
-    details: details.filter((text, at) => details.findIndex((other) => other.startsWith(text)) === at),
+    details: describeBeyond(ranges, display),
   };
 }
 
