@@ -14,6 +14,8 @@ export interface Share extends Terms {
 const MOST_ROUNDS = 120;
 /** The K-values have settled when a round changes ln K by less than this. */
 const SETTLED = 5e-5;
+/** Where no drop would grow, only that verdict is used, and it settles much sooner than K does. */
+const SETTLED_AS_GAS = 3e-3;
 /** With ln K this near to 0, the two phases are one. */
 const ALIKE = 0.01;
 
@@ -118,7 +120,8 @@ export function split(shares: readonly Share[]): number {
       share.change = change;
     }
     if (size < ALIKE * ALIKE) return 1;
-    if (moved < SETTLED * SETTLED * Math.min(1, size)) return vapour;
+    const settled = vapour === 1 ? SETTLED_AS_GAS : SETTLED;
+    if (moved < settled * settled * Math.min(1, size)) return vapour;
 
     const ratio = moved / along;
     // A leap that overshot is followed by a change that is reversed or much larger.
