@@ -85,9 +85,12 @@ function equilibriumOf(shares: readonly Share[], vapour: number): Fugacity {
  * Near the critical point each change is a steady `ratio` of the one before, and hundreds of rounds would be needed.
  * This is how many changes to add at once: the sum of that series, but no more than `reach`.
  */
-function leapFor(ratio: number, lastRatio: number, reach: number): number {
-  if (!(ratio > 0 && Math.abs(ratio - lastRatio) < 0.1 * Math.abs(1 - ratio))) return 0;
-  return Math.min(ratio < 1 ? ratio / (1 - ratio) : Infinity, reach);
+function leapFor(ratio: number, lastRatio: number, reach: number, isGas: boolean): number {
+  const drift = Math.abs(ratio - lastRatio);
+  if (ratio > 0 && drift < 0.1 * Math.abs(1 - ratio))
+    return Math.min(ratio < 1 ? ratio / (1 - ratio) : Infinity, reach);
+  // Just outside the dew point the ratio creeps through 1. That series has no sum, but a short leap is safe.
+  return isGas && ratio > 0.8 && drift < 0.03 ? Math.min(5, reach) : 0;
 }
 
 /** Improves the shares' first K-values until they settle. It returns the vapour's share, or NaN if they do not. */
@@ -126,7 +129,7 @@ export function split(shares: readonly Share[]): number {
     const ratio = moved / along;
     // A leap that overshot is followed by a change that is reversed or much larger.
     if (leap > 0) longestLeap = ratio > 0 && ratio < 3 ? Math.max(longestLeap, 2 * leap) : leap / 2;
-    leap = leapFor(ratio, lastRatio, Math.min(longestLeap, 0.3 * Math.sqrt(size / moved)));
+    leap = leapFor(ratio, lastRatio, Math.min(longestLeap, 0.3 * Math.sqrt(size / moved)), vapour === 1);
     lastRatio = leap > 0 ? NaN : ratio;
   }
   return NaN;
