@@ -3,7 +3,7 @@ import { createPortal } from 'react-dom';
 import { TOOLS } from '@/calc/tools';
 
 /** After the first screen is painted, and sooner than anyone can read it and tap. */
-const PAUSE_MS = 200;
+const PAUSE_MS = 300;
 
 const OFF_THE_PAGE = document.createElement('div');
 /** Together they use nearly every part of the screen. Under another id, they have no stored inputs. */
