@@ -43,7 +43,7 @@ export const resultCard: Journeys = {
   'a limit inside the likely range is flagged, though the estimate clears it': async (app) => {
     await app.launch('/tool/letdown');
     await type(app, { p1: '2000', t1: '34', p2: '900', sg: '0.599', mdmt: '-30' });
-    await app.reads('result-value', /^−2[0-4]\.\d$/);
+    await app.reads('result-value', /^−2[23]\.\d$/);
     await app.reads('result-panel', /Close to your MDMT/);
   },
 
