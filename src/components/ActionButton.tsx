@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/domain/icons';
-import { Box } from '@/lib/plain';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { AppText } from './AppText';
@@ -37,7 +36,7 @@ export function ActionButton({ label, icon, surface = 'panel', onPress, ...rest 
 
 /** Buttons side by side, or stacked where they do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  return <Box style={styles.row}>{children}</Box>;
+  return <View style={styles.row}>{children}</View>;
 }
 
 export function RoundButton({ label, icon, ...rest }: Props & { icon: IconName }): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
 import { keepUnitsWhole } from '@/format/unbroken';
-import { Words, type WordsProps } from '@/lib/plain';
 import type { Tone } from '@/theme/palettes';
 import { useTextScale } from '@/theme/textScale';
 import { useTextTones } from '@/theme/theme';
 import { textTypes, type TypeStep } from '@/theme/typography';
 
-interface Props extends WordsProps {
+interface Props extends TextProps {
   type?: TypeStep;
   tone?: Tone;
 }
@@ -15,8 +15,8 @@ export function AppText({ type = 'body', tone = 'ink', style, children, ...rest 
   const tones = useTextTones();
   const types = textTypes(useTextScale());
   return (
-    <Words allowFontScaling={false} style={[types[type], tones[tone], style]} {...rest}>
+    <Text allowFontScaling={false} style={[types[type], tones[tone], style]} {...rest}>
       {typeof children === 'string' ? keepUnitsWhole(children) : children}
-    </Words>
+    </Text>
   );
 }

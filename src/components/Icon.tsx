@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { ICON_GLYPHS, type IconName } from '@/domain/icons';
-import { Words } from '@/lib/plain';
 import type { FONT_FILES } from '@/theme/fonts';
 import type { Tone } from '@/theme/palettes';
 import { useTextTones } from '@/theme/theme';
@@ -23,8 +22,8 @@ interface Props {
 export function Icon({ name, tone = 'brandInk', size = 'large' }: Props): ReactElement {
   const tones = useTextTones();
   return (
-    <Words aria-hidden allowFontScaling={false} style={[SIZES[size], tones[tone]]}>
+    <Text aria-hidden allowFontScaling={false} style={[SIZES[size], tones[tone]]}>
       {String.fromCodePoint(ICON_GLYPHS[name])}
-    </Words>
+    </Text>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/domain/icons';
 import type { GroupId } from '@/domain/toolDef';
-import { Box } from '@/lib/plain';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 import { Icon } from './Icon';
@@ -14,9 +13,9 @@ export interface BadgeProps {
 
 export function IconBadge({ icon, tint = 'brand' }: BadgeProps): ReactElement {
   return (
-    <Box style={[styles.badge, { backgroundColor: usePalette()[`${tint}Wash`] }]}>
+    <View style={[styles.badge, { backgroundColor: usePalette()[`${tint}Wash`] }]}>
       <Icon name={icon} tone={`${tint}Ink`} />
-    </Box>
+    </View>
   );
 }
 

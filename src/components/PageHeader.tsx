@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GROUP_NAMES } from '@/calc/tools';
 import type { GroupId } from '@/domain/toolDef';
 import { goBack } from '@/lib/navigation';
-import { Box } from '@/lib/plain';
 import { COLUMN, GAP } from '@/theme/metrics';
 import { RoundButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -17,9 +16,9 @@ interface Props {
 
 export function PageHeader({ title, group }: Props): ReactElement {
   return (
-    <Box style={styles.header}>
+    <View style={styles.header}>
       <RoundButton label="Back" icon="chevron-left" surface="bare" onPress={goBack} />
-      <Box style={styles.words}>
+      <View style={styles.words}>
         {group && (
           <AppText type="compact" tone={`${group}Ink`}>
             {GROUP_NAMES[group]}
@@ -28,9 +27,9 @@ export function PageHeader({ title, group }: Props): ReactElement {
         <AppText role="heading" type="title">
           {title}
         </AppText>
-      </Box>
+      </View>
       <ReadingsHost />
-    </Box>
+    </View>
   );
 }
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { Box, type BoxProps } from '@/lib/plain';
+import { View, type ViewProps } from 'react-native';
 import { GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
-export function Panel({ flagged, ...rest }: Omit<BoxProps, 'style'> & { flagged?: boolean }): ReactElement {
+export function Panel({ flagged, ...rest }: Omit<ViewProps, 'style'> & { flagged?: boolean }): ReactElement {
   const styles = useStyles();
-  return <Box style={[styles.panel, flagged && styles.flagged]} {...rest} />;
+  return <View style={[styles.panel, flagged && styles.flagged]} {...rest} />;
 }
 
 export function Rule(): ReactElement {
-  return <Box style={useStyles().rule} />;
+  return <View style={useStyles().rule} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Scale, ScaleLimit } from '@/format/scaleText';
-import { Box } from '@/lib/plain';
 import { GAP } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from './AppText';
@@ -14,7 +14,7 @@ function LimitLabels({ limits }: { limits: readonly ScaleLimit[] }): ReactElemen
   const styles = useStyles();
   const joint = limits.length > 2 ? '\n' : ' ';
   return (
-    <Box style={styles.labels}>
+    <View style={styles.labels}>
       {limits.map(({ name, reading, at, flagged }, index) => (
         <AppText
           key={index}
@@ -25,8 +25,8 @@ function LimitLabels({ limits }: { limits: readonly ScaleLimit[] }): ReactElemen
           {name + joint + reading}
         </AppText>
       ))}
-      <Box style={[styles.rest, { flexGrow: 100 - (limits[limits.length - 1]?.at ?? 0) }]} />
-    </Box>
+      <View style={[styles.rest, { flexGrow: 100 - (limits[limits.length - 1]?.at ?? 0) }]} />
+    </View>
   );
 }
 
@@ -40,17 +40,17 @@ export function ScaleBar({
 }: Scale & { testID: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Box testID={testID} accessible role="img" aria-label={description}>
-      <Box style={styles.track}>
-        <Box style={styles.line} />
-        {band && <Box style={[styles.band, { left: `${band.from}%`, right: `${100 - band.to}%` }]} />}
+    <View testID={testID} accessible role="img" aria-label={description}>
+      <View style={styles.track}>
+        <View style={styles.line} />
+        {band && <View style={[styles.band, { left: `${band.from}%`, right: `${100 - band.to}%` }]} />}
         {limits.map(({ at, flagged }, index) => (
-          <Box key={index} style={[styles.tick, flagged && styles.flaggedTick, { left: `${at}%` }]} />
+          <View key={index} style={[styles.tick, flagged && styles.flaggedTick, { left: `${at}%` }]} />
         ))}
-        <Box style={[styles.dot, { left: `${estimateAt}%` }]} />
-      </Box>
+        <View style={[styles.dot, { left: `${estimateAt}%` }]} />
+      </View>
       <LimitLabels limits={limits} />
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '@/lib/plain';
 import { closeOnBack } from '@/lib/sheetHistory';
 import { COLUMN, GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -33,9 +32,9 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Box style={[styles.scrim, { paddingTop: top }]}>
+      <View style={[styles.scrim, { paddingTop: top }]}>
         <Pressable role="button" aria-label="Dismiss" style={styles.backdrop} onPress={onClose} />
-        <Box style={[styles.sheet, { paddingBottom: bottom + GAP.gutter }]}>
+        <View style={[styles.sheet, { paddingBottom: bottom + GAP.gutter }]}>
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -51,9 +50,9 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
             <ActionButton label={closeLabel} onPress={onClose} />
             {action}
           </ButtonRow>
-        </Box>
+        </View>
         <TapCover />
-      </Box>
+      </View>
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Box } from '@/lib/plain';
+import { View } from 'react-native';
 import { GAP, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles } from '@/theme/theme';
@@ -23,14 +23,14 @@ export function Tile({ title, subtitle, icon, tint, ...rest }: Props): ReactElem
   return (
     <Touch style={styles.tile} {...rest}>
       {icon && hasRoom && <IconBadge icon={icon} tint={tint} />}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <AppText type="row">{title}</AppText>
         {subtitle !== undefined && (
           <AppText type="label" tone="inkQuiet">
             {subtitle}
           </AppText>
         )}
-      </Box>
+      </View>
       {hasRoom && <Icon name="chevron-right" />}
     </Touch>
   );

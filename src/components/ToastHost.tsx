@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/lib/announce';
-import { Box } from '@/lib/plain';
 import { guardTaps } from '@/lib/tapGuard';
 import { endUndo, showToast, useToastStore } from '@/state/toast';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
@@ -39,9 +39,9 @@ export function ToastHost(): ReactElement | null {
     undo?.restore();
   };
   return (
-    <Box style={[styles.stack, { top: top + GAP.hair }]}>
+    <View style={[styles.stack, { top: top + GAP.hair }]}>
       {undo && (
-        <Box testID="toast" style={styles.toast}>
+        <View testID="toast" style={styles.toast}>
           <AppText type="compactStrong" tone="toastInk" style={styles.text}>
             {undo.text}
           </AppText>
@@ -50,16 +50,16 @@ export function ToastHost(): ReactElement | null {
               Undo
             </AppText>
           </Touch>
-        </Box>
+        </View>
       )}
       {message && (
-        <Box testID={undo ? 'toast-message' : 'toast'} style={[styles.toast, styles.untouchable]}>
+        <View testID={undo ? 'toast-message' : 'toast'} style={[styles.toast, styles.untouchable]}>
           <AppText type="compactStrong" tone="toastInk" style={[styles.text, styles.untouchable]}>
             {message.text}
           </AppText>
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

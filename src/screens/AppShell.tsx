@@ -15,7 +15,6 @@ import { setSystemTheme } from '@/theme/systemTheme';
 import { ThemeContext } from '@/theme/theme';
 import { BrokenPage } from './BrokenPage';
 import { DisclaimerGate, type GatedScreen } from './DisclaimerGate';
-import { Rehearsal } from './Rehearsal';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -63,7 +62,6 @@ export function AppShell(): ReactElement | null {
         unstable_screenErrorBoundary={BrokenPage}
       />
       <ToastHost />
-      <Rehearsal />
     </ThemeContext>
   );
 }

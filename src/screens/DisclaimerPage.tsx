@@ -1,4 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -10,7 +11,6 @@ import { FlagBanner } from '@/components/result/FlagBanner';
 import { DISCLAIMER_POINTS, DISCLAIMER_TITLE, hasAccepted } from '@/domain/disclaimer';
 import { RANGE_HEADINGS } from '@/format/flagText';
 import { goBack, stackFor, useReplaceStack } from '@/lib/navigation';
-import { Box } from '@/lib/plain';
 import { usePendingLink } from '@/state/pendingLink';
 import { acceptDisclaimer, currentSettings } from '@/state/settings';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
@@ -30,9 +30,9 @@ export function DisclaimerPage(): ReactElement {
       {isRereading && <PageHeader title="Disclaimer" />}
       <PageBody>
         {!isRereading && (
-          <Box style={styles.mark}>
+          <View style={styles.mark}>
             <Icon name="approximately-equal" tone="onBrand" size="logo" />
-          </Box>
+          </View>
         )}
         <AppText role="heading" type="display" style={styles.spaced}>
           {DISCLAIMER_TITLE}
@@ -41,13 +41,13 @@ export function DisclaimerPage(): ReactElement {
           {DISCLAIMER_POINTS.map(({ icon, heading, text }, index) => (
             <Fragment key={heading}>
               {index > 0 && <Rule />}
-              <Box style={styles.point}>
+              <View style={styles.point}>
                 <IconBadge icon={icon} />
-                <Box style={styles.words}>
+                <View style={styles.words}>
                   <AppText type="row">{heading}</AppText>
                   <AppText tone="inkQuiet">{text}</AppText>
-                </Box>
-              </Box>
+                </View>
+              </View>
             </Fragment>
           ))}
         </Panel>
@@ -55,7 +55,7 @@ export function DisclaimerPage(): ReactElement {
           Every result names its method. Outside that method’s range, you will see a flag like this:
         </AppText>
         <FlagBanner heading={RANGE_HEADINGS.published} />
-        <Box style={styles.filler} />
+        <View style={styles.filler} />
         <ButtonRow>
           <ActionButton
             label="I understand"

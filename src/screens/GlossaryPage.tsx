@@ -1,12 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
 import { Page, PageBody } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { TermSheet } from '@/components/TermSheet';
 import { Tile } from '@/components/Tile';
-import { Box } from '@/lib/plain';
 import { glossarySearch, type GlossaryTerm } from '@/lookup/glossary';
 import type { ToolDef } from '@/domain/toolDef';
 import { COLUMN, GAP, TARGET } from '@/theme/metrics';
@@ -38,9 +37,9 @@ function TermFinder({ onOpen }: { onOpen: OnOpen }): ReactElement {
 
   return (
     <>
-      <Box style={styles.search}>
+      <View style={styles.search}>
         <SearchBox label="Search terms" query={query} onChange={search} onFocus={glossarySearch.prepare} />
-      </Box>
+      </View>
       <PageBody
         ref={body}
         testID="terms"

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useContext, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { RoundButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
@@ -11,7 +11,6 @@ import { TermSheet } from '@/components/TermSheet';
 import { Tile } from '@/components/Tile';
 import { ToolTile } from '@/components/ToolTile';
 import { GROUP_NAMES, TOOLS } from '@/calc/tools';
-import { Box } from '@/lib/plain';
 import type { GlossaryTerm } from '@/lookup/glossary';
 import { termNamedBy } from '@/lookup/namedTerm';
 import { toolSearch } from '@/lookup/toolSearch';
@@ -23,16 +22,16 @@ import { ThemeContext } from '@/theme/theme';
 function HomeHeader(): ReactElement {
   const other = useContext(ThemeContext) === 'dark' ? 'light' : 'dark';
   return (
-    <Box style={styles.header}>
-      <Box style={styles.words}>
+    <View style={styles.header}>
+      <View style={styles.words}>
         <AppText role="heading" type="display">
           Calculators
         </AppText>
         <AppText type="label" tone="inkQuiet">
           Field estimates only
         </AppText>
-      </Box>
-      <Box style={styles.buttons}>
+      </View>
+      <View style={styles.buttons}>
         <RoundButton
           label={`Switch to ${other} theme`}
           icon={other === 'dark' ? 'weather-night' : 'white-balance-sunny'}
@@ -40,8 +39,8 @@ function HomeHeader(): ReactElement {
           onPress={() => changeSettings({ theme: other })}
         />
         <RoundButton label="Settings" icon="cog-outline" onPress={() => router.navigate('/settings')} />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

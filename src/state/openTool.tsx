@@ -49,7 +49,7 @@ function leave(tool: ToolDef): void {
   endUndo(tool.id);
 }
 
-export const ToolContext = createContext<ToolDef | null>(null);
+const ToolContext = createContext<ToolDef | null>(null);
 
 /** Draws nothing until the stored inputs are read, so that the defaults and their result never pass for the user's. */
 export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: ReactNode }): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { usePalette } from '@/theme/theme';
 
@@ -12,7 +12,7 @@ export function PipeDiagram(): ReactElement | null {
   const palette = usePalette();
   if (!outputs.id || !outputs.od) return null;
   return (
-    <Box
+    <View
       testID="diagram"
       accessible
       role="img"
@@ -22,6 +22,6 @@ export function PipeDiagram(): ReactElement | null {
         <Circle r={RADIUS} fill={palette.referenceInk} />
         <Circle r={(RADIUS * outputs.id) / outputs.od} fill={palette.referenceWash} />
       </Svg>
-    </Box>
+    </View>
   );
 }

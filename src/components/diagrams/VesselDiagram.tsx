@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { tankHeight, tankOf } from '@/calc';
-import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { usePalette } from '@/theme/theme';
 import { AppText } from '../AppText';
@@ -17,7 +17,7 @@ export function VesselDiagram(): ReactElement {
   const palette = usePalette();
   const clipId = `vessel${useId().replace(/\W/g, '')}`;
   const { level } = result.inputs;
-  if (result.value === null || level === undefined) return <Box style={{ height: HEIGHT }} />;
+  if (result.value === null || level === undefined) return <View style={{ height: HEIGHT }} />;
 
   const tank = tankOf({ ...form.chosen, ...result.inputs });
   const [height, width] = [tankHeight(tank), tankHeight({ ...tank, vertical: !tank.vertical })];
@@ -40,7 +40,7 @@ export function VesselDiagram(): ReactElement {
   ].join('');
 
   return (
-    <Box
+    <View
       testID="diagram"
       accessible
       role="img"
@@ -69,6 +69,6 @@ export function VesselDiagram(): ReactElement {
           Diameter not to scale
         </AppText>
       )}
-    </Box>
+    </View>
   );
 }

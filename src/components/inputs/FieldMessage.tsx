@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/lib/plain';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -16,7 +15,7 @@ interface Props {
 /** A hint or an error under a field. */
 export function FieldMessage({ text, aside, isError, testID }: Props): ReactElement {
   return (
-    <Box style={styles.row}>
+    <View style={styles.row}>
       {isError && <Icon name="alert-circle" tone="faultInk" size="medium" />}
       <AppText
         testID={testID}
@@ -31,7 +30,7 @@ export function FieldMessage({ text, aside, isError, testID }: Props): ReactElem
           {aside}
         </AppText>
       )}
-    </Box>
+    </View>
   );
 }
 

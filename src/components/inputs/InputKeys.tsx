@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { InputDef } from '@/domain/toolDef';
 import { unitDef } from '@/domain/units';
-import { Box } from '@/lib/plain';
 import { LEAVES_FOCUS } from '@/lib/textField';
 import { GAP } from '@/theme/metrics';
 import { Icon } from '../Icon';
@@ -32,7 +31,7 @@ export function InputKeys({
   const { key, label, dimension, units, signed } = input;
   const [isPicking, setIsPicking] = useState(false);
   return (
-    <Box style={styles.keys}>
+    <View style={styles.keys}>
       {signed && (
         <Touch
           testID={`sign-${key}`}
@@ -64,7 +63,7 @@ export function InputKeys({
           onClose={() => setIsPicking(false)}
         />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { isMinus } from '@/calc/parseNumber';
-import { Box } from '@/lib/plain';
 import { GAP } from '@/theme/metrics';
 import { FieldMessage } from './FieldMessage';
 import { InputKeys } from './InputKeys';
@@ -39,8 +38,8 @@ export function InputRow(props: InputRowProps): ReactElement {
   }, [focus, input.key]);
 
   return (
-    <Box style={styles.stack}>
-      <Box style={styles.row}>
+    <View style={styles.stack}>
+      <View style={styles.row}>
         <NumberBox
           field={field}
           input={input}
@@ -64,7 +63,7 @@ export function InputRow(props: InputRowProps): ReactElement {
             onPickUnit={picksUnit ? pickUnit : undefined}
           />
         )}
-      </Box>
+      </View>
       {error && (
         <FieldMessage
           testID={`error-${input.key}`}
@@ -86,7 +85,7 @@ export function InputRow(props: InputRowProps): ReactElement {
         />
       )}
       {input.hint && <FieldMessage text={input.hint} />}
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
-import { TextInput, useWindowDimensions, type TextInputSelectionChangeEvent } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputSelectionChangeEvent } from 'react-native';
 import type { Visit } from '@/calc/visit';
 import type { InputDef } from '@/domain/toolDef';
-import { Box } from '@/lib/plain';
 import { useFieldEvents, withPastedBreaks } from '@/lib/textField';
 import { GAP, NARROW_SCREEN, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -60,13 +59,13 @@ export function NumberBox(props: Props): ReactElement {
     );
 
   return (
-    <Box style={[styles.box, { flexBasis: LEAST_WIDTH * scale }, state && styles.thick, state]}>
-      <Box style={styles.column}>
-        <Box aria-hidden style={styles.labelRow}>
+    <View style={[styles.box, { flexBasis: LEAST_WIDTH * scale }, state && styles.thick, state]}>
+      <View style={styles.column}>
+        <View aria-hidden style={styles.labelRow}>
           <AppText type="label" tone={flagged && !error ? 'cautionText' : 'inkQuiet'} style={styles.label}>
             {input.label}
           </AppText>
-        </Box>
+        </View>
         <TextInput
           ref={field}
           testID={`input-${input.key}`}
@@ -95,7 +94,7 @@ export function NumberBox(props: Props): ReactElement {
             isEmpty && styles.empty,
           ]}
         />
-      </Box>
+      </View>
       {input.units.length === 1 && unitLabel !== '' && (
         <AppText testID={`unit-${input.key}`} aria-hidden type="row" tone="inkQuiet" style={styles.trailing}>
           {unitLabel}
@@ -103,11 +102,11 @@ export function NumberBox(props: Props): ReactElement {
       )}
       {isExample && <OutlineNote text="Example" testID={`example-${input.key}`} />}
       {flagged && (
-        <Box style={styles.mark}>
+        <View style={styles.mark}>
           <Icon name="alert" tone="cautionText" size="small" />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { Box } from '@/lib/plain';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { AppText } from '../AppText';
@@ -30,7 +29,7 @@ export function OptionGrid<Id extends string>({
   const longest = Math.max(...options.map((option) => option.label.length));
   const flexBasis = longest * LETTER_WIDTH * useTextScale() + 2 * GAP.tight;
   return (
-    <Box role="radiogroup" aria-label={label} style={styles.grid}>
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map((option) => {
         const isSelected = option.id === selected;
         return (
@@ -52,7 +51,7 @@ export function OptionGrid<Id extends string>({
           </Touch>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

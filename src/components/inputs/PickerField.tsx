@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/lib/plain';
+import { StyleSheet, View } from 'react-native';
 import { GAP, TARGET } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -23,12 +22,12 @@ export function PickerField({
         style={styles.field}
         onPress={() => setIsOpen(true)}
       >
-        <Box style={styles.words}>
+        <View style={styles.words}>
           <AppText type="label" tone="inkQuiet">
             {choice.label}
           </AppText>
           <AppText type="entry">{current}</AppText>
-        </Box>
+        </View>
         <Icon name="chevron-down" />
       </Touch>
       {isOpen && <PickerSheet {...choice} onClose={() => setIsOpen(false)} />}

@@ -1,8 +1,8 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { withUnit } from '@/format/display';
-import { Box } from '@/lib/plain';
 import { guardTaps } from '@/lib/tapGuard';
 import { LEAVES_FOCUS } from '@/lib/textField';
 import { GAP, TARGET } from '@/theme/metrics';
@@ -47,8 +47,8 @@ function ReadingButtons({ label, verb = '', texts, unitLabel, onPick }: Offer): 
   const styles = useStyles();
   if (!useIsFocused()) return null;
   return (
-    <Box style={styles.cover}>
-      <Box role="group" aria-label={label} style={styles.row}>
+    <View style={styles.cover}>
+      <View role="group" aria-label={label} style={styles.row}>
         {texts.map((text) => (
           <Touch
             key={text}
@@ -67,8 +67,8 @@ function ReadingButtons({ label, verb = '', texts, unitLabel, onPick }: Offer): 
           </Touch>
         ))}
         <OutlineNote text={label} isCentred />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
-import { Box } from '@/lib/plain';
+import { TextInput, View } from 'react-native';
 import { LONGEST_QUERY } from '@/lookup/search';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/theme';
@@ -18,7 +17,7 @@ interface Props {
 export function SearchBox({ label, query, onChange, onFocus }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.box}>
+    <View style={styles.box}>
       <Icon name="magnify" />
       <TextInput
         testID="search"
@@ -39,7 +38,7 @@ export function SearchBox({ label, query, onChange, onFocus }: Props): ReactElem
       {query !== '' && (
         <RoundButton label="Clear search" icon="close" surface="bare" onPress={() => onChange('')} />
       )}
-    </Box>
+    </View>
   );
 }
 

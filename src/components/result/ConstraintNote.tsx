@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Box } from '@/lib/plain';
+import { View } from 'react-native';
 import { useOpenTool } from '@/state/openTool';
 import { GAP, RADIUS } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -16,22 +16,22 @@ export function ConstraintNote(): ReactElement | null {
   const isTight = useTextScale() > LARGE_TEXT_SCALE;
   if (constraints.length === 0) return null;
   return (
-    <Box testID="constraints" style={[styles.note, isTight && styles.tight]}>
+    <View testID="constraints" style={[styles.note, isTight && styles.tight]}>
       {constraints.map((text) =>
         isTight ? (
           <AppText key={text} {...INK}>{`• ${text}`}</AppText>
         ) : (
-          <Box key={text} style={styles.item}>
+          <View key={text} style={styles.item}>
             <AppText aria-hidden {...INK}>
               •
             </AppText>
             <AppText {...INK} style={styles.words}>
               {text}
             </AppText>
-          </Box>
+          </View>
         ),
       )}
-    </Box>
+    </View>
   );
 }
 

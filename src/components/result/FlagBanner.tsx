@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Box } from '@/lib/plain';
+import { View } from 'react-native';
 import { GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from '../AppText';
@@ -17,13 +17,13 @@ interface Props {
 export function FlagBanner({ heading, text = [], compact, testID }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Box testID={testID} accessible style={[styles.banner, compact && styles.compact]}>
-      <Box style={styles.headingRow}>
+    <View testID={testID} accessible style={[styles.banner, compact && styles.compact]}>
+      <View style={styles.headingRow}>
         <Icon name="alert" tone="cautionInk" size={compact ? 'small' : 'medium'} />
         <AppText type={compact ? 'compactStrong' : 'strong'} tone="cautionInk" style={styles.heading}>
           {heading}
         </AppText>
-      </Box>
+      </View>
       {[text].flat().map((line, at) => (
         <AppText
           key={at}
@@ -34,7 +34,7 @@ export function FlagBanner({ heading, text = [], compact, testID }: Props): Reac
           {line}
         </AppText>
       ))}
-    </Box>
+    </View>
   );
 }
 

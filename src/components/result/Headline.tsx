@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { printOutput, type OutputText } from '@/format/outputText';
-import { Box } from '@/lib/plain';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
 import { GAP, NARROW_SCREEN } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -44,16 +43,16 @@ export function Headline(): ReactElement | null {
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN * useTextScale();
   if (!main) return null;
   return (
-    <Box>
+    <View>
       <AppText type="label" tone="inkQuiet">
         {main.label}
       </AppText>
-      <Box style={styles.row}>
+      <View style={styles.row}>
         <Value isTight={isNarrow && !!main.chip} />
         {main.chip && <ResultUnit testID="result-unit" {...main.chip} />}
-      </Box>
+      </View>
       <LiveLine testID="result-likely" type="row" text={({ outputs }) => outputs[0]?.likely} />
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openMethod } from '@/lib/navigation';
-import { Box } from '@/lib/plain';
 import { useOpenTool, useTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -34,7 +33,7 @@ export function MethodsRow(): ReactElement | null {
         style={styles.row}
         onPress={() => (helpers ? setIsListing(true) : open(main.id))}
       >
-        <Box style={styles.words}>
+        <View style={styles.words}>
           <AppText type="row" tone="brandInk">
             {main.name}
           </AppText>
@@ -43,7 +42,7 @@ export function MethodsRow(): ReactElement | null {
               {helpers}
             </AppText>
           )}
-        </Box>
+        </View>
         <Icon name="chevron-right" />
       </Touch>
       {isListing && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
-import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { GAP, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -51,7 +50,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
   const isTall = isRoomy && !isStacked;
   const unitCell = isStacked ? undefined : { minWidth: unitWidth * scale };
   return (
-    <Box style={[isStacked ? styles.stack : styles.row, row.hasChip && styles.overNeighbours]}>
+    <View style={[isStacked ? styles.stack : styles.row, row.hasChip && styles.overNeighbours]}>
       <AppText
         type="label"
         tone="inkQuiet"
@@ -59,7 +58,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
       >
         {label}
       </AppText>
-      <Box
+      <View
         testID={row.hasChip ? undefined : `output-${key}`}
         accessible={!row.hasChip}
         style={[styles.reading, isTall && styles.tallReading]}
@@ -88,7 +87,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
             />
           </AppText>
         )}
-      </Box>
+      </View>
       <LiveLine
         testID={row.isFirstEstimate ? 'result-likely' : `likely-${key}`}
         type="label"
@@ -96,7 +95,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
         style={[styles.likely, isTall && styles.raised]}
         text={({ outputs }) => outputs[index]?.likely}
       />
-    </Box>
+    </View>
   );
 }
 

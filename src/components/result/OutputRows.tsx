@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
-import { Box } from '@/lib/plain';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
 import { TARGET } from '@/theme/metrics';
 import { OutputRow } from './OutputRow';
@@ -33,10 +33,10 @@ export function OutputRows(): ReactElement | null {
   }));
   if (keys.length === 0) return null;
   return (
-    <Box>
+    <View>
       {keys.map((key, at) => (
         <OutputRow key={key} index={at + 1} {...layout} />
       ))}
-    </Box>
+    </View>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { bannersOf } from '@/format/banners';
 import { examplesLine, faultText, noteLines } from '@/format/statusText';
-import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -45,13 +44,13 @@ function Notes(): ReactElement | null {
   const notes = useOpenTool(({ form, result, outputs }) => noteLines(form, result, outputs));
   if (notes.length === 0) return null;
   return (
-    <Box testID="result-status" style={styles.notes}>
+    <View testID="result-status" style={styles.notes}>
       {notes.map((note) => (
         <AppText key={note} type="label" tone="inkQuiet">
           {note}
         </AppText>
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MethodDef } from '@/domain/methodDef';
 import { openExternal } from '@/lib/openExternal';
-import { Box } from '@/lib/plain';
 import { showToast } from '@/state/toast';
 import { GAP } from '@/theme/metrics';
 import { ActionButton } from '../ActionButton';
@@ -23,14 +22,14 @@ export function SourceRow({ method }: { method: MethodDef }): ReactElement {
   return (
     <>
       <Touch testID="source" surface="bare" onPress={() => setIsAsking(true)}>
-        <Box style={styles.words}>
+        <View style={styles.words}>
           <AppText type="row" tone="brandInk">
             Source
           </AppText>
           <AppText type="label" tone="inkQuiet" style={styles.citation}>
             {method.shortCitation}
           </AppText>
-        </Box>
+        </View>
         <Icon name="open-in-new" />
       </Touch>
       {isAsking && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FaultLine } from '@/components/result/FaultLine';
 import { FlagBanner } from '@/components/result/FlagBanner';
@@ -8,7 +8,6 @@ import { ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { printOutput } from '@/format/outputText';
 import { faultText, printTotal } from '@/format/statusText';
 import { keepUnitsWhole } from '@/format/unbroken';
-import { Box } from '@/lib/plain';
 import { useOpenTool, type OpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 
@@ -45,22 +44,22 @@ function FirstFlag({ isShort }: { isShort: boolean }): ReactElement | undefined 
 export function BarSummary({ isShort }: { isShort: boolean }): ReactElement {
   return (
     <>
-      <Box style={styles.line}>
+      <View style={styles.line}>
         <AppText type="compact" tone="inkQuiet" style={styles.label}>
           <Live text={({ outputs }) => outputs[0]?.output.label} />
         </AppText>
         <AppText type="compact" tone="inkQuiet">
           {ESTIMATE_ONLY}
         </AppText>
-      </Box>
-      <Box style={[styles.line, styles.wrapping]}>
+      </View>
+      <View style={[styles.line, styles.wrapping]}>
         <AppText type="title" style={styles.shrinking}>
           <Live text={({ outputs: [main] }) => main && keepUnitsWhole(printOutput(main))} />
         </AppText>
         <AppText type="compactStrong" tone="brandInk" style={styles.shrinking}>
           <Live text={({ result }) => result.methods[0]?.name} />
         </AppText>
-      </Box>
+      </View>
       <LiveLine testID="bar-second" type="compactStrong" text={secondOutput} />
       <LiveLine testID="bar-examples" type="compact" tone="inkQuiet" text={countExamples} />
       <FaultLine type="compactStrong" text={faultUnlessFlagged} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { Sheet } from '@/components/Sheet';
@@ -11,7 +11,6 @@ import { bannersOf } from '@/format/banners';
 import { describeDeliveries } from '@/format/handOffText';
 import { faultText } from '@/format/statusText';
 import { openTool } from '@/lib/navigation';
-import { Box } from '@/lib/plain';
 import { valuesOf } from '@/state/inputs';
 import { handOver } from '@/state/undoable';
 import { GAP } from '@/theme/metrics';
@@ -76,18 +75,18 @@ export function HandOffSheet({
         <FlagBanner key={heading} compact testID="send-flag" heading={heading} />
       ))}
       {deliveries.length === 0 && <AppText tone="faultInk">Nothing to send. {faultText(result)}</AppText>}
-      <Box testID="send-values" style={styles.values}>
+      <View testID="send-values" style={styles.values}>
         {lines.map(({ text, details }) => (
-          <Box key={text}>
+          <View key={text}>
             <AppText>{text}</AppText>
             {details.length > 0 && (
               <AppText type="label" tone="inkQuiet">
                 {details.join(' ')}
               </AppText>
             )}
-          </Box>
+          </View>
         ))}
-      </Box>
+      </View>
     </Sheet>
   );
 }

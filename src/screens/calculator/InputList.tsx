@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { ToolInput } from '@/components/inputs/ToolInput';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
 import { isAtDefault } from '@/domain/form';
 import { isInputFlagged } from '@/domain/result';
 import type { InputDef } from '@/domain/toolDef';
-import { Box } from '@/lib/plain';
 import { guardTaps } from '@/lib/tapGuard';
 import { useOpenTool } from '@/state/openTool';
 import { AnalysisTotal } from './AnalysisTotal';
@@ -69,7 +69,7 @@ export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
   return (
     <>
       {/* One more gap, or the top of the page would cut the first field's "Example". */}
-      {isAtTop && <Box />}
+      {isAtTop && <View />}
       <InputGroup inputs={shares} focus={focus} />
       {shares.length > 0 && <AnalysisTotal />}
       <InputGroup inputs={inputs.filter(({ share }) => !share)} focus={focus} />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Touch } from '@/components/Touch';
-import { Box } from '@/lib/plain';
 import { guardTaps } from '@/lib/tapGuard';
 import { LEAVES_FOCUS } from '@/lib/textField';
 import { useFullHeight } from '@/lib/viewport';
@@ -41,7 +40,7 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
   const key = !hasKeysBeside && styles.filling;
 
   return (
-    <Box
+    <View
       testID="result-bar"
       style={[
         styles.bar,
@@ -58,7 +57,7 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
         <BarSummary isShort={isShort} />
       </Touch>
       {onNext && (
-        <Box style={[styles.keys, hasKeysBeside && width < NARROW_WINDOW && styles.stackedKeys]}>
+        <View style={[styles.keys, hasKeysBeside && width < NARROW_WINDOW && styles.stackedKeys]}>
           <Touch surface="tonal" style={key} onPress={onNext} {...LEAVES_FOCUS}>
             <AppText type="compactStrong" tone="brandInk">
               Next
@@ -69,9 +68,9 @@ export function ResultBar({ onShowResult, onNext }: Props): ReactElement {
               Done
             </AppText>
           </Touch>
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

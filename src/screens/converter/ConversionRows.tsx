@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Live } from '@/components/result/Live';
-import { Box } from '@/lib/plain';
 import { useOpenTool } from '@/state/openTool';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -21,7 +20,7 @@ interface RowProps {
 function ConversionRow({ index, unit, label, isLong }: RowProps): ReactElement {
   const isInline = useTextScale() <= LARGE_TEXT_SCALE;
   return (
-    <Box accessible style={isInline && styles.row}>
+    <View accessible style={isInline && styles.row}>
       <AppText type="label" tone="inkQuiet" style={isInline && styles.label}>
         {label}
       </AppText>
@@ -32,7 +31,7 @@ function ConversionRow({ index, unit, label, isLong }: RowProps): ReactElement {
       >
         <Live text={({ outputs }) => outputs[index]?.text} />
       </AppText>
-    </Box>
+    </View>
   );
 }
 
