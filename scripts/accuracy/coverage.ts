@@ -1,5 +1,5 @@
 import meanBy from 'lodash/meanBy';
-import { assess } from '@/calc/assess';
+import { assess } from '@/calc/engine/assess';
 import { formOf } from '@tests/support/run';
 import { readTable } from '../../reference/table';
 import { fieldsOf, type Estimate, type Targets } from './comparisons';

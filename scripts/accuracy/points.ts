@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
-import { assess } from '@/calc/assess';
+import { assess } from '@/calc/engine/assess';
 import type { Spread } from '@/domain/findings';
 import { formOf, type Fields } from '@tests/support/run';
 import { readTable, type Row } from '../../reference/table';

@@ -7,7 +7,7 @@ import { bannersOf } from '@/format/banners';
 import { logText } from '@/format/logText';
 import { anyCase, anySettings, between, typedCase } from '@tests/support/arbitraries';
 import { flagKeys, formOf, run, SI } from '@tests/support/run';
-import { assess } from './assess';
+import { assess } from './engine/assess';
 import { evaluateForm, evaluateTool, stepUnit } from './index';
 import { METHOD_LIST } from './methods';
 import { TOOL_LIST } from './tools';

@@ -1,5 +1,5 @@
-export { evaluateForm, evaluateTool, readEntry } from './evaluate';
-export { deliveriesFrom } from './handOff';
+export { evaluateForm, evaluateTool, readEntry } from './engine/evaluate';
+export { deliveriesFrom } from './engine/handOff';
 export { tankHeight, tankOf } from './methods/tankGeometry';
-export { totalsOneHundred } from './readForm';
-export { stepUnit } from './unitChip';
+export { totalsOneHundred } from './engine/readForm';
+export { stepUnit } from './typing/unitChip';

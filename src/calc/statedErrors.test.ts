@@ -2,7 +2,7 @@ import { formOf } from '@tests/support/run';
 import { shareOf } from '@tests/support/tableRows';
 import { readTable } from '../../reference/table';
 import { ESTIMATES, fieldsOf } from '../../scripts/accuracy/comparisons';
-import { assess } from './assess';
+import { assess } from './engine/assess';
 
 /** Estimate ÷ reference, on the rows of an estimate's tables that raise the flag with this sentence. */
 function ratiosUnder(estimate, sentence) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TOOLS } from '@/calc/tools';
-import { openTool } from '@/lib/navigation';
+import { goToTool } from '@/lib/navigation';
 import type { GlossaryTerm } from '@/lookup/glossary';
 import { AppText } from './AppText';
 import { Sheet } from './Sheet';
@@ -10,7 +10,7 @@ import { ToolTile } from './ToolTile';
 export function TermSheet({ term, onClose }: { term: GlossaryTerm; onClose: () => void }): ReactElement {
   const openRelated = (toolId: string): void => {
     onClose();
-    openTool(toolId);
+    goToTool(toolId);
   };
   return (
     <Sheet title={term.term} closeLabel="Close" onClose={onClose}>

@@ -21,12 +21,12 @@ export function useReplaceStack(): (routes: ScreenRoute[]) => void {
   return (routes) => navigation.dispatch({ type: 'RESET', payload: { index: routes.length - 1, routes } });
 }
 
-export function openTool(toolId: string): void {
+export function goToTool(toolId: string): void {
   afterSheet(() => router.navigate(`/tool/${toolId}`));
 }
 
 /** With a tool, the page prints its ranges in that tool's units. */
-export function openMethod(methodId: string, toolId?: string): void {
+export function goToMethod(methodId: string, toolId?: string): void {
   afterSheet(() => router.navigate(`/methods/${methodId}${toolId ? `?tool=${toolId}` : ''}`));
 }
 

@@ -14,7 +14,7 @@ import { GROUP_NAMES, TOOLS } from '@/calc/tools';
 import type { GlossaryTerm } from '@/lookup/glossary';
 import { termNamedBy } from '@/lookup/namedTerm';
 import { toolSearch } from '@/lookup/toolSearch';
-import { openTool } from '@/lib/navigation';
+import { goToTool } from '@/lib/navigation';
 import { changeSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';
 import { ThemeContext } from '@/theme/theme';
@@ -79,7 +79,7 @@ function ToolFinder({ onSearch }: { onSearch: () => void }): ReactElement {
     isGrouped && tool.group !== tools[index - 1]?.group && (
       <SectionHeading key={`group-${tool.group}`}>{GROUP_NAMES[tool.group]}</SectionHeading>
     ),
-    <ToolTile key={tool.id} testID={`tile-${tool.id}`} tool={tool} onOpen={openTool} />,
+    <ToolTile key={tool.id} testID={`tile-${tool.id}`} tool={tool} onOpen={goToTool} />,
   ]);
 
   return (

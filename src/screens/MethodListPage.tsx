@@ -5,7 +5,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { Tile } from '@/components/Tile';
 import { METHOD_LIST } from '@/calc/methods';
 import { methodTitle } from '@/format/methodText';
-import { openMethod } from '@/lib/navigation';
+import { goToMethod } from '@/lib/navigation';
 
 export function MethodListPage(): ReactElement {
   return (
@@ -22,7 +22,7 @@ export function MethodListPage(): ReactElement {
             testID={`method-${method.id}`}
             title={methodTitle(method)}
             subtitle={method.estimates}
-            onPress={() => openMethod(method.id)}
+            onPress={() => goToMethod(method.id)}
           />
         ))}
         <AppText type="label" tone="inkQuiet">

@@ -6,7 +6,7 @@ import { Panel, Rule } from '@/components/Panel';
 import { SourceRow } from '@/components/result/SourceRow';
 import { ScaleBar } from '@/components/ScaleBar';
 import { SectionHeading } from '@/components/SectionHeading';
-import { standingIn } from '@/calc/checkRanges';
+import { standingIn } from '@/calc/engine/checkRanges';
 import { findMethod } from '@/calc/methods';
 import type { Readings } from '@/domain/findings';
 import { inUserUnits, type Display } from '@/format/display';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { findTool } from '@/calc/tools';
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
-import { OpenToolProvider } from '@/state/openTool';
+import { ToolProvider } from '@/state/toolResult';
 import { Calculator } from './calculator/Calculator';
 import { Converter } from './converter/Converter';
 import { GlossaryPage } from './GlossaryPage';
@@ -15,9 +15,9 @@ export function ToolPage({ toolId }: { toolId: string }): ReactElement {
   return (
     <Page>
       <PageHeader title={tool.name} group={tool.group} />
-      <OpenToolProvider key={tool.id} tool={tool}>
+      <ToolProvider key={tool.id} tool={tool}>
         {tool.listsUnits ? <Converter /> : <Calculator />}
-      </OpenToolProvider>
+      </ToolProvider>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { assess } from '@/calc/assess';
+import { assess } from '@/calc/engine/assess';
 import { findTool } from '@/calc/tools';
 import type { MethodRun } from '@/domain/findings';
 import { buildForm } from '@/domain/form';

@@ -1,4 +1,4 @@
-import { paraffinVapourPressure } from '@/calc/liquidSigns';
+import { paraffinVapourPressure } from '@/calc/z/liquidSigns';
 import type { Fields } from './run';
 import type { RangeCase } from './testRanges';
 

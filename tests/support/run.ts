@@ -1,4 +1,4 @@
-import { evaluateTool } from '@/calc/evaluate';
+import { evaluateTool } from '@/calc/engine/evaluate';
 import { TOOLS, type ToolId } from '@/calc/tools';
 import { buildForm, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';

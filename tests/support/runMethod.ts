@@ -1,4 +1,4 @@
-import { blankWorksheet, workOn } from '@/calc/worksheet';
+import { blankWorksheet, workOn } from '@/calc/engine/worksheet';
 import type { RangeFinding } from '@/domain/findings';
 import type { Method } from '@/domain/methodDef';
 

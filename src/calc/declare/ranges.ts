@@ -1,6 +1,6 @@
 import { quantity, type Quantity } from '@/domain/measures';
 import type { RangeCondition, RangeKind, RangeLimits, Restatable, ValidityRange } from '@/domain/methodDef';
-import { exceeds, fallsShort } from '../tolerance';
+import { exceeds, fallsShort } from '../numeric/tolerance';
 
 const rangeOf =
   (kind: RangeKind) =>

@@ -34,9 +34,16 @@ const RUNS = { numRuns: 10 * fc.readConfigureGlobal().numRuns };
 test('an outlet is a real state or nothing at all, anywhere inside the hard limits', () => {
   fc.assert(
     fc.property(anyInlet, anyEfficiency, (inlet, efficiency) => {
-      const { kelvin, liquid, enthalpyDrop } = outlet(inlet, efficiency);
-      if (Number.isNaN(kelvin)) assert(Number.isNaN(liquid) && Number.isNaN(enthalpyDrop));
-      else assert(kelvin >= 89.99 && kelvin <= 600.01 && liquid >= 0 && liquid <= 1 && enthalpyDrop > -0.02);
+      const { kelvin, liquidFraction, enthalpyDrop } = outlet(inlet, efficiency);
+      if (Number.isNaN(kelvin)) assert(Number.isNaN(liquidFraction) && Number.isNaN(enthalpyDrop));
+      else
+        assert(
+          kelvin >= 89.99 &&
+            kelvin <= 600.01 &&
+            liquidFraction >= 0 &&
+            liquidFraction <= 1 &&
+            enthalpyDrop > -0.02,
+        );
     }),
     RUNS,
   );

@@ -17,7 +17,7 @@ const LEAST_CP = 4;
 
 type Conserved = 'enthalpy' | 'entropy';
 
-export const NOT_FOUND: Stream = { kelvin: NaN, enthalpy: NaN, entropy: NaN, liquid: NaN };
+export const NOT_FOUND: Stream = { kelvin: NaN, enthalpy: NaN, entropy: NaN, liquidFraction: NaN };
 
 /** On the straight line through two streams. Across the boiling point of pure methane, that is the lever rule. */
 function between(from: Stream, to: Stream, key: Conserved, target: number): Stream {
@@ -27,7 +27,7 @@ function between(from: Stream, to: Stream, key: Conserved, target: number): Stre
     kelvin: blend('kelvin'),
     enthalpy: blend('enthalpy'),
     entropy: blend('entropy'),
-    liquid: Math.min(1, Math.max(0, blend('liquid'))),
+    liquidFraction: Math.min(1, Math.max(0, blend('liquidFraction'))),
   };
 }
 

@@ -11,7 +11,7 @@ export interface Stream {
   /** S/R */
   entropy: number;
   /** The mole fraction that has separated as liquid. */
-  liquid: number;
+  liquidFraction: number;
 }
 
 /** Each starts from Wilson's K-value. */
@@ -40,19 +40,19 @@ function phaseOf(shares: readonly Share[], fractionOf: (share: Share) => number)
 }
 
 function streamOf(gas: Gas, psia: number, kelvin: number, shares: readonly Share[], vapour: number): Stream {
-  const liquid = vapour === 0 ? 0 : 1 - vapour;
-  const inLiquid = ({ z, k }: Share): number => z / (liquid + vapour * k);
-  const upper = phaseOf(shares, liquid === 0 ? ({ z }) => z : (share) => share.k * inLiquid(share));
-  const lower = liquid === 0 ? upper : phaseOf(shares, inLiquid);
+  const liquidFraction = vapour === 0 ? 0 : 1 - vapour;
+  const inLiquid = ({ z, k }: Share): number => z / (liquidFraction + vapour * k);
+  const upper = phaseOf(shares, liquidFraction === 0 ? ({ z }) => z : (share) => share.k * inLiquid(share));
+  const lower = liquidFraction === 0 ? upper : phaseOf(shares, inLiquid);
 
   const [c0, c1, c2] = gas.cp;
   const idealH = kelvin * (c0 + kelvin * (c1 / 2 + (kelvin * c2) / 3));
   const idealS = c0 * Math.log(kelvin) + kelvin * (c1 + (kelvin * c2) / 2) - Math.log(psia);
   return {
     kelvin,
-    enthalpy: idealH + kelvin * ((1 - liquid) * upper.h + liquid * lower.h),
-    entropy: idealS + (1 - liquid) * upper.s + liquid * lower.s,
-    liquid,
+    enthalpy: idealH + kelvin * ((1 - liquidFraction) * upper.h + liquidFraction * lower.h),
+    entropy: idealS + (1 - liquidFraction) * upper.s + liquidFraction * lower.s,
+    liquidFraction,
   };
 }
 

@@ -2,7 +2,7 @@ import { STANDARD_PSIA } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked } from '../declare/ranges';
-import { BEYOND_THE_NITROGEN, IDEAL_NITROGEN_PSIA, PURGE, type Purging } from '../purging';
+import { BEYOND_THE_NITROGEN, IDEAL_NITROGEN_PSIA, PURGE, type Purging } from '../declare/purging';
 
 export const cyclePurge = defineMethod({
   ...PURGE,

@@ -3,7 +3,7 @@ import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, GAS_TEMPERATURE, NO_LIGHTER_THAN_METHANE, published } from '../declare/ranges';
 import { molarMassOf, rankine, speedOfSound, speedPerMmscfd } from '../physics';
-import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../typedZ';
+import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../z/typedZ';
 
 interface PipeFlow extends ZInUse {
   /** MMSCFD */

@@ -4,7 +4,7 @@ import type { Method, MethodDef, ValidityRange } from '@/domain/methodDef';
 import { unitDef, WATER_LB_PER_GAL } from '@/domain/units';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, published } from '../declare/ranges';
-import { exceeds, fallsShort } from '../tolerance';
+import { exceeds, fallsShort } from '../numeric/tolerance';
 
 interface Injection {
   /** °F */

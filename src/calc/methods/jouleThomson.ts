@@ -1,9 +1,9 @@
 import { amount, quantity } from '@/domain/measures';
 import type { MethodWork } from '@/domain/methodDef';
-import { checkRange } from '../checkRanges';
+import { checkRange } from '../engine/checkRanges';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, GRAVITY, INLET_PRESSURE, over, reducedTemperature } from '../declare/ranges';
-import { heatCapacityOverR } from '../heatCapacity';
+import { heatCapacityOverR } from '../gas/heatCapacity';
 import { rankine, type CriticalPoint } from '../physics';
 import { kareemCompressibility, kareemZ } from './kareemZ';
 import { RICH_GAS, sutton, suttonCriticals } from './sutton';

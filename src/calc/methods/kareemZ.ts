@@ -2,7 +2,7 @@ import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, over, PPR, published, TPR } from '../declare/ranges';
 import type { ReducedState } from '../physics';
-import { REDUCED_SYMBOLS, Z_NOTES } from '../zText';
+import { REDUCED_SYMBOLS, Z_NOTES } from '../z/pageText';
 
 /** NaN where the fit has no solution. Whole powers are multiplied out, since a letdown calls this 64 times. */
 export function kareemCompressibility(tpr: number, ppr: number): number {

@@ -13,7 +13,7 @@ import {
   TPR,
   under,
 } from '../declare/ranges';
-import { signsOfLiquid, type Constituent } from '../liquidSigns';
+import { signsOfLiquid, type Constituent } from '../z/liquidSigns';
 import { reducedState, type CriticalPoint } from '../physics';
 
 interface Analysis {

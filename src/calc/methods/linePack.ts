@@ -1,7 +1,7 @@
 import { defineMethod } from '../declare/defineMethod';
 import { GAS_TEMPERATURE, NO_LIGHTER_THAN_METHANE } from '../declare/ranges';
 import { circleArea, scfPerCubicFoot } from '../physics';
-import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../typedZ';
+import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../z/typedZ';
 
 interface Line extends ZInUse {
   /** ft */

@@ -2,8 +2,8 @@ import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, HEAT_RATIO, naturalGasGravity, NOT_COMPARED, tabled } from '../declare/ranges';
 import { circleArea, scfPerCubicFoot, speedOfSound } from '../physics';
-import { fallsShort } from '../tolerance';
-import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../typedZ';
+import { fallsShort } from '../numeric/tolerance';
+import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../z/typedZ';
 
 interface Discharge {
   /** Vessel volume ÷ (Cd × orifice area × speed of sound at the start), in s. */

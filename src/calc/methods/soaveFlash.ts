@@ -59,7 +59,7 @@ export const soaveFlash = defineMethod({
     'Z: of the roots, the one with the least Gibbs energy',
   ],
   compute: ({ through, ...inlet }: Passage, { refuse }: MethodWork<keyof Passage>) => {
-    const { kelvin, liquid, enthalpyDrop } = outletOf(inlet, through);
+    const { kelvin, liquidFraction, enthalpyDrop } = outletOf(inlet, through);
     // An expander has its own formula to show, so it loses only a row.
     if (Number.isNaN(enthalpyDrop) && through.kind !== 'expander')
       refuse('No result: the flash finds no state for a natural gas at these conditions.');
@@ -67,7 +67,7 @@ export const soaveFlash = defineMethod({
       t2: through.kind === 'chiller' ? through.t2 : fahrenheit(1.8 * kelvin),
       p2: through.kind === 'chiller' ? inlet.p1 : through.p2,
       /** mol% at the outlet. */
-      liquid: 100 * liquid,
+      liquid: 100 * liquidFraction,
       /** Btu/lbmol */
       heatRemoved: 1.8 * R_HEAT * enthalpyDrop,
       isValve: through.kind === 'valve',

@@ -13,7 +13,7 @@ import {
   TPR,
 } from '../declare/ranges';
 import { reducedState, type CriticalPoint } from '../physics';
-import { pickZ } from '../pickZ';
+import { pickZ } from '../z/pickZ';
 
 export interface GravityState {
   sg: number;

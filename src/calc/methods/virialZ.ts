@@ -3,7 +3,7 @@ import type { MethodWork } from '@/domain/methodDef';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, reducedTemperature } from '../declare/ranges';
 import type { ReducedState } from '../physics';
-import { REDUCED_SYMBOLS, Z_NOTES } from '../zText';
+import { REDUCED_SYMBOLS, Z_NOTES } from '../z/pageText';
 
 interface Vapour extends ReducedState {
   omega: number;

@@ -1,11 +1,11 @@
 import { quantity } from '@/domain/measures';
-import { zFromGravity } from '../chooseZ';
+import { zFromGravity } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, heatRatioInput, input, optional, output, Z_INPUT } from '../declare/inputs';
 import { lineFriction } from '../methods/lineFriction';
 import { orificeDischarge } from '../methods/orificeDischarge';
 import { sutton } from '../methods/sutton';
-import { typedZBlame } from '../typedZ';
+import { typedZBlame } from '../z/typedZ';
 import { circleArea, scfPerCubicFoot } from '../physics';
 
 const VESSEL = { shownFor: { system: 'vessel' } } as const;

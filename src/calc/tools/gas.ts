@@ -1,11 +1,11 @@
 import { GAS_COMPONENTS, MINOR_COMPONENTS } from '@/domain/gasComponents';
-import { chooseZ } from '../chooseZ';
+import { chooseZ } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
 import { kareemZ } from '../methods/kareemZ';
 import { kay } from '../methods/kay';
 import { SWEET_H2S } from '../methods/towlerMokhatab';
-import { exceeds } from '../tolerance';
+import { exceeds } from '../numeric/tolerance';
 
 const DEFAULT_ANALYSIS: Record<string, number> = { C1: 87, C2: 6, C3: 3, nC4: 1.2, N2: 1.5, CO2: 1.3 };
 

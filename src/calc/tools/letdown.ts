@@ -1,5 +1,5 @@
 import { amount, quantity } from '@/domain/measures';
-import { letDown } from '../chooseLetdown';
+import { letDown } from './chooseLetdown';
 import { defineTool } from '../declare/defineTool';
 import { BELOW_INLET, gravityInput, input, optional, output } from '../declare/inputs';
 import { EMPTIED, sendTo } from '../declare/sendTo';
@@ -7,7 +7,7 @@ import { jouleThomson } from '../methods/jouleThomson';
 import { kareemZ } from '../methods/kareemZ';
 import { sutton } from '../methods/sutton';
 import { estimateHydrates, hydratePlacing, SWEET_H2S, towlerMokhatab } from '../methods/towlerMokhatab';
-import { exceeds } from '../tolerance';
+import { exceeds } from '../numeric/tolerance';
 import { H2S_INPUT } from './freezing';
 import { glycol } from './glycol';
 import { LETDOWN_LIMITS } from './letdownLimits';

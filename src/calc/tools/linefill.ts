@@ -1,10 +1,10 @@
-import { gravityZPlacing, zFromGravity } from '../chooseZ';
+import { gravityZPlacing, zFromGravity } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
 import { sendTo } from '../declare/sendTo';
 import { linePack } from '../methods/linePack';
 import { sutton } from '../methods/sutton';
-import { typedZBlame } from '../typedZ';
+import { typedZBlame } from '../z/typedZ';
 import { blowdown } from './blowdown';
 import { purge } from './purge';
 

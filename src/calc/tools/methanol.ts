@@ -4,7 +4,7 @@ import { input, optional, output } from '../declare/inputs';
 import { hammerschmidtMethanol, solutionMass } from '../methods/hammerschmidt';
 import { moshfeghian } from '../methods/moshfeghian';
 import { nielsenBucklin } from '../methods/nielsenBucklin';
-import { exceeds, fallsShort } from '../tolerance';
+import { exceeds, fallsShort } from '../numeric/tolerance';
 import { demandMethods, demandOf, missingFrom, tooWeak } from './inhibitorDemand';
 import {
   DEMAND_LIMITS,

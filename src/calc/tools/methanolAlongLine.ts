@@ -1,8 +1,8 @@
 import { hammerschmidtStrength, METHANOL, solutionMass } from '../methods/hammerschmidt';
 import { moshfeghianLoss } from '../methods/moshfeghian';
 import { nielsenBucklinStrength } from '../methods/nielsenBucklin';
-import { highestOf } from '../highestOf';
-import { exceeds } from '../tolerance';
+import { highestOf } from '../numeric/highestOf';
+import { exceeds } from '../numeric/tolerance';
 import type { Water } from './inhibitorDemand';
 
 /** lb of methanol that a gallon of condensate is allowed to dissolve: 1.5 lb a barrel. */

@@ -1,10 +1,10 @@
 import { quantity } from '@/domain/measures';
-import { gravityZPlacing, zFromGravity } from '../chooseZ';
+import { gravityZPlacing, zFromGravity } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
 import { erosional } from '../methods/erosional';
 import { sutton } from '../methods/sutton';
-import { typedZBlame } from '../typedZ';
+import { typedZBlame } from '../z/typedZ';
 
 const VELOCITY = quantity('velocity', 'Gas velocity', 'speed');
 

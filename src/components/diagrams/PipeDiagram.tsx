@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { usePalette } from '@/theme/theme';
 
 const RADIUS = 55;
 
 /** The cross-section, with the wall to scale. */
 export function PipeDiagram(): ReactElement | null {
-  const outputs = useOpenTool(({ result }) => result.outputs);
+  const outputs = useToolResult(({ result }) => result.outputs);
   const palette = usePalette();
   if (!outputs.id || !outputs.od) return null;
   return (

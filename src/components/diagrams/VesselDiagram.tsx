@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { tankHeight, tankOf } from '@/calc';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { usePalette } from '@/theme/theme';
 import { AppText } from '../AppText';
 
@@ -13,7 +13,7 @@ const LEAST_DIAMETER = 32;
 
 /** The vessel with its liquid, to scale unless it is slender. */
 export function VesselDiagram(): ReactElement {
-  const { form, result } = useOpenTool((open) => open);
+  const { form, result } = useToolResult((open) => open);
   const palette = usePalette();
   const clipId = `vessel${useId().replace(/\W/g, '')}`;
   const { level } = result.inputs;

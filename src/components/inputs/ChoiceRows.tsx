@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { chosenOption, offeredOptions, pickOption } from '@/domain/form';
 import type { ChoiceDef, ToolDef } from '@/domain/toolDef';
 import { editInputs } from '@/state/inputs';
-import { currentResult, useOpenTool, useTool } from '@/state/openTool';
+import { currentResult, useToolResult, useTool } from '@/state/toolResult';
 import { showToast } from '@/state/toast';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -25,7 +25,7 @@ function pick(tool: ToolDef, key: string, optionId: string): void {
 function ChoiceRow({ choice }: { choice: ChoiceDef }): ReactElement {
   const tool = useTool();
   const { key, label, picker, hint } = choice;
-  const { options, selected, error } = useOpenTool(({ form, result }) => ({
+  const { options, selected, error } = useToolResult(({ form, result }) => ({
     options: offeredOptions(choice, form.chosen),
     selected: form.chosen[key],
     error: result.fieldErrors[key],
@@ -48,7 +48,7 @@ function ChoiceRow({ choice }: { choice: ChoiceDef }): ReactElement {
 }
 
 export function ChoiceRows(): ReactElement[] {
-  return useOpenTool(({ form }) => form.choices).map((choice) => (
+  return useToolResult(({ form }) => form.choices).map((choice) => (
     <ChoiceRow key={choice.key} choice={choice} />
   ));
 }

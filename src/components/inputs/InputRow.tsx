@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { isMinus } from '@/calc/parseNumber';
+import { isMinus } from '@/calc/typing/parseNumber';
 import { GAP } from '@/theme/metrics';
 import { FieldMessage } from './FieldMessage';
 import { InputKeys } from './InputKeys';

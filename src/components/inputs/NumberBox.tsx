@@ -1,6 +1,6 @@
 import type { ReactElement, RefObject } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputSelectionChangeEvent } from 'react-native';
-import type { Visit } from '@/calc/visit';
+import type { Visit } from '@/calc/typing/visit';
 import type { InputDef } from '@/domain/toolDef';
 import { useFieldEvents, withPastedBreaks } from '@/lib/textField';
 import { GAP, NARROW_SCREEN, RADIUS, TARGET } from '@/theme/metrics';

@@ -3,7 +3,7 @@ import { entryOf, isExample } from '@/domain/form';
 import { isInputFlagged } from '@/domain/result';
 import { fieldUnitLabel } from '@/domain/units';
 import { editInputs } from '@/state/inputs';
-import { currentResult, useOpenTool, useTool } from '@/state/openTool';
+import { currentResult, useToolResult, useTool } from '@/state/toolResult';
 import { InputRow, type InputRowProps } from './InputRow';
 
 type Props = Pick<InputRowProps, 'input' | 'focus' | 'picksUnit' | 'hasDoneKey'>;
@@ -11,7 +11,7 @@ type Props = Pick<InputRowProps, 'input' | 'focus' | 'picksUnit' | 'hasDoneKey'>
 /** One field of the open tool. A key press in another field leaves it alone. */
 export function ToolInput({ input, ...rest }: Props): ReactElement {
   const tool = useTool();
-  const field = useOpenTool(({ form, result }) => {
+  const field = useToolResult(({ form, result }) => {
     const { value, unit } = entryOf(form, input);
     return {
       value,

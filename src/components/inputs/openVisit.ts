@@ -1,6 +1,6 @@
 import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
-import type { Visit } from '@/calc/visit';
+import type { Visit } from '@/calc/typing/visit';
 
 interface OpenVisit {
   fieldId?: string;

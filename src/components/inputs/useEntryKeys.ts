@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { stepUnit } from '@/calc';
-import type { Visit } from '@/calc/visit';
+import type { Visit } from '@/calc/typing/visit';
 import type { Entry, InputDef, ToolValues } from '@/domain/toolDef';
 import type { UnitContext } from '@/domain/units';
 import { useOpenVisit } from './openVisit';

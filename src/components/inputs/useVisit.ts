@@ -1,6 +1,6 @@
 import { useId, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { afterKey, startVisit, type Key, type Visit } from '@/calc/visit';
+import { afterKey, startVisit, type Key, type Visit } from '@/calc/typing/visit';
 import { selectText } from '@/lib/textField';
 import { endVisit, leaveField, useOpenVisit, visitTo } from './openVisit';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { GAP, RADIUS } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles } from '@/theme/theme';
@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 const INK = { type: 'label', tone: 'noteInk' } as const;
 
 export function ConstraintNote(): ReactElement | null {
-  const constraints = useOpenTool(({ result }) => result.constraints);
+  const constraints = useToolResult(({ result }) => result.constraints);
   const styles = useStyles();
   // In large text, a long word needs the room that a hanging bullet would take.
   const isTight = useTextScale() > LARGE_TEXT_SCALE;

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { isMinus } from '@/calc/parseNumber';
+import { isMinus } from '@/calc/typing/parseNumber';
 import { useOpenVisit } from '../inputs/openVisit';
 import { LiveLine } from './Live';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { printOutput, type OutputText } from '@/format/outputText';
-import { useOpenTool, type OpenTool } from '@/state/openTool';
+import { useToolResult, type FormAndResult } from '@/state/toolResult';
 import { GAP, NARROW_SCREEN } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import type { TypeStep } from '@/theme/typography';
@@ -11,7 +11,7 @@ import { ResultUnit } from './ResultUnit';
 
 const hasChip = ({ output }: OutputText): boolean => output.units.length > 1;
 
-function printHeadline({ outputs: [main] }: OpenTool): string {
+function printHeadline({ outputs: [main] }: FormAndResult): string {
   if (!main) return '';
   return hasChip(main) ? main.text : printOutput(main);
 }
@@ -23,7 +23,7 @@ function typeFor({ length }: string, isTight: boolean): TypeStep {
 }
 
 function Value({ isTight }: { isTight: boolean }): ReactElement {
-  const text = useOpenTool(printHeadline);
+  const text = useToolResult(printHeadline);
   return (
     <AppText testID="result-value" type={typeFor(text, isTight)} style={styles.value}>
       {text}
@@ -33,7 +33,7 @@ function Value({ isTight }: { isTight: boolean }): ReactElement {
 
 /** The first output, large, with its likely range. */
 export function Headline(): ReactElement | null {
-  const main = useOpenTool(
+  const main = useToolResult(
     ({ outputs: [row] }) =>
       row && {
         label: row.label,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openMethod } from '@/lib/navigation';
-import { useOpenTool, useTool } from '@/state/openTool';
+import { goToMethod } from '@/lib/navigation';
+import { useToolResult, useTool } from '@/state/toolResult';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -12,7 +12,7 @@ import { Touch } from '../Touch';
 /** Names every method behind a result. It opens the page of a lone method, and a list of several. */
 export function MethodsRow(): ReactElement | null {
   const tool = useTool();
-  const methods = useOpenTool(({ result }) => result.methods);
+  const methods = useToolResult(({ result }) => result.methods);
   const [isListing, setIsListing] = useState(false);
   const [main, ...others] = methods;
   if (!main) return null;
@@ -21,7 +21,7 @@ export function MethodsRow(): ReactElement | null {
     others.length > 0 && `with ${others.map(({ name, shortName }) => shortName ?? name).join(' · ')}`;
   const open = (id: string): void => {
     setIsListing(false);
-    openMethod(id, tool.id);
+    goToMethod(id, tool.id);
   };
 
   return (

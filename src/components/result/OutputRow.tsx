@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { GAP, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
@@ -31,7 +31,7 @@ interface Props {
 /** An output after the first: its name, number and unit, and its likely range under them. */
 export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | null {
   const scale = useTextScale();
-  const row = useOpenTool(({ outputs, result }) => {
+  const row = useToolResult(({ outputs, result }) => {
     const shown = outputs[index];
     if (!shown) return null;
     const { output, unit, unitLabel, flagged, text } = shown;

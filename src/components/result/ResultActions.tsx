@@ -4,7 +4,7 @@ import type { ToolDef } from '@/domain/toolDef';
 import { logText } from '@/format/logText';
 import { copyText } from '@/lib/clipboard';
 import { feelCopied } from '@/lib/haptics';
-import { currentResult, useOpenTool, useTool } from '@/state/openTool';
+import { currentResult, useToolResult, useTool } from '@/state/toolResult';
 import { showToast } from '@/state/toast';
 import { resetInputs } from '@/state/undoable';
 import { ActionButton, ButtonRow } from '../ActionButton';
@@ -18,7 +18,7 @@ async function copy(tool: ToolDef): Promise<void> {
 
 export function ResultActions(): ReactElement {
   const tool = useTool();
-  const canCopy = useOpenTool(
+  const canCopy = useToolResult(
     ({ result, outputs }) => !hasFieldError(result) && outputs.some(({ hasValue }) => hasValue),
   );
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { bannersOf } from '@/format/banners';
 import { examplesLine, faultText, noteLines } from '@/format/statusText';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Panel, Rule } from '../Panel';
@@ -15,19 +15,19 @@ import { MethodsRow } from './MethodsRow';
 import { SourceRow } from './SourceRow';
 
 function Flags(): ReactElement[] {
-  const banners = useOpenTool(({ result }) => bannersOf(result.flags));
+  const banners = useToolResult(({ result }) => bannersOf(result.flags));
   return banners.map(({ kind, heading, lines }, at) => (
     <FlagBanner key={at} testID={`flag-${kind}`} heading={heading} text={lines} />
   ));
 }
 
 function Source(): ReactElement | undefined {
-  const method = useOpenTool(({ result }) => result.methods[0]);
+  const method = useToolResult(({ result }) => result.methods[0]);
   return method && <SourceRow method={method} />;
 }
 
 function Frame({ children }: { children: ReactNode }): ReactElement {
-  const flagged = useOpenTool(({ result }) => result.flags.length > 0);
+  const flagged = useToolResult(({ result }) => result.flags.length > 0);
   return (
     <Panel testID="result-panel" flagged={flagged}>
       {children}
@@ -37,11 +37,11 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
 
 /** A flag's own edge parts the headline from the rows under it. */
 function RuleUnlessFlagged(): ReactElement | null {
-  return useOpenTool(({ result }) => result.flags.length > 0 || result.rows.length < 2) ? null : <Rule />;
+  return useToolResult(({ result }) => result.flags.length > 0 || result.rows.length < 2) ? null : <Rule />;
 }
 
 function Notes(): ReactElement | null {
-  const notes = useOpenTool(({ form, result, outputs }) => noteLines(form, result, outputs));
+  const notes = useToolResult(({ form, result, outputs }) => noteLines(form, result, outputs));
   if (notes.length === 0) return null;
   return (
     <View testID="result-status" style={styles.notes}>

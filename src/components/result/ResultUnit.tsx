@@ -3,7 +3,7 @@ import { unitAfter } from '@/domain/form';
 import { chooseResultUnit } from '@/domain/resultUnits';
 import type { OutputText } from '@/format/outputText';
 import { editInputs } from '@/state/inputs';
-import { useTool } from '@/state/openTool';
+import { useTool } from '@/state/toolResult';
 import { currentSettings } from '@/state/settings';
 import { UnitChip } from '../inputs/UnitChip';
 

@@ -4,14 +4,14 @@ import { ActionButton } from '@/components/ActionButton';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { isFilled } from '@/domain/form';
 import { printTotal } from '@/format/statusText';
-import { useOpenTool, useTool } from '@/state/openTool';
+import { useToolResult, useTool } from '@/state/toolResult';
 import { clearAnalysis } from '@/state/undoable';
 
 /** The running total of a gas analysis, and the action that empties it. */
 export function AnalysisTotal(): ReactElement {
   const tool = useTool();
-  const total = useOpenTool(({ result }) => result.total ?? 0);
-  const isEmpty = useOpenTool(
+  const total = useToolResult(({ result }) => result.total ?? 0);
+  const isEmpty = useToolResult(
     ({ form }) => !form.inputs.some(({ key, share }) => share && isFilled(form, key)),
   );
   return (

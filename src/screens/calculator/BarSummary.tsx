@@ -8,27 +8,27 @@ import { ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { printOutput } from '@/format/outputText';
 import { faultText, printTotal } from '@/format/statusText';
 import { keepUnitsWhole } from '@/format/unbroken';
-import { useOpenTool, type OpenTool } from '@/state/openTool';
+import { useToolResult, type FormAndResult } from '@/state/toolResult';
 import { GAP } from '@/theme/metrics';
 
-function secondOutput({ outputs }: OpenTool): string | undefined {
+function secondOutput({ outputs }: FormAndResult): string | undefined {
   const second = outputs.find(({ output, hasValue }, index) => index > 0 && output.inBar && hasValue);
   return second && `${second.output.label} ${printOutput(second)}`;
 }
 
-function countExamples({ result: { examples } }: OpenTool): string | undefined {
+function countExamples({ result: { examples } }: FormAndResult): string | undefined {
   return examples.length > 0
     ? `From ${examples.length} example value${examples.length > 1 ? 's' : ''}`
     : undefined;
 }
 
-function faultUnlessFlagged({ result }: OpenTool): string | null {
+function faultUnlessFlagged({ result }: FormAndResult): string | null {
   const fault = result.flags.length > 0 ? null : faultText(result);
   return fault && result.total !== null ? `${printTotal(result.total)}. ${fault}` : fault;
 }
 
 function FirstFlag({ isShort }: { isShort: boolean }): ReactElement | undefined {
-  const banner = useOpenTool(({ result: { flags } }) => {
+  const banner = useToolResult(({ result: { flags } }) => {
     const [flag, ...others] = flags;
     return (
       flag && {

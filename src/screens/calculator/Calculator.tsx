@@ -10,7 +10,7 @@ import { OutputRows } from '@/components/result/OutputRows';
 import { ResultActions } from '@/components/result/ResultActions';
 import { ResultPanel } from '@/components/result/ResultPanel';
 import { useKeyboardUp } from '@/lib/useKeyboardUp';
-import { useTool } from '@/state/openTool';
+import { useTool } from '@/state/toolResult';
 import { GAP } from '@/theme/metrics';
 import { FlagAnnouncer } from './FlagAnnouncer';
 import { HandOffButton } from './HandOffButton';

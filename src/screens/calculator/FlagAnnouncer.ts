@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { hasFieldError } from '@/domain/result';
 import { announce } from '@/lib/announce';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 
 /** Tells a screen reader of each flag once, when it is raised. */
 export function FlagAnnouncer(): null {
-  const { flags, isHalfTyped } = useOpenTool(({ result }) => ({
+  const { flags, isHalfTyped } = useToolResult(({ result }) => ({
     flags: result.flags,
     isHalfTyped: hasFieldError(result),
   }));

@@ -3,11 +3,11 @@ import { deliveriesFrom } from '@/calc';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import type { ToolDef } from '@/domain/toolDef';
 import { loadInputs } from '@/state/inputs';
-import { currentResult } from '@/state/openTool';
-import { HandOffSheet, type Offer } from './HandOffSheet';
+import { currentResult } from '@/state/toolResult';
+import { HandOffSheet, type PendingHandOff } from './HandOffSheet';
 
 /** The receivers' rows are read first, since the sheet says what each value would replace. */
-async function offerFrom(tool: ToolDef): Promise<Offer> {
+async function prepare(tool: ToolDef): Promise<PendingHandOff> {
   const { form, result } = currentResult(tool);
   const deliveries = deliveriesFrom(form, result);
   await Promise.all(deliveries.flatMap(({ to }) => to.map(loadInputs)));
@@ -15,7 +15,7 @@ async function offerFrom(tool: ToolDef): Promise<Offer> {
 }
 
 export function HandOffButton({ tool }: { tool: ToolDef }): ReactElement | null {
-  const [offer, setOffer] = useState<Offer | null>(null);
+  const [pending, setPending] = useState<PendingHandOff | null>(null);
   if (!tool.handOffs) return null;
   return (
     <ButtonRow>
@@ -23,9 +23,9 @@ export function HandOffButton({ tool }: { tool: ToolDef }): ReactElement | null 
         label="Use in…"
         icon="arrow-right"
         surface="tonal"
-        onPress={() => offerFrom(tool).then(setOffer)}
+        onPress={() => prepare(tool).then(setPending)}
       />
-      {offer && <HandOffSheet {...offer} onClose={() => setOffer(null)} />}
+      {pending && <HandOffSheet {...pending} onClose={() => setPending(null)} />}
     </ButtonRow>
   );
 }

@@ -10,12 +10,12 @@ import type { ToolDef } from '@/domain/toolDef';
 import { bannersOf } from '@/format/banners';
 import { describeDeliveries } from '@/format/handOffText';
 import { faultText } from '@/format/statusText';
-import { openTool } from '@/lib/navigation';
+import { goToTool } from '@/lib/navigation';
 import { valuesOf } from '@/state/inputs';
 import { handOver } from '@/state/undoable';
 import { GAP } from '@/theme/metrics';
 
-export interface Offer {
+export interface PendingHandOff {
   from: ToolDef;
   result: ToolResult;
   deliveries: readonly Delivery[];
@@ -47,7 +47,7 @@ export function HandOffSheet({
   result,
   deliveries,
   onClose,
-}: Offer & { onClose: () => void }): ReactElement {
+}: PendingHandOff & { onClose: () => void }): ReactElement {
   const lines = describeDeliveries(
     deliveries.filter(({ fault }) => !fault),
     valuesOf,
@@ -56,7 +56,7 @@ export function HandOffSheet({
     const only = loneReceiver(delivery);
     onClose();
     handOver(from, delivery);
-    if (only) openTool(only.id);
+    if (only) goToTool(only.id);
   };
   return (
     <Sheet title="Use in another tool" onClose={onClose}>

@@ -7,7 +7,7 @@ import { isAtDefault } from '@/domain/form';
 import { isInputFlagged } from '@/domain/result';
 import type { InputDef } from '@/domain/toolDef';
 import { guardTaps } from '@/lib/tapGuard';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { AnalysisTotal } from './AnalysisTotal';
 
 /** An analysis comes first. Within it, and within the rest, folded fields come last. */
@@ -24,7 +24,7 @@ interface GroupProps {
 
 /** The rare fields, which open by themselves when one of them is in use or at fault. */
 function FoldedInputs({ inputs, focus }: GroupProps): ReactElement {
-  const mustUnfold = useOpenTool(({ form, result }) =>
+  const mustUnfold = useToolResult(({ form, result }) =>
     inputs.some(
       (input) =>
         !isAtDefault(form, input) || input.key in result.fieldErrors || isInputFlagged(result, input.key),
@@ -63,8 +63,8 @@ function InputGroup({ inputs, focus }: GroupProps): ReactElement {
 }
 
 export function InputList({ focus }: { focus: FieldFocus }): ReactElement {
-  const inputs = useOpenTool(({ form }) => form.inputs);
-  const isAtTop = useOpenTool(({ form }) => form.choices.length === 0);
+  const inputs = useToolResult(({ form }) => form.inputs);
+  const isAtTop = useToolResult(({ form }) => form.choices.length === 0);
   const shares = inputs.filter(({ share }) => share);
   return (
     <>

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useFieldFocus, type FieldFocus } from '@/components/inputs/useFieldFocus';
 import type { ToolDef } from '@/domain/toolDef';
-import { currentResult } from '@/state/openTool';
+import { currentResult } from '@/state/toolResult';
 import { GAP, TARGET } from '@/theme/metrics';
 
 type OnLayout = (event: LayoutChangeEvent) => void;

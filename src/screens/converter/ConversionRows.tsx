@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Live } from '@/components/result/Live';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
@@ -37,7 +37,7 @@ function ConversionRow({ index, unit, label, isLong }: RowProps): ReactElement {
 
 /** Every number changes at every key, so the rows stay as they are and only the numbers in them are redrawn. */
 export function ConversionRows(): ReactElement[] {
-  const rows = useOpenTool(({ outputs }) =>
+  const rows = useToolResult(({ outputs }) =>
     outputs.map(({ unit, label, text }) => ({ unit, label, isLong: text.length > LONG_NUMBER })),
   );
   return rows.map((row, index) => <ConversionRow key={row.unit} index={index} {...row} />);

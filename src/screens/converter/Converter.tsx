@@ -7,16 +7,16 @@ import { ResultActions } from '@/components/result/ResultActions';
 import { ResultPanel } from '@/components/result/ResultPanel';
 import { Tile } from '@/components/Tile';
 import { printAtmosphere } from '@/format/statusText';
-import { useOpenTool } from '@/state/openTool';
+import { useToolResult } from '@/state/toolResult';
 import { ConversionRows } from './ConversionRows';
 
 function CategoryInput(): ReactElement[] {
-  const inputs = useOpenTool(({ form }) => form.inputs);
+  const inputs = useToolResult(({ form }) => form.inputs);
   return inputs.map((input) => <ToolInput key={input.key} input={input} picksUnit hasDoneKey />);
 }
 
 function AtmosphereTile(): ReactElement | null {
-  const atmosphere = useOpenTool(
+  const atmosphere = useToolResult(
     ({ form }) => form.chosen.category === 'pressure' && printAtmosphere(form.settings),
   );
   if (!atmosphere) return null;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { readEntry } from '@/calc';
-import { lastGood, runAfter, type Run } from '@/calc/atmosphereSlip';
+import { lastGood, runAfter, type Run } from '@/calc/typing/atmosphereSlip';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { InputRow } from '@/components/inputs/InputRow';
 import { ATMOSPHERE_INPUT, atmosphereInKpa } from '@/domain/settings';

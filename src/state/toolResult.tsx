@@ -18,25 +18,25 @@ import { loadInputs, saveInputsNow, useInputsStore, valuesOf } from './inputs';
 import { currentSettings, useSettingsStore } from './settings';
 import { endUndo } from './toast';
 
-export interface OpenTool {
+export interface FormAndResult {
   form: ToolForm;
   result: ToolResult;
   outputs: readonly OutputText[];
 }
 
-const latest = new Map<ToolDef, OpenTool>();
+const latest = new Map<ToolDef, FormAndResult>();
 
 /** Worked out once for each change of the inputs or settings, however many parts read it. */
-export function currentResult(tool: ToolDef): OpenTool {
+export function currentResult(tool: ToolDef): FormAndResult {
   const values = valuesOf(tool);
   const settings = currentSettings();
   const known = latest.get(tool);
   if (known?.form.values === values && known.form.settings === settings) return known;
   const form = buildForm(tool, values, settings);
   const result = evaluateForm(form);
-  const open = { form, result, outputs: describeOutputs(form, result) };
-  latest.set(tool, open);
-  return open;
+  const worked = { form, result, outputs: describeOutputs(form, result) };
+  latest.set(tool, worked);
+  return worked;
 }
 
 function subscribe(onChange: () => void): () => void {
@@ -52,7 +52,7 @@ function leave(tool: ToolDef): void {
 const ToolContext = createContext<ToolDef | null>(null);
 
 /** Draws nothing until the stored inputs are read, so that the defaults and their result never pass for the user's. */
-export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: ReactNode }): ReactNode {
+export function ToolProvider({ tool, children }: { tool: ToolDef; children: ReactNode }): ReactNode {
   const isLoaded = useInputsStore((state) => tool.id in state);
   useEffect(() => void loadInputs(tool), [tool]);
   useFocusEffect(useCallback(() => () => leave(tool), [tool]));
@@ -61,7 +61,7 @@ export function OpenToolProvider({ tool, children }: { tool: ToolDef; children: 
 
 export function useTool(): ToolDef {
   const tool = useContext(ToolContext);
-  if (!tool) throw new Error('An OpenToolProvider must be above this component');
+  if (!tool) throw new Error('A ToolProvider must be above this component');
   return tool;
 }
 
@@ -69,7 +69,7 @@ export function useTool(): ToolDef {
  * One part of the open tool. The caller is redrawn only when that part's contents change. React commits every reader
  * of an external store together, so the screen never holds parts of two results.
  */
-export function useOpenTool<Part>(select: (open: OpenTool) => Part): Part {
+export function useToolResult<Part>(select: (whole: FormAndResult) => Part): Part {
   const tool = useTool();
   const drawn = useRef<{ part: Part }>(undefined);
   return useSyncExternalStore(subscribe, () => {

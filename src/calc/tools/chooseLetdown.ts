@@ -1,6 +1,6 @@
 import type { ToolWork } from '@/domain/toolDef';
-import { jouleThomson, suitsCoefficient, type Throttling } from './methods/jouleThomson';
-import { soaveFlash } from './methods/soaveFlash';
+import { jouleThomson, suitsCoefficient, type Throttling } from '../methods/jouleThomson';
+import { soaveFlash } from '../methods/soaveFlash';
 
 /** The outlet in °F, with its likely range: by the JT coefficient inside its ranges, and by the flash beyond them. */
 export function letDown({ sg, p1, t1, p2 }: Throttling, work: ToolWork<keyof Throttling, 't2'>): number {

@@ -1,5 +1,5 @@
-import { kareemCompressibility } from './methods/kareemZ';
-import { pitzerAbbottCompressibility } from './methods/virialZ';
+import { kareemCompressibility } from '../methods/kareemZ';
+import { pitzerAbbottCompressibility } from '../methods/virialZ';
 
 /** The virial equation for low pressure and vapours, and Kareem for the rest. It names no method and raises no flag. */
 export function pickZ(tpr: number, ppr: number, omega: number): { isVirial: boolean; z: number } {

@@ -1,7 +1,7 @@
 import type { RangeFinding, Readings, Standing } from '@/domain/findings';
 import type { RangeCondition, ValidityRange } from '@/domain/methodDef';
-import { fahrenheit } from './physics';
-import { exceeds, fallsShort } from './tolerance';
+import { fahrenheit } from '../physics';
+import { exceeds, fallsShort } from '../numeric/tolerance';
 
 function holds({ key, side, limit }: RangeCondition, readings: Readings): boolean {
   const value = readings[key];

@@ -2,8 +2,8 @@ import { chosenOption, entryOf, isFilled, type ToolForm } from '@/domain/form';
 import type { Assessment } from '@/domain/findings';
 import type { InputDef, InputRule } from '@/domain/toolDef';
 import { unitContext } from '@/domain/units';
-import { checkEntry, type Checked } from './checkEntry';
-import { exceeds, fallsShort, sameButForRounding } from './tolerance';
+import { checkEntry, type Checked } from '../typing/checkEntry';
+import { exceeds, fallsShort, sameButForRounding } from '../numeric/tolerance';
 
 export type FormReading = Pick<Assessment, 'inputs' | 'faults' | 'total' | 'context'>;
 

@@ -1,6 +1,6 @@
 import { amount, quantity } from '@/domain/measures';
 import type { MethodDef } from '@/domain/methodDef';
-import { checked } from './declare/ranges';
+import { checked } from './ranges';
 
 export interface Purging {
   /** ft³ */

@@ -1,10 +1,10 @@
 import type { MethodDef, MethodWork } from '@/domain/methodDef';
 import type { Placing } from '@/domain/studies';
-import { isNaturalGas } from './declare/ranges';
-import { kareemZ } from './methods/kareemZ';
-import { sutton, type GravityState } from './methods/sutton';
-import { virialZ } from './methods/virialZ';
-import type { ReducedState } from './physics';
+import { isNaturalGas } from '../declare/ranges';
+import { kareemZ } from '../methods/kareemZ';
+import { sutton, type GravityState } from '../methods/sutton';
+import { virialZ } from '../methods/virialZ';
+import type { ReducedState } from '../physics';
 import { pickZ } from './pickZ';
 
 interface Fluid extends ReducedState {

@@ -1,5 +1,5 @@
 import { GAS_COMPONENTS, type GasComponent } from '@/domain/gasComponents';
-import { molarMassOf, rankine } from './physics';
+import { molarMassOf, rankine } from '../physics';
 
 export interface Constituent extends GasComponent {
   /** Mole fraction. */

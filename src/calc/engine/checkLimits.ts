@@ -1,7 +1,7 @@
 import type { Assessment, LimitFinding } from '@/domain/findings';
 import type { ScaleMark } from '@/domain/result';
 import type { PlantLimit, Values } from '@/domain/toolDef';
-import { exceeds, fallsShort } from './tolerance';
+import { exceeds, fallsShort } from '../numeric/tolerance';
 
 const MOST_MARKS = 3;
 

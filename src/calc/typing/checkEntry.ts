@@ -4,7 +4,7 @@ import type { Entry, InputDef } from '@/domain/toolDef';
 import { fromEngine, toEngine, type UnitContext } from '@/domain/units';
 import { EXACT_FIGURES, roundToFigures } from '@/format/number';
 import { parseNumber, type Parsed } from './parseNumber';
-import { exceeds, fallsShort, sameButForRounding } from './tolerance';
+import { exceeds, fallsShort, sameButForRounding } from '../numeric/tolerance';
 
 export type Checked = { value: number } | FieldFault;
 

@@ -1,11 +1,11 @@
 import { amount, quantity } from '@/domain/measures';
-import { checked, isNaturalGas, PRESSURE, reducedTemperature } from './declare/ranges';
+import { checked, isNaturalGas, PRESSURE, reducedTemperature } from '../declare/ranges';
 import { paraffinVapourPressure } from './liquidSigns';
-import { RICH_GAS, suttonCriticals } from './methods/sutton';
-import { isLiquidLike } from './methods/virialZ';
-import { reducedState } from './physics';
+import { RICH_GAS, suttonCriticals } from '../methods/sutton';
+import { isLiquidLike } from '../methods/virialZ';
+import { reducedState } from '../physics';
 import { pickZ } from './pickZ';
-import { exceeds } from './tolerance';
+import { exceeds } from '../numeric/tolerance';
 
 /** What a method that takes a Z needs in order to judge a typed one. */
 export interface ZInUse {

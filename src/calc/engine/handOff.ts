@@ -7,7 +7,7 @@ import { roundedOutward } from '@/format/likelyText';
 import { ESTIMATE_FIGURES, toFieldText, TYPED_FIGURES } from '@/format/number';
 import { describeOutputs } from '@/format/outputText';
 import { readEntry } from './evaluate';
-import { TOOL_LIST } from './tools';
+import { TOOL_LIST } from '../tools';
 
 type Contents = Omit<Parcel, 'key'>;
 

@@ -6,9 +6,9 @@ import type { UnitContext } from '@/domain/units';
 import { describeFault } from '@/format/fieldErrorText';
 import { inWords } from '@/format/resultText';
 import { assess } from './assess';
-import type { Parsed } from './parseNumber';
-import { checkEntry } from './checkEntry';
-import { TOOLS, type ToolId } from './tools';
+import type { Parsed } from '../typing/parseNumber';
+import { checkEntry } from '../typing/checkEntry';
+import { TOOLS, type ToolId } from '../tools';
 
 export function evaluateForm(form: ToolForm): ToolResult {
   return inWords(assess(form), form);

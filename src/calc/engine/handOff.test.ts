@@ -7,8 +7,8 @@ import { between } from '@tests/support/arbitraries';
 import { analysis } from '@tests/support/gasStates';
 import { deliveries, handedTo, parcelsTo } from '@tests/support/handOver';
 import { psia, run, SI, valuesOf } from '@tests/support/run';
-import { evaluateTool } from './index';
-import { TOOL_LIST, TOOLS } from './tools';
+import { evaluateTool } from '../index';
+import { TOOL_LIST, TOOLS } from '../tools';
 
 const INHIBITORS = ['methanol', 'glycol'];
 
