@@ -95,3 +95,10 @@ test('liquid methane let down to the atmosphere boils at its 111.7 K', () => {
   const { kelvin } = outletOf({ sg: 0.55, p1: 1000, t1: -180 }, { kind: 'valve', p2: 14.696 });
   expect(Math.abs(kelvin - 111.7)).toBeLessThan(0.5);
 });
+
+test('outlets just outside the dew point are found', () => {
+  const degF = (inlet, p2) => 1.8 * outletOf(inlet, { kind: 'valve', p2 }).kelvin - 459.67;
+  expect(degF({ sg: 0.688, p1: 1227, t1: -43.6 }, 600)).toBeCloseTo(-89.1, 1);
+  const [above, at, below] = [1345, 1338.696, 1330].map((p2) => degF({ sg: 0.83, p1: 1541.696, t1: 51 }, p2));
+  expect([above > at, at > below]).toEqual([true, true]);
+});

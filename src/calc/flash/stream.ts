@@ -1,4 +1,5 @@
 /** The enthalpy and entropy of a stream at a pressure and temperature. */
+import { wilsonLnK } from './kValues';
 import { split, type Share } from './phaseSplit';
 import { residuals, termsOf } from './srk';
 import type { Gas } from './typicalGas';
@@ -18,9 +19,7 @@ export interface Stream {
 function sharesOf({ parts }: Gas, psia: number, kelvin: number): Share[] {
   return parts.map(({ component, z }) => {
     const { a, b, d } = termsOf(component, psia, kelvin);
-    const { pcPsia, tcR, omega } = component;
-    const lnK = Math.log(pcPsia / psia) + 5.37 * (1 + omega) * (1 - tcR / (1.8 * kelvin));
-    return { a, b, d, z, lnK, k: 1, change: 0 };
+    return { a, b, d, z, lnK: wilsonLnK(component, psia, 1.8 * kelvin), k: 1, change: 0 };
   });
 }
 

@@ -1,4 +1,5 @@
 import { GAS_COMPONENTS, type GasComponent } from '@/domain/gasComponents';
+import { vapourFraction, wilsonLnK } from '../flash/kValues';
 import { molarMassOf, rankine } from '../physics';
 
 export interface Constituent extends GasComponent {
@@ -37,24 +38,10 @@ export function paraffinVapourPressure(sg: number, degF: number): number {
   return rankine(degF) < paraffin.tcR ? leeKeslerVapourPressure(paraffin, degF) : NaN;
 }
 
-const HALVINGS = 32;
-
-/** The mole fraction that is liquid, by Wilson's K-values and bisection of the Rachford–Rice sum. */
+/** The mole fraction that is liquid, by Wilson's K-values. */
 function wilsonLiquidFraction(mixture: readonly Constituent[], psia: number, degF: number): number {
-  const terms = mixture.map(({ y, tcR, pcPsia, omega }) => ({
-    y,
-    k: (pcPsia / psia) * Math.exp(5.37 * (1 + omega) * (1 - tcR / rankine(degF))),
-  }));
-  let low = 0;
-  let high = 1;
-  for (let step = 0; step < HALVINGS; step += 1) {
-    const f = (low + high) / 2;
-    let sum = 0;
-    for (const { y, k } of terms) sum += (y * (k - 1)) / (f + (1 - f) * k);
-    if (sum < 0) low = f;
-    else high = f;
-  }
-  return low;
+  const shares = mixture.map((part) => ({ z: part.y, k: Math.exp(wilsonLnK(part, psia, rankine(degF))) }));
+  return 1 - vapourFraction(shares, NaN, 1e-6);
 }
 
 /** Each is null where its test does not apply. */
