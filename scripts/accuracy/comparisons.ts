@@ -7,8 +7,8 @@ import type { Row } from '../../reference/table';
 /** How a table's rows are put to a tool. */
 export interface Comparison {
   tool: ToolId;
-  /** The output to compare, and the column that holds its reference. */
-  output: string;
+  /** The output to compare, where that is not the headline, and the column that holds its reference. */
+  output?: string;
   reference: string;
   /** The column behind each input. */
   columns: Record<string, string>;
@@ -101,7 +101,6 @@ export const ESTIMATES = {
   },
   expander: {
     tool: 'expander',
-    output: 't2',
     reference: 't2_f',
     columns: { p1: 'p1_psia', t1: 't1_f', p2: 'p2_psia', efficiency: 'efficiency_pct', sg: 'sg' },
     bestOutput: 'realT2',

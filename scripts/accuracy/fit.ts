@@ -37,7 +37,7 @@ function missesOf(points: readonly Point[], isRatio: boolean): Miss[] {
     if (isFlagged || estimate === null || !placing) return [];
     const { at, withError } = placing;
     // A range may be built around another figure than the estimate.
-    const centre = withError?.(isRatio ? 1 : 0) ?? estimate;
+    const centre = withError?.(isRatio ? 1 : 0, 'high') ?? estimate;
     const error = isRatio ? reference / centre : reference - centre;
     return { point, at, error, rangeBy: (fit: LikelyFit) => likelyRange(fit, at, estimate, withError) };
   });

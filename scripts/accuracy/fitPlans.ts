@@ -7,7 +7,7 @@ const VESSEL = {
   allowance: 0.002,
 };
 
-/** Pressures are in psia, a drop and t2 in °F, and liquid in mol% at the outlet. A fall is target ÷ start pressure. */
+/** Pressures are in psia, a drop in °F, and liquid in mol% at the outlet. A fall is target ÷ start pressure. */
 export const FIT_PLANS: { [Id in FitId]: FitPlan<AxisOf<Id>> } = {
   // The allowance also covers the model's own 0.6 °F from measurements.
   hydrate: {
@@ -16,12 +16,6 @@ export const FIT_PLANS: { [Id in FitId]: FitPlan<AxisOf<Id>> } = {
     allowance: 0.6,
   },
   letdown: {
-    knots: { drop: [0, 10, 30, 60, 100], t2: [-30, 20, 60, 140], p1: [200, 900, 1500] },
-    tail: 0.005,
-    allowance: 0.5,
-    lowGuard: 1,
-  },
-  letdownFlash: {
     knots: { drop: [0, 20, 45, 80, 130], liquid: [0, 1, 5, 25], p1: [800, 1500, 3000, 5000] },
     tail: 0.005,
     allowance: 0.7,

@@ -9,7 +9,6 @@ import { coverageOf, holdingOf, holdsTooFew } from './coverage';
 import { fitAndJudge } from './fit';
 import { FIT_PLANS } from './fitPlans';
 import { coverageTable, figuresTable, jobsTable } from './markdown';
-import { largestStep } from './methodStep';
 import { overreaches } from './reach';
 import { missedTargets, rounded, score } from './score';
 import { LEAST_JOB_PERCENT, jobShares } from './shiftJobs';
@@ -32,7 +31,6 @@ async function main(): Promise<void> {
   const verdicts = new Map(Object.values(fitted).flatMap((each) => each.verdicts));
   const coverage = Object.values(ESTIMATES).flatMap((estimate) => coverageOf(estimate, verdicts));
   const jobs = jobShares();
-  const step = largestStep();
   const faults = [
     ...coverage.flatMap(({ table, faults }) => faults.map((fault) => `${table}: ${fault}.`)),
     ...Object.entries(ESTIMATES).flatMap(([name, estimate]) =>
@@ -41,7 +39,6 @@ async function main(): Promise<void> {
     ...jobs
       .filter(({ percent }) => percent < LEAST_JOB_PERCENT)
       .map(({ name }) => `${name}: too few cases get a likely range.`),
-    ...step.faults,
   ];
 
   const studies = Object.entries(trials).map(([id, trial]) => {
@@ -62,7 +59,6 @@ async function main(): Promise<void> {
   const blocks = {
     coverage: coverageTable(coverage),
     jobs: jobsTable(jobs),
-    step: step.summary,
     figures: figuresTable(studies),
   };
   console.log(Object.values(blocks).join('\n\n'));

@@ -78,7 +78,7 @@ const DOSE: Comparison = {
     inletTemp: 't1_f',
     inletPressure: 'p1_psia',
   },
-  fixed: { flow: 1, water: 0 },
+  fixed: { flow: 1 },
 };
 
 export function dosePoint(row: Row): Point {

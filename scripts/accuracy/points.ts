@@ -8,6 +8,8 @@ import { fieldsOf, type Comparison, type Estimate } from './comparisons';
 
 /** The engine's answer beside a reference answer. */
 export interface Point {
+  /** The method that led. */
+  methodId?: string;
   /** It raises a range flag. */
   isFlagged: boolean;
   estimate: number | null;
@@ -18,9 +20,13 @@ export interface Point {
 }
 
 export function pointOf(comparison: Comparison, row: Row, more?: Fields): Point {
-  const { tool, output, reference, ruleOfThumb } = comparison;
-  const { outputs, outside, spreads } = assess(formOf(tool, { ...fieldsOf(comparison, row), ...more }));
+  const { tool, reference, ruleOfThumb } = comparison;
+  const { outputs, outside, spreads, rows, methods } = assess(
+    formOf(tool, { ...fieldsOf(comparison, row), ...more }),
+  );
+  const output = comparison.output ?? rows[0]?.key ?? '';
   return {
+    methodId: methods[0]?.id,
     isFlagged: outside.length > 0,
     estimate: outputs[output] ?? null,
     reference: row.number(reference),

@@ -18,6 +18,11 @@ function withValue({ shares = [] }: Estimate, row: Row, column: string, value: n
   };
 }
 
+function hasRange(estimate: Estimate, row: Row): boolean {
+  const { likely, rows } = run(estimate.tool, fieldsOf(estimate, row));
+  return (estimate.output ?? rows[0]?.key ?? '') in likely;
+}
+
 /** Pushes each input just past the tables' ends, and names those at which an answer still has a likely range. */
 export function overreaches(estimate: Estimate): string[] {
   const tables = Object.keys(estimate.tables).map((name) => readTable(name));
@@ -30,11 +35,7 @@ export function overreaches(estimate: Estimate): string[] {
     return (['low', 'high'] as const)
       .filter((end) => !estimate.open?.[key]?.includes(end))
       .filter((end) =>
-        probes.some(
-          (row) =>
-            estimate.output in
-            run(estimate.tool, fieldsOf(estimate, withValue(estimate, row, column, beyond[end]))).likely,
-        ),
+        probes.some((row) => hasRange(estimate, withValue(estimate, row, column, beyond[end]))),
       )
       .map((end) => `the checked range of ${key} reaches past the ${end} end of its tables`);
   });

@@ -29,7 +29,10 @@ export function rounded({ points, flaggedPercent, ...errors }: StudyFigures): St
   return { points, flaggedPercent: Math.round(flaggedPercent), ...Object.fromEntries(entries) };
 }
 
-export function missedTargets({ band }: Trial, { lowest, highest }: StudyFigures): string[] {
+export function missedTargets({ band, mostMean }: Trial, { lowest, highest, mean }: StudyFigures): string[] {
   const [least, most] = band ?? [-Infinity, Infinity];
-  return lowest >= least && highest <= most ? [] : [`an unflagged error is outside ${least} to ${most}`];
+  return [
+    ...(lowest >= least && highest <= most ? [] : [`an unflagged error is outside ${least} to ${most}`]),
+    ...(mean <= (mostMean ?? Infinity) ? [] : [`the mean error is over ${mostMean}`]),
+  ];
 }

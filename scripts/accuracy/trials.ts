@@ -1,3 +1,4 @@
+import { jouleThomson } from '@/calc/methods/jouleThomson';
 import type { FitId, StudyId } from '@/domain/studies';
 import { readTable } from '../../reference/table';
 import {
@@ -14,6 +15,8 @@ export interface Trial {
   points: Point[];
   /** No unflagged error may fall outside this. */
   band?: readonly [number, number];
+  /** The largest mean error allowed. */
+  mostMean?: number;
 }
 
 const PROPANE: Comparison = {
@@ -52,9 +55,12 @@ export function runTrials(): Record<StudyId, Trial> {
     dose: { points: readTable('dose').map(dosePoint), band: [-10, Infinity] },
     water: { points: water.map(waterPoint) },
     coldWater: { points: water.filter((row) => row.number('t_f') < 60).map(waterPoint) },
-    letdown: placedIn('letdown', pointsOf(ESTIMATES.letdown)),
-    letdownFlash: placedIn('letdownFlash', pointsOf(ESTIMATES.letdown)),
-    expander: { points: pointsOf(ESTIMATES.expander) },
+    letdown: { points: pointsOf(ESTIMATES.letdown) },
+    letdownCoefficient: {
+      points: pointsOf(ESTIMATES.letdown).filter(({ methodId }) => methodId === jouleThomson.id),
+    },
+    expander: { points: pointsOf(ESTIMATES.expander), mostMean: 4.5 },
+    expanderFormula: { points: variedPoints(ESTIMATES.expander, { output: 't2' }) },
     expanderFlash: { points: variedPoints(ESTIMATES.expander, { output: 'realT2' }) },
     blowdownIsothermal: { points: pointsOf(ESTIMATES.blowdown) },
     blowdownAdiabatic: { points: variedPoints(ESTIMATES.blowdown, { fixed: { mode: 'adiabatic' } }) },

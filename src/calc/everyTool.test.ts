@@ -16,11 +16,11 @@ const turns = fc.integer({ min: 0, max: 29 });
 
 /** Which of these runs depends on the numbers, so a tool cannot declare them ahead. */
 const CHOSEN_BY_THE_CASE = ['kareemZ', 'virialZ', 'nielsenBucklin'];
-/** Beyond the coefficient's ranges, Letdown runs the flash in their place. */
-const STANDS_FOR = { 'letdown soaveFlash': ['jouleThomson', 'sutton'] };
+const WITH_THE_COEFFICIENT = ['jouleThomson', 'sutton'];
 const declarable = (tool, methods) =>
   methods
-    .flatMap(({ id }) => STANDS_FOR[`${tool.id} ${id}`] ?? id)
+    .map(({ id }) => id)
+    .filter((id) => tool.id !== 'letdown' || !WITH_THE_COEFFICIENT.includes(id))
     .filter((id) => !CHOSEN_BY_THE_CASE.includes(id))
     .sort();
 

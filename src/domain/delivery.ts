@@ -1,4 +1,6 @@
-import type { Entry, ToolDef, ToolValues } from './toolDef';
+import { withDefaultsPinned } from './edits';
+import type { UnitSystem } from './settings';
+import type { Entry, HandOff, InputDef, ToolDef, ToolValues } from './toolDef';
 
 /** One value that a hand-off sends. */
 export interface Parcel {
@@ -12,7 +14,7 @@ export interface Parcel {
 }
 
 /** What one destination in the "Use in…" sheet gets. */
-export interface Delivery {
+export interface Delivery extends Pick<HandOff, 'kind'> {
   /** The one tool that it fills in and opens, or every tool that takes these values. */
   to: readonly ToolDef[];
   parcels: readonly Parcel[];
@@ -24,19 +26,26 @@ export function parcelsFor({ inputs, choices = [] }: ToolDef, { parcels }: Deliv
   return parcels.filter(({ key }) => [...inputs, ...choices].some((field) => field.key === key));
 }
 
-/**
- * The one rule of every hand-off. Whatever an earlier one put there goes, and leaves what it had replaced. The operator's
- * own entries stay, but for the fields that are sent.
- */
-export function receive(values: ToolValues, parcels: readonly Parcel[]): ToolValues {
-  const next: Record<string, Entry> = {};
-  for (const [key, entry] of Object.entries(values)) {
-    const own = entry.origin === 'sent' ? entry.replaced : entry;
-    if (own) next[key] = own;
+/** What a new case makes of a field that it does not fill. */
+function leftBehind({ role }: InputDef, entry: Entry): Entry {
+  if (role === 'constant' || entry.value.trim() === '') return entry;
+  return role === 'estimate' ? { value: '', unit: entry.unit } : { origin: 'lastCase', ...entry };
+}
+
+/** A tool's values after a hand-off. This is the one place where either kind is applied. */
+export function receive(
+  tool: ToolDef,
+  values: ToolValues,
+  delivery: Delivery,
+  system: UnitSystem,
+): ToolValues {
+  const sent = Object.fromEntries(parcelsFor(tool, delivery).map(({ key, entry }) => [key, entry]));
+  // The gas is the same in either unit system, so it leaves the other fields free to follow that.
+  const pins = tool.inputs.some(({ key, defaultUnit, siUnit }) => key in sent && defaultUnit !== siUnit);
+  const next: Record<string, Entry> = { ...(pins ? withDefaultsPinned(tool, values, system) : values) };
+  for (const input of delivery.kind === 'case' ? tool.inputs : []) {
+    const entry = next[input.key];
+    if (entry) next[input.key] = leftBehind(input, entry);
   }
-  for (const { key, entry } of parcels) {
-    const replaced = next[key];
-    next[key] = { ...entry, origin: 'sent', ...(replaced && { replaced }) };
-  }
-  return next;
+  return { ...next, ...sent };
 }

@@ -2,6 +2,7 @@ import { evaluateTool } from '@/calc';
 import { TOOL_LIST, TOOLS } from '@/calc/tools';
 import { formOf, run, valuesOf } from '@tests/support/run';
 import { applyEdits, keptOnReset, mergeEdits } from './edits';
+import { markOf } from './form';
 import { INITIAL_SETTINGS } from './settings';
 
 const edit = (tool, values, fields) => applyEdits(TOOLS[tool], values, valuesOf(tool, fields), 'field');
@@ -22,25 +23,17 @@ test('an example stays one until it is typed, even as the same number', () => {
   );
 });
 
-test('usual constants are not examples, nor are hidden fields', () => {
-  const marked = TOOL_LIST.flatMap(({ inputs }) =>
-    inputs.filter(({ example }) => example).map(({ key }) => key),
+test('every default is an example, a zero too, but for the usual constants and hidden fields', () => {
+  const unmarked = TOOL_LIST.filter(({ listsUnits }) => !listsUnits).flatMap(({ id, inputs }) =>
+    inputs
+      .filter((input) => input.defaults && !markOf(formOf(id, {}), input))
+      .map(({ key }) => `${id}.${key}`),
   );
-  const usual = [
-    'k',
-    'cd',
-    'c',
-    'margin',
-    'limit',
-    'back',
-    'vent',
-    'water',
-    'lean',
-    'efficiency',
-    'c0',
-    'cf',
-  ];
-  expect(marked.filter((key) => usual.includes(key))).toEqual([]);
+  expect(unmarked.join(' ')).toBe(
+    'methanol.lean methanol.margin glycol.margin expander.k blowdown.back blowdown.k blowdown.cd purge.vent velocity.c flare.k flare.limit',
+  );
+  expect(run('glycol').examples).toEqual(expect.arrayContaining(['free water', 'lean glycol strength']));
+  expect(run('glycol', { waterFrom: 'rate' }).examples).not.toContain('free water');
   expect(run('converter').examples).toEqual([]);
   expect(run('gas').examples).toEqual(['pressure', 'temperature']);
   expect(run('gas', { gas: 'mixture' }).examples).toEqual(['analysis', 'pressure', 'temperature']);

@@ -4,28 +4,37 @@ import type { Entry, InputDef, ToolDef, ToolValues } from './toolDef';
 
 /** A new unit only restates what the field held, which keeps its origin. Any other edit is the operator's own. */
 function edited(input: InputDef, was: Entry, { value, unit }: Entry, system: UnitSystem): Entry {
-  const { origin, replaced } = was;
+  const { origin } = was;
   return {
     value,
     unit,
-    ...(unit !== was.unit && origin && { origin, ...(replaced && { replaced }) }),
+    ...(unit !== was.unit && origin && { origin }),
     ...(value === '' && unit !== systemUnit(input, system) && { system }),
   };
 }
 
-/** Editing one field pins the tool's other defaults, hidden or not, so that a change of unit system cannot alter the case. */
+/** Fixes the tool's defaults, hidden or not, in their present units, so that a change of unit system cannot alter the case. */
+export function withDefaultsPinned({ inputs }: ToolDef, values: ToolValues, system: UnitSystem): ToolValues {
+  const pins = inputs
+    .filter(({ defaults }) => defaults)
+    .map((input) => [input.key, entryIn({}, input, system)]);
+  return { ...Object.fromEntries(pins), ...values };
+}
+
 export function applyEdits(
   tool: ToolDef,
   values: ToolValues,
   edits: ToolValues,
   system: UnitSystem,
 ): ToolValues {
-  const next: Record<string, Entry> = { ...values, ...edits };
   const pins = !tool.hasSeparateCases && tool.inputs.some(({ key }) => key in edits);
+  const next: Record<string, Entry> = {
+    ...(pins ? withDefaultsPinned(tool, values, system) : values),
+    ...edits,
+  };
   for (const input of tool.inputs) {
-    const [was, edit] = [entryIn(values, input, system), edits[input.key]];
-    if (edit) next[input.key] = edited(input, was, edit, system);
-    else if (pins && input.defaults) next[input.key] ??= was;
+    const edit = edits[input.key];
+    if (edit) next[input.key] = edited(input, entryIn(values, input, system), edit, system);
   }
   return next;
 }

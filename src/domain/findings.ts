@@ -1,3 +1,4 @@
+import type { WithError } from './likelyFit';
 import type { MethodDef, RangeKind, ValidityRange } from './methodDef';
 import type { ToolResult } from './result';
 import type { Placing } from './studies';
@@ -48,7 +49,7 @@ export interface LimitFinding {
 }
 
 /** An output that has a likely range. */
-export type Spread = Placing & { output: string; withError?: (error: number) => number };
+export type Spread = Placing & { output: string; withError?: WithError };
 
 /** A result in numbers. Its sentences still hold `amount()` figures. */
 export interface Assessment extends Pick<

@@ -6,6 +6,7 @@ import type {
   Chosen,
   Entry,
   InputDef,
+  Mark,
   OutputDef,
   ToolDef,
   ToolValues,
@@ -60,9 +61,18 @@ export function entryOf({ values, settings }: FormFields, input: InputDef): Entr
   return entryIn(values, input, settings.unitSystem);
 }
 
-/** The field holds the tool's own example of a case, and not the operator's number. */
-export function isExample(form: FormFields, input: InputDef): boolean {
-  return input.example !== undefined && entryOf(form, input).origin === 'default';
+/** An empty field has none. */
+export function markOf(form: FormFields, input: InputDef): Mark | undefined {
+  const { value, origin } = entryOf(form, input);
+  if (value.trim() === '') return undefined;
+  return origin === 'default' ? (input.role ? undefined : 'example') : origin;
+}
+
+/** The names of the fields on show that have this mark. */
+export function markedFields(form: FormFields, mark: Mark): string[] {
+  return [
+    ...new Set(form.inputs.filter((input) => markOf(form, input) === mark).map(({ called }) => called)),
+  ];
 }
 
 export function isFilled(form: FormFields, key: string): boolean {

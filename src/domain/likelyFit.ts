@@ -43,14 +43,17 @@ function likelyError({ knots, low, high }: LikelyFit, at: Position): Interval {
   return error;
 }
 
+/** Turns the error at one end of a range into that end's value. */
+export type WithError = (error: number, end: keyof Interval) => number;
+
 /** The range that a case's errors give. It always holds the estimate itself. */
 export function likelyRange(
   fit: LikelyFit,
   at: Position,
   estimate: number,
-  withError?: (error: number) => number,
+  withError: WithError = (error) => (fit.isRatio ? estimate * error : estimate + error),
 ): Interval {
   const { low, high } = likelyError(fit, at);
-  const ends = [low, high].map(withError ?? ((error) => (fit.isRatio ? estimate * error : estimate + error)));
+  const ends = [withError(low, 'low'), withError(high, 'high')];
   return { low: Math.min(estimate, ...ends), high: Math.max(estimate, ...ends) };
 }

@@ -31,7 +31,7 @@ export interface ScaleMark {
 }
 
 export interface ToolResult {
-  /** The first output, or null when there is no answer. */
+  /** The headline, or null when there is no answer. */
   value: number | null;
   unit: string;
   /** Unrounded, in engine units. */
@@ -44,13 +44,15 @@ export interface ToolResult {
   nearestLikely: Record<string, Interval>;
   /** What the fields that still hold an example are called. */
   examples: string[];
+  /** The same, for those left from the last case. */
+  lastCase: string[];
   /** The plant's limits, to draw against the headline. */
   marks: readonly ScaleMark[];
   /** Sentences about this result: what was not checked, what is missing, a guideline. */
   notes: string[];
   /** The methods of `methodIds`. */
   methods: readonly MethodDef[];
-  /** The main method; null for the glossary, which has none. */
+  /** The main method; null for the glossary, and while the numbers that would pick it are missing. */
   methodId: string | null;
   /** Every method that contributed, the main one first. */
   methodIds: string[];

@@ -42,6 +42,7 @@ export const ATMOSPHERE_INPUT: InputDef = {
   commaIsDecimalIn: ['psia', 'kPaa'],
   key: 'atmosphere',
   label: 'Local atmospheric pressure',
+  called: 'atmosphere',
   min: unitContext(ATMOSPHERE_KPA.min).atmosphere,
   max: unitContext(ATMOSPHERE_KPA.max).atmosphere,
   required: true,

@@ -1,5 +1,5 @@
 import type { IconName } from './icons';
-import type { Interval } from './likelyFit';
+import type { Interval, WithError } from './likelyFit';
 import type { Quantity } from './measures';
 import type { Method, MethodDef, MethodWork } from './methodDef';
 import type { Placing } from './studies';
@@ -7,16 +7,17 @@ import type { UnitContext } from './units';
 
 export type GroupId = 'hydrates' | 'pressureTemp' | 'volumesFlow' | 'reference';
 
+/** What a field is tagged with while its number is made up, or left from an earlier case. */
+export type Mark = 'example' | 'lastCase';
+
 /** A field as typed. A choice has its option id as the value, and no unit. */
 export interface Entry {
   value: string;
   unit: string;
   /** The unit of an empty field holds only under this system. */
   system?: 'field' | 'si';
-  /** Who put it there, where the operator did not: the tool itself, or a hand-off. */
-  origin?: 'default' | 'sent';
-  /** What the operator had typed before a hand-off filled the field. */
-  replaced?: Entry;
+  /** Why it may not be this case's own number: the tool's default, or a mark from a hand-off. Typing removes it. */
+  origin?: 'default' | Mark;
 }
 
 export type ToolValues = Readonly<Record<string, Entry>>;
@@ -46,8 +47,13 @@ export interface InputField<Key extends string = string> extends Quantity<Key> {
   required: boolean;
   /** The default text in each system's default unit; empty if absent. */
   defaults?: { field: string; si: string };
-  /** Where the default describes a case and is no usual constant: what the result calls it until it is replaced. */
-  example?: string;
+  /**
+   * Without one, the field describes a case and its default is an example. A `usual` field describes a case too, but
+   * its default holds for most. A `constant` outlives cases. An `estimate` stands in for one that the tool can make.
+   */
+  role?: 'usual' | 'constant' | 'estimate';
+  /** Its name in a list of marked fields. */
+  called: string;
   /** What an empty optional field means. */
   whenEmpty?: string;
   hint?: string;
@@ -105,6 +111,8 @@ export interface OutputDef<Input extends string = string, Options = Chosen> exte
   anySign?: boolean;
   /** It keeps its value when the tool has no answer. */
   standsAlone?: boolean;
+  /** The inputs that it is worked out from, where that is not all of them. A hand-off passes on their marks. */
+  restsOn?: readonly Input[];
   /** Shown in the result bar too, where the first output is not the whole answer. */
   inBar?: boolean;
 }
@@ -137,9 +145,9 @@ export interface PlantLimit<Input extends string = string, Key extends string = 
   name?: string;
 }
 
-/** One of the sender's inputs or outputs, nothing at all, or one of the receiver's options. */
+/** One of the sender's inputs or outputs, or one of the receiver's options. */
 export interface Sent<Key extends string = string> {
-  from?: Key | null;
+  from?: Key;
   option?: string;
   /** The low end of the output's likely range goes, in place of the estimate. */
   coldEnd?: boolean;
@@ -149,6 +157,8 @@ export interface Sent<Key extends string = string> {
 
 /** "Use in…": fills in another tool from this one. */
 export interface HandOff<Key extends string = string> {
+  /** A value fills its fields and no others. A case also empties or marks what an earlier case left. */
+  kind: 'value' | 'case';
   /** Without one, it goes to every tool that has any of these inputs. */
   to?: ToolDef;
   /** By the receiver's keys. */
@@ -167,9 +177,9 @@ export interface ToolWork<
     args: NoInfer<Args>,
   ) => Out;
   /** Gives an output a likely range. `withError` is for one that does not simply carry the table's own error. */
-  likely: (output: Output, placing: Placing, withError?: (error: number) => number) => void;
-  /** Makes a method that ran the main one, in place of the first of the tool's `methods`. */
-  lead: (method: MethodDef) => void;
+  likely: (output: Output, placing: Placing, withError?: WithError) => void;
+  /** Makes a method that ran the main one, and its output the headline, in place of the tool's first. */
+  lead: (method: MethodDef, output?: Output) => void;
   /** An error on a field, found only by working the case out. It returns NaN. */
   reject: (input: Input, message: string) => number;
   relabel: (output: Output, label: string) => void;
@@ -187,6 +197,8 @@ export interface ToolFacts {
   diagram?: 'vessel' | 'pipe';
   /** The formula takes the local atmosphere even when no gauge pressure is typed. */
   usesAtmosphere?: boolean;
+  /** The numbers decide which method leads, so none is named until one has run. */
+  picksMethod?: boolean;
   /** Each input is a case of its own, which neither typing in another nor its Reset touches. */
   hasSeparateCases?: boolean;
   /** Its result is one value, listed in every unit. */

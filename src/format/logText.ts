@@ -3,9 +3,10 @@ import { chosenOption, entryOf, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import { fieldUnitLabel } from '@/domain/units';
 import { printShown, showIn } from './display';
+import { markLines } from './markText';
 import { TYPED_FIGURES, withPlainMinus } from './number';
 import { describeOutputs, printOutput } from './outputText';
-import { atmosphereLine, baseLines, examplesLine, faultText, typedUnits } from './statusText';
+import { atmosphereLine, baseLines, faultText, typedUnits } from './statusText';
 
 function inputLines(form: ToolForm, result: ToolResult): string[] {
   const choices = form.choices.map(
@@ -36,7 +37,6 @@ export function logText(form: ToolForm, result: ToolResult): string {
     (output) => `${output.label}: ${printOutput(output)}${output.likely ? `. ${output.likely}` : ''}`,
   );
   const fault = faultText(result);
-  const examples = examplesLine(result);
   const lines = [
     form.tool.name,
     ...section('Inputs', [
@@ -45,7 +45,7 @@ export function logText(form: ToolForm, result: ToolResult): string {
       atmosphereLine(form.settings),
     ]),
     ...section('Results', fault ? [...outputLines, fault] : outputLines),
-    ...(examples ? [examples] : []),
+    ...markLines(result),
     `Method: ${result.methods.map(({ name }) => name).join('; ')}`,
     ...section(
       'Flags',

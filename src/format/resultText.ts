@@ -1,5 +1,5 @@
 import type { Assessment } from '@/domain/findings';
-import { entryOf, isExample, type ToolForm } from '@/domain/form';
+import { entryOf, markedFields, type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import { engineUnit } from '@/domain/units';
 import { inUserUnits, type Display } from './display';
@@ -38,7 +38,8 @@ export function inWords(
     ...fieldMessages(faults, display),
     value: (headline && outputs[headline.key]) ?? null,
     unit: headline ? engineUnit(headline.dimension) : '',
-    examples: [...new Set(form.inputs.flatMap((input) => (isExample(form, input) && input.example) || []))],
+    examples: markedFields(form, 'example'),
+    lastCase: markedFields(form, 'lastCase'),
     methodId: methods[0]?.id ?? null,
     methodIds: methods.map(({ id }) => id),
     flags: [...limits.map((found) => limitFlag(found, { rows, likely, asides }, display)), ...rangeFlags],

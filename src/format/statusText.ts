@@ -30,10 +30,6 @@ export function faultText(result: ToolResult): string | null {
   return hasFieldError(result) ? 'Correct the marked field to get a result.' : result.error;
 }
 
-export function examplesLine({ examples }: ToolResult): string | undefined {
-  return examples.length > 0 ? `Still an example: ${examples.join(', ')}.` : undefined;
-}
-
 export function atmosphereLine(settings: CalcSettings): string {
   return `Atmosphere in use: ${printAtmosphere(settings)}.`;
 }

@@ -1,6 +1,6 @@
 /** The changes to a tool's inputs that offer Undo. */
 import isEqual from 'fast-deep-equal';
-import { parcelsFor, receive, type Delivery } from '@/domain/delivery';
+import { receive, type Delivery } from '@/domain/delivery';
 import { applyEdits, keptOnReset } from '@/domain/edits';
 import { buildForm } from '@/domain/form';
 import type { ToolDef, ToolValues } from '@/domain/toolDef';
@@ -52,5 +52,7 @@ export function handOver(from: ToolDef, delivery: Delivery): void {
   const [first = from, ...others] = delivery.to;
   const [text, shownOn] =
     others.length > 0 ? [`Sent to ${delivery.to.length} tools`, from] : [`Sent to ${first.name}`, first];
-  changeWithUndo(text, shownOn, delivery.to, (tool) => receive(valuesOf(tool), parcelsFor(tool, delivery)));
+  changeWithUndo(text, shownOn, delivery.to, (tool) =>
+    receive(tool, valuesOf(tool), delivery, currentSettings().unitSystem),
+  );
 }

@@ -8,7 +8,7 @@ import { readRow, removeRow, removeRowsUnder, writeRow } from './rows';
 
 const PREFIX = 'lastInputs:';
 
-export const FORMAT = 3;
+export const FORMAT = 4;
 
 /** It may have any shape. */
 const NEWER = type({ format: min(number(), FORMAT, { exclusive: true }) });
@@ -19,8 +19,7 @@ const ENTRY = type({
   value: string(),
   unit: string(),
   system: optional(enums(UNIT_SYSTEMS)),
-  origin: optional(enums(['default', 'sent'])),
-  replaced: unknown(),
+  origin: unknown(),
 });
 
 function isKnown({ inputs, choices = [], outputs }: ToolDef, key: string, { value, unit }: Entry): boolean {
@@ -31,25 +30,27 @@ function isKnown({ inputs, choices = [], outputs }: ToolDef, key: string, { valu
   );
 }
 
-/** Undefined for an entry of the wrong shape, or that the tool does not know. */
-function soundEntry(tool: ToolDef, key: string, stored: unknown): Entry | undefined {
+const ORIGIN = enums(['default', 'example', 'lastCase']);
+
+/** Any other origin, such as format 3's `sent`, counts as typed. */
+function soundEntry(stored: unknown): Entry | undefined {
   if (!is(stored, ENTRY)) return undefined;
-  const { replaced: under, ...entry } = stored;
-  const replaced = soundEntry(tool, key, under);
-  return isKnown(tool, key, entry) ? { ...entry, ...(replaced && { replaced }) } : undefined;
+  const { value, unit, system, origin } = stored;
+  return { value, unit, ...(system && { system }), ...(is(origin, ORIGIN) && { origin }) };
 }
 
-/** An unsound entry is dropped, and the rest are kept. Null for a row that a newer release wrote. */
+/** An entry of the wrong shape, or that the tool does not know, is dropped, and the rest are kept. Null for a row that a newer release wrote. */
 export async function readLastInputs(tool: ToolDef, system: UnitSystem): Promise<ToolValues | null> {
   const row = await readRow(PREFIX + tool.id, union([NEWER, KNOWN]));
   if (!row) return {};
   if (is(row, NEWER)) return null;
   const values: Record<string, Entry> = {};
   for (const [key, stored] of Object.entries(row.values)) {
-    const entry = soundEntry(tool, key, stored);
+    const entry = soundEntry(stored);
     if (entry) values[key] = entry;
   }
-  return migrate(tool.id, typeof row.format === 'number' ? row.format : 1, values, system);
+  const current = migrate(tool.id, typeof row.format === 'number' ? row.format : 1, values, system);
+  return Object.fromEntries(Object.entries(current).filter(([key, entry]) => isKnown(tool, key, entry)));
 }
 
 export function writeLastInputs(toolId: string, values: ToolValues): void {

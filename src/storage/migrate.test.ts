@@ -20,10 +20,12 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
     [{}, 'rate'],
   ])('a format 2 row with %j opens as %s, with the same fields and units, all typed', (more, waterFrom) => {
     const values = opened(2, { ...SI_CASE, ...more }, 'field');
-    expect(values).toEqual(valuesOf(tool, { ...SI_CASE, ...more, waterFrom }));
+    const { water, ...line } = SI_CASE;
+    const key = waterFrom === 'gas' ? 'freeWater' : 'water';
+    expect(values).toEqual(valuesOf(tool, { ...line, ...more, waterFrom, [key]: water }));
     expect(evaluateTool(tool, values, INITIAL_SETTINGS)).toMatchObject({
       value: expect.any(Number),
-      examples: [],
+      examples: tool === 'glycol' ? ['lean glycol strength'] : [],
     });
   });
 
@@ -44,8 +46,23 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
     expect([value, Object.keys(fieldErrors)]).toEqual([null, ['water']]);
   });
 
-  test('a format 3 row is left alone', () => {
-    expect(opened(3, { lean: 90 }, 'si')).toEqual(valuesOf(tool, { lean: 90 }));
+  test.each([
+    [{ water: 5 }, { freeWater: 5 }],
+    [
+      { waterFrom: 'gas', water: 5 },
+      { waterFrom: 'gas', freeWater: 5 },
+    ],
+    [
+      { waterFrom: 'rate', water: 5 },
+      { waterFrom: 'rate', water: 5 },
+    ],
+    [{ lean: 90 }, { lean: 90 }],
+  ])('the format 3 row %j opens as %j', (row, fields) => {
+    expect(opened(3, row, 'si')).toEqual(valuesOf(tool, fields));
+  });
+
+  test('a format 4 row is left alone', () => {
+    expect(opened(4, { water: 5, freeWater: 1 }, 'si')).toEqual(valuesOf(tool, { water: 5, freeWater: 1 }));
   });
 });
 
@@ -60,4 +77,9 @@ test('a format 1 letdown keeps its old inlet temperature', () => {
     { value: '80', unit: 'degF' },
     { value: '27', unit: 'degC' },
   ]);
+});
+
+test('a unit picked for the chiller’s pressure in format 3 is kept', () => {
+  const picked = { value: 'field', unit: 'bara' };
+  expect(migrate('propane', 3, { 'result:psia': picked }, 'field')).toEqual({ 'result:psig': picked });
 });

@@ -22,8 +22,9 @@ const INHIBITOR_2: Defaults = {
 
 const LETDOWN_1: Defaults = { t1: { field: '80 degF', si: '27 degC' } };
 
-/** The values that give, today, the answer that a row of an older format gave. */
-export function migrate(toolId: string, format: number, values: ToolValues, system: UnitSystem): ToolValues {
+const isInhibitor = (toolId: string): boolean => toolId === 'methanol' || toolId === 'glycol';
+
+function toFormat3(toolId: string, format: number, values: ToolValues, system: UnitSystem): ToolValues {
   // Older formats cannot tell typed numbers from defaults, so all count as typed, unless the row holds no field at all.
   const isUntouched = Object.keys(values).every((key) => key.startsWith('result:'));
   const withDefaults = (defaults: Defaults): ToolValues => {
@@ -35,9 +36,27 @@ export function migrate(toolId: string, format: number, values: ToolValues, syst
   };
 
   if (toolId === 'letdown' && format < 2) return withDefaults(LETDOWN_1);
-  if ((toolId !== 'methanol' && toolId !== 'glycol') || format >= 3) return values;
+  if (!isInhibitor(toolId)) return values;
   return {
     ...withDefaults(format < 2 ? { ...INHIBITOR_2, ...INHIBITOR_1 } : INHIBITOR_2),
     waterFrom: { value: values.inletTemp?.value.trim() ? 'gas' : 'rate', unit: '' },
   };
+}
+
+function renamed(values: ToolValues, from: string, to: string): ToolValues {
+  const { [from]: entry, ...others } = values;
+  return entry ? { ...others, [to]: entry } : others;
+}
+
+function toFormat4(toolId: string, values: ToolValues): ToolValues {
+  // One key held the free water or all the water, as the choice said.
+  if (isInhibitor(toolId) && values.waterFrom?.value !== 'rate') return renamed(values, 'water', 'freeWater');
+  // The key of a result's chosen unit follows its default, which was absolute.
+  return toolId === 'propane' ? renamed(values, 'result:psia', 'result:psig') : values;
+}
+
+/** The values that give, today, the answer that a row of an older format gave. */
+export function migrate(toolId: string, format: number, values: ToolValues, system: UnitSystem): ToolValues {
+  if (format >= 4) return values;
+  return toFormat4(toolId, format < 3 ? toFormat3(toolId, format, values, system) : values);
 }

@@ -1,14 +1,5 @@
 import assert from 'node:assert/strict';
-import { accepted, tapEach, type, type Journeys, type Operator } from './operator';
-
-async function sendTo(app: Operator, toolId: string): Promise<void> {
-  await app.tap('Use in…');
-  await app.tapId(`send-${toolId}`);
-}
-
-async function holdsEach(app: Operator, fields: Record<string, string>): Promise<void> {
-  for (const [key, text] of Object.entries(fields)) await app.holds(`input-${key}`, text);
-}
+import { accepted, holdsEach, sendTo, tapEach, type, type Journeys } from './operator';
 
 /** Both inhibitor tools, each left with a depression typed for another case. */
 function withStaleDepressions(): Record<string, string> {
@@ -29,7 +20,7 @@ export const handOffs: Journeys = {
     await app.tap('Use in…');
     await app.reads('send-flag', /Hydrates can form/);
     await app.tapId('send-methanol');
-    await type(app, { flow: '10', water: '0', inletTemp: '90' });
+    await type(app, { flow: '10', inletTemp: '90' });
     // At 900 psia this case needs 82.26 gal/d, and 392.5 lb/d of water condenses.
     await app.reads('result-value', '82.3');
     await app.reads('output-condensed', /^39[23]$/);
@@ -91,7 +82,7 @@ export const handOffs: Journeys = {
     await app.relaunch('/tool/hydrate');
     await type(app, { pressure: '250', temperature: '35' });
     await sendTo(app, 'methanol');
-    await type(app, { flow: '20', water: '0', inletTemp: '90' });
+    await type(app, { flow: '20', inletTemp: '90' });
     await app.holds('input-inletPressure', '');
     await app.reads('result-value', '165');
   },

@@ -7,6 +7,7 @@ import type { Journeys } from './operator';
 import { referenceTools } from './referenceTools';
 import { resultCard } from './resultCard';
 import { searching } from './searching';
+import { secondCases } from './secondCases';
 
 export const JOURNEYS: Journeys = {
   ...acceptance,
@@ -15,6 +16,7 @@ export const JOURNEYS: Journeys = {
   ...calculators,
   ...resultCard,
   ...handOffs,
+  ...secondCases,
   ...referenceTools,
   ...searching,
 };

@@ -66,3 +66,12 @@ export const CALCULATORS = [
   'hydrate', 'methanol', 'glycol', 'letdown', 'expander', 'blowdown', 'purge', 'propane',
   'linefill', 'vessel', 'velocity', 'flare', 'gas',
 ] as const;
+
+export async function sendTo(app: Operator, toolId: string): Promise<void> {
+  await app.tap('Use in…');
+  await app.tapId(`send-${toolId}`);
+}
+
+export async function holdsEach(app: Operator, fields: Record<string, string>): Promise<void> {
+  for (const [key, text] of Object.entries(fields)) await app.holds(`input-${key}`, text);
+}

@@ -75,7 +75,7 @@ export const resultCard: Journeys = {
 
   'one row names every method, and opens each': async (app) => {
     await app.launch('/tool/letdown');
-    await app.reads('methods', /^Real-gas JT coefficient\s*with Sutton.*Kareem/);
+    await app.reads('methods', /^Real-gas JT coefficient\s*with SRK flash.*Sutton.*Kareem/);
     await app.tapId('methods');
     await app.tapId('method-sutton');
     await app.seesNo('Methods behind this result');

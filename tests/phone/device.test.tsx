@@ -52,7 +52,7 @@ test('a screen reader hears a new flag once, not at every key', async () => {
 
 test('a unit chip ticks, with a haptic that needs no permission', async () => {
   await phone.launch('/tool/methanol');
-  await phone.tapId('unit-water');
+  await phone.tapId('unit-freeWater');
   const calls = [Haptics.performAndroidHapticsAsync, Haptics.selectionAsync].map(
     ({ mock }) => mock.calls.length,
   );
@@ -64,7 +64,7 @@ test('a failed copy says so, and no result cannot be copied', async () => {
   setStringAsync.mockRejectedValueOnce(new Error('Refused'));
   await phone.tap('Copy result');
   await phone.sees('Could not copy the result.');
-  await type(phone, { water: '' });
+  await type(phone, { freeWater: '' });
   expect(screen.getByRole('button', { name: 'Copy result' })).toBeDisabled();
 });
 

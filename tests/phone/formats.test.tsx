@@ -2,6 +2,7 @@ import storedFormat1 from '@tests/fixtures/storedFormat1.json';
 import storedInhibitors from '@tests/fixtures/storedFormat1Inhibitors.json';
 import storedFormat2 from '@tests/fixtures/storedFormat2.json';
 import storedFormat3 from '@tests/fixtures/storedFormat3.json';
+import storedFormat4 from '@tests/fixtures/storedFormat4.json';
 import { accepted, type } from '@tests/journeys/operator';
 import { phone } from './phoneOperator';
 
@@ -38,7 +39,7 @@ test('a format 1 methanol row gives the answer that it gave, and still does once
   await phone.relaunch('/tool/methanol');
   await holdsNoLine();
   await phone.reads('result-value', '14.5');
-  expect(JSON.parse((await phone.storedRows())['lastInputs:methanol']).format).toBe(3);
+  expect(JSON.parse((await phone.storedRows())['lastInputs:methanol']).format).toBe(4);
 });
 
 test('a format 1 row that left its inputs at their defaults keeps those defaults', async () => {
@@ -74,10 +75,10 @@ test('what format 2 stored opens whole', async () => {
   expect(await phone.storedRows()).toEqual(rowsOf(storedFormat2));
 });
 
-test('what format 3 stored opens whole, and still knows what was typed, sent or an example', async () => {
+test('what format 3 stored opens whole, and what was sent counts as typed', async () => {
   await phone.launch('/tool/methanol', rowsOf(storedFormat3));
   await phone.reads('result-value', '165');
-  await phone.lacks('result-examples');
+  await phone.reads('result-examples', 'Still an example: free water.');
   await phone.relaunch('/tool/letdown');
   await phone.reads('result-examples', 'Still an example: outlet pressure, gravity.');
   await phone.reads('result-status', /dew point/);
@@ -87,6 +88,18 @@ test('what format 3 stored opens whole, and still knows what was typed, sent or 
   await phone.tap('Use in…');
   await phone.tapId('send-all');
   await phone.relaunch('/tool/methanol');
-  await phone.holds('input-pressure', '55');
-  await phone.reads('unit-pressure', /^barg/);
+  await phone.holds('input-pressure', '250');
+});
+
+test('what format 4 stored opens whole, with its marks and both waters', async () => {
+  await phone.launch('/tool/methanol', rowsOf(storedFormat4));
+  await phone.reads('result-value', '74.8');
+  await phone.reads('result-examples', 'Last case: gas flow. Still an example: gravity.');
+  await phone.relaunch('/tool/propane');
+  await phone.reads('result-unit-chillerPressure', /^psia/);
+  expect(await phone.storedRows()).toEqual(rowsOf(storedFormat4));
+  await phone.relaunch('/tool/methanol');
+  await phone.tap('Known rate');
+  await phone.holds('input-water', '300');
+  await phone.reads('example-water', 'Last case');
 });

@@ -1,4 +1,4 @@
-import type { ToolId } from '@/calc/tools';
+import { TOOLS, type ToolId } from '@/calc/tools';
 import type { FlagKind } from '@/domain/result';
 import { run, type Fields } from './run';
 
@@ -9,7 +9,8 @@ export function testFieldErrors(
 ): void {
   test.each(cases)('%j is an error on %s', (fields, key, message) => {
     const result = run(tool, fields);
-    expect(result).toMatchObject({ value: null, error: null, methodId: expect.any(String) });
+    expect(result).toMatchObject({ value: null, error: null });
+    expect(result.methodId).toEqual(TOOLS[tool].picksMethod ? null : expect.any(String));
     expect(result.fieldErrors).toEqual({ [key]: expect.stringMatching(/./) });
     expect(result.fieldErrors[key]).toMatch(message);
   });

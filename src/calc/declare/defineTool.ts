@@ -76,6 +76,12 @@ function refuseForwardRules(inputs: readonly InputDef[]): void {
   }
 }
 
+/** A shared key would carry one field's number into the other. */
+function refuseSharedKeys(fields: readonly { key: string }[]): void {
+  const shared = fields.find(({ key }, at) => fields.findIndex((other) => other.key === key) < at);
+  if (shared) throw new Error(`Two fields have the key "${shared.key}"`);
+}
+
 /** Takes the types of a tool's computation, limits and hand-offs from its own inputs and outputs. */
 export function defineTool<
   const Id extends string,
@@ -89,6 +95,7 @@ export function defineTool<
 ): Tool<Id, Choices[number], Inputs[number], Outputs[number]> {
   const { choices = [] } = spec;
   refuseForwardRules(spec.inputs);
+  refuseSharedKeys([...spec.inputs, ...choices]);
   const opening = Object.fromEntries(choices.map(({ key, defaultOption }) => [key, defaultOption]));
   const [main] = spec.methods(opening as ChosenFrom<Choices[number]>, () => false);
   return { ...spec, methodId: main?.id ?? null };

@@ -29,20 +29,6 @@ const HARD_LIMITS = {
   unitless: aboveZero(LARGEST_INPUT),
 } satisfies Partial<Record<MeasureId, Limits>>;
 
-/** A default of these kinds describes a case, unless it is zero: no back pressure and no free water are the usual. */
-const OF_A_CASE: readonly MeasureId[] = [
-  'pressure',
-  'temperature',
-  'diameter',
-  'lineLength',
-  'vesselSize',
-  'level',
-  'volume',
-  'standardFlow',
-  'waterRate',
-  'duty',
-];
-
 /** The default in field units and in SI; one number serves both. Null leaves the field empty. */
 type Defaults = number | readonly [number, number] | null;
 
@@ -65,7 +51,7 @@ const inputOf =
       ...HARD_LIMITS[measure],
       required,
       defaults: pair ? { field: String(pair[0]), si: String(pair[1]) } : undefined,
-      example: pair?.[0] && OF_A_CASE.includes(measure) ? label.replace(/,.*/, '').toLowerCase() : undefined,
+      called: label.replace(/(,| \().*/, '').replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase()),
       whenEmpty: required ? undefined : 'Optional',
     };
     return Object.assign(field, more);
@@ -87,16 +73,21 @@ export function output<Key extends string, const More extends Partial<OutputDef>
 const inclusive = (min: number, max: number): Limits => ({ min, excludesMin: false, max });
 
 export function gravityInput(sg: number): Declared<'sg', true, Limits> {
-  return input('sg', 'Gas gravity (air = 1)', 'unitless', sg, { ...inclusive(0.06, 3), example: 'gravity' });
+  return input('sg', 'Gas gravity (air = 1)', 'unitless', sg, { ...inclusive(0.06, 3), called: 'gravity' });
 }
 
 export function heatRatioInput(k: number): Declared<'k', true, Limits> {
-  return input('k', 'Heat capacity ratio k (ideal gas)', 'unitless', k, inclusive(1.01, 1.67));
+  return input('k', 'Heat capacity ratio k (ideal gas)', 'unitless', k, {
+    ...inclusive(1.01, 1.67),
+    role: 'constant',
+  });
 }
+
+export const ESTIMATED = { role: 'estimate', whenEmpty: 'Estimated' } as const;
 
 export const Z_INPUT = optional('z', 'Z factor', 'unitless', null, {
   ...inclusive(0.2, 3),
-  whenEmpty: 'Estimated',
+  ...ESTIMATED,
 });
 
 export const BELOW_INLET = {

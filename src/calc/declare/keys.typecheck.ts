@@ -7,7 +7,7 @@ import { defineMethod } from './defineMethod';
 import { defineTool } from './defineTool';
 import { input, optional, output } from './inputs';
 import { checked, over, PPR } from './ranges';
-import { sendTo } from './sendTo';
+import { sendCase } from './sendTo';
 import { linePack } from '../methods/linePack';
 
 const [SIZE, AREA, RENAMED] = [
@@ -69,7 +69,7 @@ const receiver = defineTool({
   limits: [LIMIT],
   compute: (given, { apply }) => apply(square, given, { area: 'size' }),
 });
-defineTool({ ...TOOL, handOffs: [sendTo(receiver, { size: { from: 'area' }, mode: { option: 'one' } })] });
+defineTool({ ...TOOL, handOffs: [sendCase(receiver, { size: { from: 'area' }, mode: { option: 'one' } })] });
 
 defineTool({
   ...TOOL,
@@ -124,8 +124,8 @@ defineTool({ ...TOOL, limits: [{ ...LIMIT, against: { key: 'renamed', label: '' 
 defineTool({ ...TOOL, limits: [{ ...LIMIT, input: 'renamed' }] });
 
 // @ts-expect-error What a hand-off sends.
-defineTool({ ...TOOL, handOffs: [sendTo(receiver, { size: { from: 'renamed' } })] });
+defineTool({ ...TOOL, handOffs: [sendCase(receiver, { size: { from: 'renamed' } })] });
 // @ts-expect-error The field that receives it.
-sendTo(receiver, { renamed: { from: 'area' } });
+sendCase(receiver, { renamed: { from: 'area' } });
 // @ts-expect-error The option that it picks.
-sendTo(receiver, { mode: { option: 'renamed' } });
+sendCase(receiver, { mode: { option: 'renamed' } });

@@ -16,13 +16,13 @@ type Accepted<Sends, Receiver extends ToolDef> = {
   [Key in keyof Sends]: Key extends keyof Slots<Receiver> ? Slots<Receiver>[Key] : never;
 };
 
-/** A hand-off, held to the keys of the tool that receives it. `defineTool` holds it to the sender's. */
-export function sendTo<Receiver extends ToolDef, const Sends extends HandOff['sends']>(
-  to: Receiver,
-  sends: Sends & NoInfer<Accepted<Sends, Receiver>>,
-): NoInfer<{ to: ToolDef; sends: Sends }> {
-  return { to, sends };
-}
+const sendAs =
+  (kind: HandOff['kind']) =>
+  <Receiver extends ToolDef, const Sends extends HandOff['sends']>(
+    to: Receiver,
+    sends: Sends & NoInfer<Accepted<Sends, Receiver>>,
+  ): NoInfer<Pick<HandOff, 'kind'> & { to: ToolDef; sends: Sends }> => ({ kind, to, sends });
 
-/** Empties the receiver's field, where what it holds would no longer fit the case. */
-export const EMPTIED = { from: null };
+/** A hand-off is held to the keys of the tool that receives it. `defineTool` holds it to the sender's. */
+export const sendValue = sendAs('value');
+export const sendCase = sendAs('case');

@@ -35,10 +35,11 @@ test('two causes on one field are both flagged', () => {
   ]);
 });
 
-test('with no answer there is no limit, mark, note or likely range, and the methods are still named', () => {
+test('with no answer there is no limit, mark, note or likely range, and no method that may not be the one', () => {
   const { flags, marks, notes, likely, methodIds } = run('letdown', { sg: '', mdmt: 200 });
   expect([flags, marks, notes, likely]).toEqual([[], [], [], {}]);
-  expect(methodIds[0]).toBe('jouleThomson');
+  expect(methodIds).toEqual([]);
+  expect(run('flare', { sg: '' }).methodIds).toEqual(['tipMach']);
 });
 
 test('under a range flag, "close to" still reaches as far as the nearest likely range', () => {

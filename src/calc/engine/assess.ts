@@ -74,7 +74,7 @@ export function assess(form: ToolForm): Assessment {
     nearestLikely: nearest,
     spreads: sheet.spreads,
     runs: sheet.runs,
-    methods,
+    methods: tool.picksMethod && sheet.ran.size === 0 ? [] : methods,
     constraints: [...new Set(constraints)],
     notes: notes.map((note) => (typeof note === 'string' ? note : note(nearest))),
     error: sheet.refusal ?? null,

@@ -1,5 +1,5 @@
 import type { RangeFinding, Readings, Standing } from '@/domain/findings';
-import type { RangeCondition, ValidityRange } from '@/domain/methodDef';
+import type { MethodDef, RangeCondition, ValidityRange } from '@/domain/methodDef';
 import { fahrenheit } from '../physics';
 import { exceeds, fallsShort } from '../numeric/tolerance';
 
@@ -41,6 +41,11 @@ export function checkRange(
   if (!side || !applies(range, readings)) return null;
   const limit = (side === 'below' ? min : max) ?? NaN;
   return { side, value: restated(value, range, readings), limit: restated(limit, range, readings) };
+}
+
+/** Whether a case is inside every range of a method. It names no method and raises no flag. */
+export function isInRange({ validity }: MethodDef, readings: Readings): boolean {
+  return !validity.some((range) => checkRange(range, readings));
 }
 
 /** One cause raises one flag of each kind, however many methods see it. */

@@ -1,29 +1,23 @@
 import * as fc from 'fast-check';
-import { receive } from '@/domain/delivery';
-import { applyEdits } from '@/domain/edits';
 import { INITIAL_SETTINGS } from '@/domain/settings';
 import { describeDeliveries } from '@/format/handOffText';
 import { between } from '@tests/support/arbitraries';
 import { analysis } from '@tests/support/gasStates';
-import { deliveries, handedTo, parcelsTo } from '@tests/support/handOver';
-import { psia, run, SI, valuesOf } from '@tests/support/run';
+import { deliveries, handedTo, sendTo, typeInto } from '@tests/support/handOver';
+import { psia, run, SI } from '@tests/support/run';
 import { evaluateTool } from '../index';
-import { TOOL_LIST, TOOLS } from '../tools';
+import { TOOL_LIST } from '../tools';
 
 const INHIBITORS = ['methanol', 'glycol'];
 
-const typeInto = (tool, values, fields) => applyEdits(TOOLS[tool], values, valuesOf(tool, fields), 'field');
-const sendTo = (tool, values, [from, fields]) => receive(values, parcelsTo(tool, from, fields));
 const resultOf = (tool, values, settings) => evaluateTool(tool, values, { ...INITIAL_SETTINGS, ...settings });
 
 describe.each(INHIBITORS)('%s', (to) => {
-  test('gets a line as typed, and nothing stays from another case', () => {
+  test('gets a line as typed', () => {
     expect(handedTo(to, 'hydrate', { pressure: [55, 'barg'], sg: 0.7 })).toEqual({
-      depression: ['', 'degF'],
       pressure: ['55', 'barg'],
       temperature: ['', 'degF'],
       sg: '0.7',
-      hydrateTemp: ['', 'degF'],
     });
   });
 
@@ -31,7 +25,6 @@ describe.each(INHIBITORS)('%s', (to) => {
     const letdown = { p1: psia(1000), t1: 80, p2: psia(300), hydrateTemp: 50, h2s: [900, 'ppm'] };
     expect(handedTo(to, 'letdown', letdown)).toEqual({
       waterFrom: 'gas',
-      depression: ['', 'degF'],
       pressure: ['300', 'psia'],
       temperature: [String(Math.floor(run('letdown', letdown).likely.t2.low)), 'degF'],
       sg: '0.65',
@@ -59,7 +52,7 @@ describe.each(INHIBITORS)('%s', (to) => {
 test('a letdown’s 1400 psig does not outlive the next hand-off', () => {
   const first = sendTo('methanol', {}, ['letdown', { p1: 1400 }]);
   const second = sendTo('methanol', first, ['hydrate', { pressure: 250, temperature: 35 }]);
-  const typed = typeInto('methanol', second, { flow: 20, water: 0, inletTemp: 90 });
+  const typed = typeInto('methanol', second, { flow: 20, inletTemp: 90 });
   expect(resultOf('methanol', typed).value).toBeCloseTo(165, 0);
 });
 
@@ -72,6 +65,58 @@ test('a sour gas’s gravity arrives with its H2S, and a sweet one’s takes tha
 test('H2S typed in the receiver stays when the sender says nothing of it', () => {
   const values = sendTo('glycol', typeInto('glycol', {}, { h2s: 4 }), ['hydrate', { temperature: 40 }]);
   expect(resultOf('glycol', values).flags).toMatchObject([{ inputKey: 'h2s' }]);
+});
+
+test.each([
+  ['only an ID and a length', 'linefill', { id: 6, length: 900 }, 'blowdown', ['p1', 't1', 'sg']],
+  ['a volume of typed sizes', 'linefill', { id: 6, length: 900 }, 'purge', []],
+  ['a volume of an example length', 'linefill', { id: 6 }, 'purge', ['volume']],
+  ['a whole vessel, whatever its level', 'vessel', { diameter: 5, length: 12 }, 'purge', []],
+  ['its vapour space', 'vessel', { diameter: 5, length: 12 }, 'blowdown', ['volume']],
+  [
+    'an outlet of an example gravity',
+    'letdown',
+    { p1: 900, t1: 70, p2: 200 },
+    'glycol',
+    ['temperature', 'sg'],
+  ],
+])('%s arrives marked where it is made up', (_, from, fields, to, marked) => {
+  const values = sendTo(to, {}, [from, fields]);
+  expect(
+    Object.keys(values)
+      .filter((key) => values[key].origin === 'example')
+      .sort(),
+  ).toEqual(marked.sort());
+});
+
+test('what rests on the last case in the sender arrives as the last case', () => {
+  const held = { length: { value: '900', unit: 'ft', origin: 'lastCase' } };
+  expect(resultOf('purge', sendTo('purge', {}, ['linefill', { id: 6 }, held])).lastCase).toEqual([
+    'system volume',
+  ]);
+});
+
+test('a case empties estimates, marks what was typed, hidden or not, and keeps constants and choices', () => {
+  const typed = {
+    waterFrom: 'rate',
+    water: 2,
+    freeWater: 1,
+    inletPressure: 2800,
+    depression: 9,
+    margin: 8,
+    lean: 90,
+  };
+  expect(sendTo('methanol', typeInto('methanol', {}, typed), ['hydrate', { temperature: 40 }])).toEqual(
+    expect.objectContaining({
+      waterFrom: { value: 'rate', unit: '' },
+      water: { value: '2', unit: 'bbl/d', origin: 'lastCase' },
+      freeWater: { value: '1', unit: 'bbl/d', origin: 'lastCase' },
+      inletPressure: { value: '', unit: 'psig' },
+      depression: { value: '', unit: 'degF' },
+      margin: { value: '8', unit: 'degF' },
+      lean: { value: '90', unit: '%' },
+    }),
+  );
 });
 
 test('a gravity leaves the other fields as examples that follow the unit system', () => {
@@ -113,22 +158,25 @@ test('every unit that a hand-off can send is one that its receiver takes', () =>
 
 describe('the sheet', () => {
   const linesOf = (from, fields, held = {}) =>
-    describeDeliveries(deliveries(from, fields), ({ id }) => held[id] ?? {}).map(({ text, details }) =>
-      [text, ...details].join(' | '),
+    describeDeliveries(deliveries(from, fields), ({ id }) => held[id] ?? {}, 'field').map(
+      ({ text, details }) => [text, ...details].join(' | '),
     );
 
   test('lists each value once, with any typed value that it replaces', () => {
-    const held = { glycol: typeInto('glycol', {}, { depression: 3, pressure: 900, temperature: 40 }) };
+    const held = {
+      glycol: typeInto('glycol', {}, { depression: 3, pressure: 900, temperature: 40, flow: 2 }),
+    };
     expect(linesOf('hydrate', { pressure: 250, temperature: 40 }, held)).toEqual([
-      'Depression, if known: emptied | Replaces your 3 °F in Ethylene glycol injection.',
       'Pressure: 250 psig | Replaces your 900 psig in Ethylene glycol injection.',
       'Coldest point of the line: 40 °F',
       'Gas gravity (air = 1): 0.65 | Still an example.',
+      'Depression, if known: emptied | Replaces your 3 °F in Ethylene glycol injection.',
+      'Kept, and marked “Last case” | In Ethylene glycol injection: gas flow.',
     ]);
   });
 
-  test('says who gets what, which temperature goes, and what an earlier hand-off loses', () => {
-    expect(linesOf('vessel', {})).toEqual([
+  test('says who gets what, and which temperature goes', () => {
+    expect(linesOf('vessel', { diameter: 6, length: 20, level: 3 })).toEqual([
       'System: Vessel | For Blowdown time.',
       'Vapour space: 311 ft³ | For Blowdown time.',
       'Total volume: 622 ft³ | For Nitrogen purge.',
@@ -136,10 +184,6 @@ describe('the sheet', () => {
     expect(linesOf('letdown', {})).toContainEqual(
       expect.stringMatching(/^Outlet temperature: \d\d °F \| The cold end of its/),
     );
-    expect(linesOf('gas', {}, { methanol: sendTo('methanol', {}, ['letdown', {}]) })).toEqual([
-      'Specific gravity (air = 1): 0.554',
-      'Values sent earlier are removed | From Methanol injection.',
-    ]);
   });
 });
 
@@ -159,11 +203,11 @@ describe('chains of tools', () => {
     })
     .map((drawn) => ({ ...drawn, p2: drawn.p2 * drawn.p1 }));
   const line = fc.oneof(fc.tuple(fc.constant('hydrate'), hydrate), fc.tuple(fc.constant('letdown'), letdown));
-  const anySender = fc.oneof(line, fc.constant(['gas', analysis({ C1: 90, C2: 8, H2S: 2 })]));
   const typed = fc.record(
     {
       waterFrom: fc.constantFrom('gas', 'rate'),
       water: between(0, 3),
+      freeWater: between(0, 3),
       depression: between(0, 30),
       hydrateTemp: between(0, 70),
       inletTemp: between(30, 130),
@@ -191,22 +235,5 @@ describe('chains of tools', () => {
       { numRuns: 1500 },
     );
     expect(flagged).toBeGreaterThan(500);
-  });
-
-  test('a hand-off’s result does not depend on earlier hand-offs', () => {
-    fc.assert(
-      fc.property(
-        receiver,
-        typed,
-        fc.array(anySender, { maxLength: 3 }),
-        anySender,
-        (to, own, earlier, last) => {
-          fc.pre([...earlier, last].every((sender) => parcelsTo(to, ...sender)));
-          const start = typeInto(to, {}, own);
-          const chained = [...earlier, last].reduce((values, sender) => sendTo(to, values, sender), start);
-          expect(chained).toEqual(sendTo(to, start, last));
-        },
-      ),
-    );
   });
 });

@@ -1,7 +1,7 @@
 import type { Delivery, Parcel } from '@/domain/delivery';
-import { entryOf, isExample, systemUnit, type ToolForm } from '@/domain/form';
+import { entryOf, markOf, systemUnit, type ToolForm } from '@/domain/form';
 import { hasFieldError, type ToolResult } from '@/domain/result';
-import type { HandOff, InputDef, OutputDef, Sent } from '@/domain/toolDef';
+import type { Entry, HandOff, InputDef, OutputDef, Sent } from '@/domain/toolDef';
 import { fromEngine } from '@/domain/units';
 import { roundedOutward } from '@/format/likelyText';
 import { ESTIMATE_FIGURES, toFieldText, TYPED_FIGURES } from '@/format/number';
@@ -11,6 +11,13 @@ import { TOOL_LIST } from '../tools';
 
 type Contents = Omit<Parcel, 'key'>;
 
+/** A value made up from an example is one too, even if it also rests on the last case. */
+function markFrom(sources: readonly InputDef[], form: ToolForm): Pick<Entry, 'origin'> {
+  const marks = sources.map((input) => markOf(form, input));
+  const origin = (['example', 'lastCase'] as const).find((mark) => marks.includes(mark));
+  return origin ? { origin } : {};
+}
+
 /** An output goes as it reads: in the unit shown, and with the figures shown. Null while it has no value. */
 function fromOutput(
   output: OutputDef,
@@ -18,22 +25,30 @@ function fromOutput(
   form: ToolForm,
   result: ToolResult,
 ): Contents | null {
-  const { key, label, dimension, digits } = output;
+  const { key, label, dimension, digits, restsOn } = output;
   const estimate = result.outputs[key] ?? null;
   const unit = describeOutputs(form, result).find((row) => row.output.key === key)?.unit;
   if (estimate === null || unit === undefined) return null;
   const shown = (value: number): number => fromEngine(value, dimension, unit, result.context);
+  const mark = markFrom(
+    form.inputs.filter((input) => restsOn?.includes(input.key) ?? true),
+    form,
+  );
 
   const range = coldEnd ? result.nearestLikely[key] : undefined;
   if (!range)
     return {
       label,
-      entry: { value: toFieldText(shown(estimate), digits ? TYPED_FIGURES : ESTIMATE_FIGURES), unit },
+      entry: {
+        value: toFieldText(shown(estimate), digits ? TYPED_FIGURES : ESTIMATE_FIGURES),
+        unit,
+        ...mark,
+      },
     };
   const { low } = roundedOutward({ low: shown(range.low), high: shown(range.high) });
   return {
     label,
-    entry: { value: toFieldText(low.value, TYPED_FIGURES), unit },
+    entry: { value: toFieldText(low.value, TYPED_FIGURES), unit, ...mark },
     remark: `The cold end of ${key in result.likely ? 'its' : 'the nearest'} likely range.`,
   };
 }
@@ -43,8 +58,7 @@ function contentsFor(field: InputDef, sent: Sent, form: ToolForm, result: ToolRe
   const input = form.inputs.find(({ key }) => key === sent.from);
   if (input) {
     const { value, unit } = entryOf(form, input);
-    const remark = isExample(form, input) ? 'Still an example.' : undefined;
-    return { label: input.label, entry: { value: value.trim(), unit }, remark };
+    return { label: input.label, entry: { value: value.trim(), unit, ...markFrom([input], form) } };
   }
   const output = form.outputs.find(({ key }) => key === sent.from);
   if (output && !(output.hiddenAtZero && result.outputs[output.key] === 0))
@@ -52,7 +66,7 @@ function contentsFor(field: InputDef, sent: Sent, form: ToolForm, result: ToolRe
   return { label: field.label, entry: { value: '', unit: systemUnit(field, form.settings.unitSystem) } };
 }
 
-function deliver({ to, sends }: HandOff, form: ToolForm, result: ToolResult): Delivery | null {
+function deliver({ kind, to, sends }: HandOff, form: ToolForm, result: ToolResult): Delivery | null {
   const receivers = to ? [to] : TOOL_LIST.filter(({ inputs }) => inputs.some(({ key }) => key in sends));
   const inputs = receivers.flatMap((tool) => tool.inputs);
   const parcels: Parcel[] = [];
@@ -73,7 +87,7 @@ function deliver({ to, sends }: HandOff, form: ToolForm, result: ToolResult): De
     if ('error' in read) fault ??= `${contents.label}: ${read.error}`;
     parcels.push({ key, ...contents });
   }
-  return { to: receivers, parcels, fault };
+  return { kind, to: receivers, parcels, fault };
 }
 
 /** Nothing is sent while a field is at fault. */

@@ -33,12 +33,16 @@ export function soundOutputs(form: ToolForm, raw: Readonly<Outputs>, sheet: Work
 /** With no answer, the rows stay as dashes, so that the result does not jump about while a number is typed. */
 export function shownRows(form: ToolForm, outputs: Outputs, sheet: Worksheet): OutputDef[] {
   const filled = (key: string): boolean => isFilled(form, key);
-  return form.outputs
+  const rows = form.outputs
     .filter(({ onlyWith = [], onlyWithout = [] }) => onlyWith.every(filled) && !onlyWithout.some(filled))
     .filter(({ key, hiddenAtZero }) =>
       hiddenAtZero ? outputs[key] : outputs[key] !== null || !hasAnswer(sheet),
     )
     .map((row) => ({ ...row, label: sheet.labels[row.key] ?? row.label }));
+  return [
+    ...rows.filter(({ key }) => key === sheet.headline),
+    ...rows.filter(({ key }) => key !== sheet.headline),
+  ];
 }
 
 export function likelyRanges(spreads: readonly Spread[], outputs: Outputs): Assessment['likely'] {

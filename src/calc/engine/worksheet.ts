@@ -9,6 +9,7 @@ export interface Worksheet {
   ran: Set<MethodDef>;
   runs: MethodRun[];
   main?: MethodDef;
+  headline?: string;
   outside: RangeFinding[];
   refusal?: string;
   faults: Record<string, FieldFault>;
@@ -79,7 +80,7 @@ export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): Too
     applyFor: (output, method, args) => run(method, args, () => undefined, output),
     refuse,
     likely: (output, placing, withError) => void sheet.spreads.push({ output, ...placing, withError }),
-    lead: (method) => void (sheet.main = method),
+    lead: (main, headline) => void Object.assign(sheet, { main, headline }),
     reject: (input, error) => {
       sheet.faults[input] = { error };
       return NaN;

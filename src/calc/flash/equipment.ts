@@ -16,7 +16,8 @@ export type Equipment =
   | { kind: 'expander'; p2: number; efficiency: number }
   | { kind: 'chiller'; t2: number };
 
-interface Outlet extends Pick<Stream, 'kelvin' | 'liquidFraction'> {
+interface Outlet extends Pick<Stream, 'kelvin' | 'liquidFraction' | 'packing'> {
+  inletLiquidFraction: number;
   /** The inlet's H/R less the outlet's, in kelvin. It is NaN where there is no answer. */
   enthalpyDrop: number;
 }
@@ -38,7 +39,13 @@ function leaving(gas: Gas, p1: number, inlet: Stream, through: Equipment): Strea
 export function outletOf({ sg, p1, t1 }: Inlet, through: Equipment): Outlet {
   const gas = typicalGas(sg);
   const inlet = gas ? streamAt(gas, p1, t1) : NOT_FOUND;
-  const { kelvin, liquidFraction, enthalpy } =
+  const { kelvin, liquidFraction, packing, enthalpy } =
     gas && !Number.isNaN(inlet.enthalpy) ? leaving(gas, p1, inlet, through) : NOT_FOUND;
-  return { kelvin, liquidFraction, enthalpyDrop: inlet.enthalpy - enthalpy };
+  return {
+    kelvin,
+    liquidFraction,
+    packing,
+    inletLiquidFraction: inlet.liquidFraction,
+    enthalpyDrop: inlet.enthalpy - enthalpy,
+  };
 }

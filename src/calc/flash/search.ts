@@ -17,7 +17,13 @@ const LEAST_CP = 4;
 
 type Conserved = 'enthalpy' | 'entropy';
 
-export const NOT_FOUND: Stream = { kelvin: NaN, enthalpy: NaN, entropy: NaN, liquidFraction: NaN };
+export const NOT_FOUND: Stream = {
+  kelvin: NaN,
+  enthalpy: NaN,
+  entropy: NaN,
+  liquidFraction: NaN,
+  packing: NaN,
+};
 
 /** On the straight line through two streams. Across the boiling point of pure methane, that is the lever rule. */
 function between(from: Stream, to: Stream, key: Conserved, target: number): Stream {
@@ -28,6 +34,7 @@ function between(from: Stream, to: Stream, key: Conserved, target: number): Stre
     enthalpy: blend('enthalpy'),
     entropy: blend('entropy'),
     liquidFraction: Math.min(1, Math.max(0, blend('liquidFraction'))),
+    packing: blend('packing'),
   };
 }
 

@@ -54,11 +54,11 @@ export function fugacityIn(a: number, B: number): Fugacity {
   return { constant: -Math.log(Z - B), perA: -2 * a * L, perB: (Z - 1 + A * L) / B };
 }
 
-/** A phase's residual H/RT and S/R. */
-export function residuals({ a, b: B, d }: Terms): { enthalpy: number; entropy: number } {
+/** A phase's residual H/RT and S/R, and its Z. */
+export function residuals({ a, b: B, d }: Terms): { enthalpy: number; entropy: number; Z: number } {
   const A = a * a;
   const D = 2 * a * d;
   const Z = compressibility(A, B);
   const L = Math.log1p(B / Z) / B;
-  return { enthalpy: Z - 1 + (D - A) * L, entropy: Math.log(Z - B) + D * L };
+  return { enthalpy: Z - 1 + (D - A) * L, entropy: Math.log(Z - B) + D * L, Z };
 }

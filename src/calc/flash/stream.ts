@@ -13,6 +13,8 @@ export interface Stream {
   entropy: number;
   /** The mole fraction that has separated as liquid. */
   liquidFraction: number;
+  /** The share of its volume that its molecules take up, b/v. A pure fluid has 0.26 at its critical point. */
+  packing: number;
 }
 
 /** Each starts from Wilson's K-value. */
@@ -23,8 +25,11 @@ function sharesOf({ parts }: Gas, psia: number, kelvin: number): Share[] {
   });
 }
 
-/** The residual H/RT of a phase, and its residual S/R with that of mixing. */
-function phaseOf(shares: readonly Share[], fractionOf: (share: Share) => number): { h: number; s: number } {
+/** The residual H/RT of a phase, its residual S/R with that of mixing, and its Z and B. */
+function phaseOf(
+  shares: readonly Share[],
+  fractionOf: (share: Share) => number,
+): Record<'h' | 's' | 'Z' | 'B', number> {
   const mean = { a: 0, b: 0, d: 0 };
   let mixing = 0;
   for (const share of shares) {
@@ -34,8 +39,8 @@ function phaseOf(shares: readonly Share[], fractionOf: (share: Share) => number)
     mean.d += x * share.d;
     if (x > 0) mixing -= x * Math.log(x);
   }
-  const { enthalpy, entropy } = residuals(mean);
-  return { h: enthalpy, s: entropy + mixing };
+  const { enthalpy, entropy, Z } = residuals(mean);
+  return { h: enthalpy, s: entropy + mixing, Z, B: mean.b };
 }
 
 function streamOf(gas: Gas, psia: number, kelvin: number, shares: readonly Share[], vapour: number): Stream {
@@ -47,11 +52,15 @@ function streamOf(gas: Gas, psia: number, kelvin: number, shares: readonly Share
   const [c0, c1, c2] = gas.cp;
   const idealH = kelvin * (c0 + kelvin * (c1 / 2 + (kelvin * c2) / 3));
   const idealS = c0 * Math.log(kelvin) + kelvin * (c1 + (kelvin * c2) / 2) - Math.log(psia);
+  const vapourFraction = 1 - liquidFraction;
   return {
     kelvin,
-    enthalpy: idealH + kelvin * ((1 - liquidFraction) * upper.h + liquidFraction * lower.h),
-    entropy: idealS + (1 - liquidFraction) * upper.s + liquidFraction * lower.s,
+    enthalpy: idealH + kelvin * (vapourFraction * upper.h + liquidFraction * lower.h),
+    entropy: idealS + vapourFraction * upper.s + liquidFraction * lower.s,
     liquidFraction,
+    packing:
+      (vapourFraction * upper.B + liquidFraction * lower.B) /
+      (vapourFraction * upper.Z + liquidFraction * lower.Z),
   };
 }
 

@@ -1,4 +1,4 @@
-import { quantity } from '@/domain/measures';
+import { amount, quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import {
   checked,
@@ -30,6 +30,9 @@ function expandedTemperature({ p1, t1, p2, efficiency, k }: Expansion): { t2: nu
   const t2s = fahrenheit(rankine(t1) * (p2 / p1) ** ((k - 1) / k));
   return { t2: t1 - (efficiency / 100) * (t1 - t2s), t2s };
 }
+
+/** °F: it leads only this near to the flash. */
+export const NEAR_THE_FLASH = 8;
 
 const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
 
@@ -65,7 +68,7 @@ export const isentropic = defineMethod({
       min: 70,
       max: 92,
       below:
-        'A poor expander cools partly like a JT valve, which is left out, so the real outlet can be colder.',
+        'A poor expander cools partly like a JT valve. The formula leaves that out, and the flash was not compared with a reference there.',
       above: 'That is more than expanders usually reach; check the number.',
     }),
     checked(INLET_PRESSURE, {
@@ -97,14 +100,14 @@ export const isentropic = defineMethod({
     }),
   ],
   constraints: [
-    'Ideal gas with no liquid, except in the real-gas row.',
+    'The formula takes an ideal gas with no liquid.',
     'Not for checking metal-temperature or freezing limits.',
   ],
   notes: [
     'Gas gravity does not enter the formula. It sets the flags, and the real-gas outlet that the Soave–Redlich–Kwong flash gives.',
-    'The likely range is built around the real-gas outlet, and stretched to hold this formula’s answer.',
+    `The formula leads where it is in range and within ${amount(NEAR_THE_FLASH, 'difference')} of the flash, or where k is not 1.3. Otherwise the flash leads. The likely range is built around the flash, and stretched to hold the headline.`,
   ],
-  accuracy: { kind: 'measured', studies: ['expander'] },
+  accuracy: { kind: 'measured', studies: ['expanderFormula', 'expander'] },
   citation: 'NASA Glenn Research Center, “Power Turbine Thermodynamics”.',
   shortCitation: 'NASA Glenn',
   sourceUrl: 'https://www.grc.nasa.gov/www/k-12/airplane/powtrbth.html',

@@ -1,6 +1,6 @@
 import { amount, quantity } from '@/domain/measures';
 import type { MethodWork } from '@/domain/methodDef';
-import { checkRange } from '../engine/checkRanges';
+import { isInRange } from '../engine/checkRanges';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, GRAVITY, INLET_PRESSURE, over, reducedTemperature } from '../declare/ranges';
 import { heatCapacityOverR } from '../gas/heatCapacity';
@@ -23,8 +23,8 @@ const LOWEST_PPR = 0.2;
 const TPR_STEP = 1e-4;
 const STEPS = 16;
 
-/** °F. `npm run accuracy` checks it. */
-export const LARGEST_STEP = 15;
+/** °F: it leads only this near to the flash, so the outlet steps by no more where the method changes. */
+export const NEAR_THE_FLASH = 3;
 
 /** °F after a throttle, by midpoint steps: the coefficient changes too much for its inlet value to serve. */
 function march(
@@ -107,12 +107,12 @@ export const jouleThomson = defineMethod({
       below: FLASHED,
     }),
   ],
-  constraints: ['Leaves out any liquid, which warms the outlet.'],
+  constraints: [],
   notes: [
     'Each part is published, but their assembly is this app’s own: no single published approximation was accurate enough.',
-    `Where Letdown changes between this method and the flash, its outlet steps either way, by up to ${amount(LARGEST_STEP, 'difference')} for rich gas and a deep drop. Across that step, a slightly warmer inlet can read a colder outlet.`,
+    `It leaves out any liquid, which warms the outlet. So it leads only within ${amount(NEAR_THE_FLASH, 'difference')} of the Soave–Redlich–Kwong flash, which always runs and places the likely range. Where the method changes, the outlet steps by no more than that.`,
   ],
-  accuracy: { kind: 'measured', studies: ['letdown'] },
+  accuracy: { kind: 'measured', studies: ['letdownCoefficient', 'letdown'] },
   citation:
     'Kareem, Iwalewa & Omeke (2014), J. Nat. Gas Sci. Eng. 19, 74–83. With Sutton (2007) and Kareem, Iwalewa & Al-Marhoun (2016).',
   shortCitation: 'Kareem et al., 2014',
@@ -120,13 +120,10 @@ export const jouleThomson = defineMethod({
   linkNote: 'The link is the paper for the heat capacity. The other parts link from their own pages.',
 });
 
-/** Whether a letdown is inside every range above. It names no method and raises no flag. */
-export function suitsCoefficient(given: Throttling): boolean {
+/** The outlet in °F, and whether the case is inside every range above. It names no method and raises no flag. */
+export function tryCoefficient(given: Throttling): { t2: number; isInRange: boolean } {
   const criticals = suttonCriticals(given.sg);
-  const isInside = (readings: Record<string, number>): boolean =>
-    !jouleThomson.validity.some((range) => checkRange(range, readings));
-  return (
-    isInside({ ...given, inletTpr: rankine(given.t1) / criticals.tpc }) &&
-    isInside({ outletTpr: rankine(march(given, criticals, kareemCompressibility)) / criticals.tpc })
-  );
+  const t2 = march(given, criticals, kareemCompressibility);
+  const [inletTpr, outletTpr] = [rankine(given.t1) / criticals.tpc, rankine(t2) / criticals.tpc];
+  return { t2, isInRange: t2 > -Infinity && isInRange(jouleThomson, { ...given, inletTpr, outletTpr }) };
 }

@@ -31,8 +31,8 @@ test.each([
   ],
   [chiller(-297), chiller(-298)],
 ])('there is a result for %j, and none for %j', (inside, outside) => {
-  expect(flash(inside).refusal).toBeUndefined();
-  expect(flash(outside).refusal).toMatch(/^No result/);
+  expect(flash(inside).out.heatRemoved).not.toBeNaN();
+  expect(flash(outside).out.heatRemoved).toBeNaN();
 });
 
 const leavingAt = (degF) => {
@@ -45,7 +45,8 @@ testRanges(
   CHOKE,
   [
     'checked sg from 0.55',
-    'checked sg to 0.85 if isValveOrChiller',
+    'checked sg to 0.85 if isBeyondDryInlets',
+    'checked sg to 0.9',
     'checked p1 from 100 to 6000 if isValve',
     'checked t1 from 60 when p1 over 2015 if isValve',
     'checked t1 to 160 when p1 under 1500 if isValve',

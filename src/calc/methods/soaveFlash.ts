@@ -1,6 +1,5 @@
 import { R_HEAT } from '@/domain/constants';
 import { amount, quantity } from '@/domain/measures';
-import type { MethodWork } from '@/domain/methodDef';
 import { defineMethod } from '../declare/defineMethod';
 import {
   checked,
@@ -20,11 +19,16 @@ type Passage = Inlet & { through: Equipment };
 const INLET = quantity('t1', 'Inlet temperature', 'temperature');
 const OUTLET_PRESSURE = quantity('p2', 'Outlet pressure', 'pressure');
 
+const LARGELY_LIQUID = 'Gas this heavy may be largely liquid, and the result can be far off either way.';
+
 const IN_A_VALVE = { only: 'isValve', scope: 'For a letdown.' } as const;
 const IN_A_CHILLER = { only: 'isChiller', scope: 'For a chiller.' } as const;
 /** The tables of chokes, from 1500 psia, and of other letdowns, up to 2015 psia, have different ends. */
 const CHOKES_ONLY = { ...IN_A_VALVE, when: [over(INLET_PRESSURE, 2015)] };
 const NO_CHOKES = { ...IN_A_VALVE, when: [under(INLET_PRESSURE, 1500)] };
+
+/** Why there is no result, where every figure of the flash is NaN. */
+export const NO_STATE = 'No result: the flash finds no state for a natural gas at these conditions.';
 
 export const soaveFlash = defineMethod({
   id: 'soaveFlash',
@@ -58,31 +62,32 @@ export const soaveFlash = defineMethod({
     'V: the share of the moles that is vapour',
     'Z: of the roots, the one with the least Gibbs energy',
   ],
-  compute: ({ through, ...inlet }: Passage, { refuse }: MethodWork<keyof Passage>) => {
-    const { kelvin, liquidFraction, enthalpyDrop } = outletOf(inlet, through);
-    // An expander has its own formula to show, so it loses only a row.
-    if (Number.isNaN(enthalpyDrop) && through.kind !== 'expander')
-      refuse('No result: the flash finds no state for a natural gas at these conditions.');
+  compute: ({ through, ...inlet }: Passage) => {
+    const { kelvin, liquidFraction, packing, inletLiquidFraction, enthalpyDrop } = outletOf(inlet, through);
     return {
       t2: through.kind === 'chiller' ? through.t2 : fahrenheit(1.8 * kelvin),
       p2: through.kind === 'chiller' ? inlet.p1 : through.p2,
       /** mol% at the outlet. */
       liquid: 100 * liquidFraction,
+      packing,
       /** Btu/lbmol */
       heatRemoved: 1.8 * R_HEAT * enthalpyDrop,
       isValve: through.kind === 'valve',
       isChiller: through.kind === 'chiller',
-      isValveOrChiller: through.kind !== 'expander',
+      isBeyondDryInlets:
+        through.kind !== 'expander' &&
+        (through.kind === 'chiller' || inletLiquidFraction > 0 || inlet.p1 > 2015),
     };
   },
   validity: [
     NO_LIGHTER_THAN_METHANE,
     checked(GRAVITY, {
       max: 0.85,
-      above: 'Gas this heavy may be largely liquid, and the result can be far off either way.',
-      only: 'isValveOrChiller',
-      scope: 'For a letdown or a chiller.',
+      above: LARGELY_LIQUID,
+      only: 'isBeyondDryInlets',
+      scope: `For a chiller, and for a letdown with liquid at its inlet or from over ${amount(2015, 'absolutePressure')}.`,
     }),
+    checked(GRAVITY, { max: 0.9, above: LARGELY_LIQUID }),
     { ...tabled(INLET_PRESSURE, 100, 6000), ...IN_A_VALVE },
     checked(INLET, { min: 60, below: NOT_COMPARED, ...CHOKES_ONLY }),
     checked(INLET, { max: 160, above: NOT_COMPARED, ...NO_CHOKES }),
@@ -108,10 +113,10 @@ export const soaveFlash = defineMethod({
     'The typical gas is this app’s own assumption, and not Soave’s. It has 2.2 mol% of N2 and CO2 in equal parts, tapering to none between gravities of 0.614 and 0.554. Ethane, propane, butane, pentane and hexane are in the ratio 1 : 0.40 : 0.17 : 0.06 : 0.03, in the amount that gives the gravity. The rest is methane.',
     'A real gas of the same gravity condenses more or less than that, which is most of the error. The inlet may hold liquid, so give the gravity of the whole stream. Water is left out.',
     'There are no interaction parameters. Component constants are from CoolProp 7.1.0, and ideal-gas heat capacities are this app’s fits to it.',
-    'Letdown uses the flash only beyond the ranges of the JT coefficient.',
+    'Letdown and Turboexpander always run the flash, and place their likely ranges by it. It leads unless the JT coefficient or the ideal-gas formula is in range and near it.',
     `There is no result for a gravity over 1.3, under ${amount(-297, 'temperature')} or over ${amount(620, 'temperature')}, or where the search does not converge.`,
   ],
-  accuracy: { kind: 'measured', studies: ['letdownFlash', 'chiller', 'expanderFlash'] },
+  accuracy: { kind: 'measured', studies: ['letdown', 'chiller', 'expanderFlash', 'expander'] },
   citation: 'Soave (1972), Chem. Eng. Sci. 27(6), 1197–1203.',
   shortCitation: 'Soave, 1972',
   sourceUrl: 'https://doi.org/10.1016/0009-2509(72)80096-4',

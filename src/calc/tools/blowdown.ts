@@ -70,6 +70,7 @@ export const blowdown = defineTool({
     }),
     gravityInput(0.65),
     input('back', 'Back pressure', 'pressure', 0, {
+      role: 'usual',
       folded: true,
       rules: [
         {
@@ -82,6 +83,7 @@ export const blowdown = defineTool({
     }),
     { ...heatRatioInput(1.28), folded: true },
     input('cd', 'Discharge coefficient Cd', 'unitless', 0.85, {
+      role: 'constant',
       max: 1,
       folded: true,
       hint: '0.85 suits a bare orifice. A valve and stack pass less, so a lower Cd is right for them.',

@@ -83,6 +83,8 @@ function inputOf({ id, label, measure, min = -LARGEST_INPUT, example }: Category
     min,
     max: LARGEST_INPUT,
     required: true,
+    role: 'constant',
+    called: id,
     signed: id !== 'density',
     defaults: { field: example, si: example },
     shownFor: { category: id },

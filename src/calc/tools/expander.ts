@@ -1,7 +1,12 @@
 import { defineTool } from '../declare/defineTool';
 import { BELOW_INLET, gravityInput, heatRatioInput, input, output } from '../declare/inputs';
-import { isentropic } from '../methods/isentropic';
+import { isInRange } from '../engine/checkRanges';
+import { isentropic, NEAR_THE_FLASH } from '../methods/isentropic';
 import { soaveFlash } from '../methods/soaveFlash';
+import { specLeads } from './specOrFlash';
+
+const USUAL_K = 1.3;
+const OUTLET = 'Outlet temperature';
 
 export const expander = defineTool({
   id: 'expander',
@@ -14,24 +19,25 @@ export const expander = defineTool({
     'expansion', 'discharge temperature', 'demethanizer', 'recompressor', 'cold box', 'exp', 'TEX', 'wheel',
     'guide vanes', 'cryo unit', 'cryo plant',
   ],
+  picksMethod: true,
   inputs: [
     input('p1', 'Inlet pressure', 'pressure', [900, 6200]),
     input('t1', 'Inlet temperature', 'temperature', [-30, -35]),
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     input('efficiency', 'Isentropic efficiency', 'percent', 80),
-    heatRatioInput(1.3),
+    heatRatioInput(USUAL_K),
     {
       ...gravityInput(0.62),
       hint: 'At the expander inlet. It sets the real-gas outlet and the likely range.',
     },
   ],
   outputs: [
-    output('t2', 'Outlet temperature', 'temperature'),
+    output('t2', OUTLET, 'temperature'),
     output('realT2', 'Allowing for real gas and liquid', 'temperature'),
-    output('t2s', 'Outlet at 100 % efficiency', 'temperature'),
+    output('t2s', 'Formula at 100 % efficiency', 'temperature'),
   ],
   methods: () => [isentropic, soaveFlash],
-  compute: (given, { apply, likely }) => {
+  compute: (given, { apply, likely, lead, relabel }) => {
     const outlet = apply(isentropic, given, { pressureRatio: 'p2', inletTpr: 't1', t2: 't1' });
     const { sg, p1, t1, p2, efficiency } = given;
     const real = apply(
@@ -40,11 +46,17 @@ export const expander = defineTool({
       { t2: null },
     );
     if (Number.isNaN(real.t2)) return { ...outlet, realT2: null };
-    likely(
-      't2',
-      { fit: 'expander', at: { drop: t1 - real.t2, liquid: real.liquid, sg } },
-      (error) => real.t2 + error,
-    );
+
+    // The flash has no k, so a k of the operator's own asks for the formula.
+    const byFormula = { ...outlet, isInRange: isInRange(isentropic, { ...given, ...outlet }) };
+    const headline = given.k !== USUAL_K || specLeads(byFormula, real.t2, NEAR_THE_FLASH) ? 't2' : 'realT2';
+    if (headline === 'realT2') {
+      lead(soaveFlash, headline);
+      relabel('realT2', OUTLET);
+      relabel('t2', 'By the ideal-gas formula');
+    }
+    const at = { drop: t1 - real.t2, liquid: real.liquid, sg };
+    likely(headline, { fit: 'expander', at }, (error) => real.t2 + error);
     return { ...outlet, realT2: real.t2 };
   },
 });

@@ -24,6 +24,7 @@ export const flare = defineTool({
     gravityInput(0.65),
     heatRatioInput(1.27),
     input('limit', 'Mach limit', 'unitless', 0.5, {
+      role: 'constant',
       max: 1,
       hint: 'Guidance: 0.5 for short emergency peaks, 0.2 for continuous flow.',
     }),

@@ -4,16 +4,15 @@ import { optional } from '../declare/inputs';
 
 /** What the tools that watch for hydrates and ice share. */
 export const H2S_INPUT = optional('h2s', 'H2S in the gas', 'concentration', null, {
+  called: 'H2S',
   folded: true,
   excludesMin: false,
 });
 
 /** A temperature is close to a limit within 5 °F of its estimate, or 2 °F of its likely range. */
-export const closeTo = (what: string): PlantLimit['near'] => ({
-  heading: `Close to ${what}`,
-  ofEstimate: 5,
-  ofRange: 2,
-});
+export const CLOSE = { ofEstimate: 5, ofRange: 2 };
+
+export const closeTo = (what: string): PlantLimit['near'] => ({ heading: `Close to ${what}`, ...CLOSE });
 
 type Wording = Pick<PlantLimit, 'id' | 'flagsWhen' | 'heading' | 'consequence' | 'near'>;
 

@@ -99,7 +99,6 @@ testMarks('gas', [
 
 testNamedMethods('gas', [
   [{ gas: 'mixture' }, ['kareemZ', 'kay']],
-  [{ gas: 'mixture', C1: 80 }, ['kareemZ', 'kay']],
   [{ pressure: 20 }, ['virialZ', 'kay']],
 ]);
 
@@ -122,3 +121,7 @@ test.each([
 });
 
 testTrends('gas', [['temperature', -40, 250, 'rises']]);
+
+test('with no Z, neither Z method is named', () => {
+  expect(run('gas', { gas: 'mixture', C1: 80 })).toMatchObject({ methodId: null, methodIds: [] });
+});

@@ -14,12 +14,12 @@ const HINTS: Record<string, string> = {
   C6plus: 'Add every heavier row of the analysis here.',
 };
 
-const SHARE = { whenEmpty: '0', share: true, shownFor: { gas: 'mixture' } } as const;
+const SHARE = { whenEmpty: '0', called: 'analysis', share: true, shownFor: { gas: 'mixture' } } as const;
 
 const COMPONENTS = [...GAS_COMPONENTS, ...MINOR_COMPONENTS];
 
 /** These hold for a liquid too, which has no Z. */
-const OF_THE_GAS = { standsAlone: true };
+const OF_THE_GAS = { standsAlone: true, restsOn: COMPONENTS.map(({ id }) => id) };
 
 export const gas = defineTool({
   id: 'gas',
@@ -35,6 +35,7 @@ export const gas = defineTool({
     'gravity', 'spec grav', 'real gas', 'gas mix', 'blend', 'Fpv', 'mole fraction', 'mol%', 'props', 'sample',
     'CO2', 'H2S',
   ],
+  picksMethod: true,
   choices: [
     {
       key: 'gas',
@@ -52,7 +53,6 @@ export const gas = defineTool({
       optional(id, name, 'molePercent', DEFAULT_ANALYSIS[id] ?? null, {
         ...SHARE,
         hint: HINTS[id],
-        example: DEFAULT_ANALYSIS[id] ? 'analysis' : undefined,
       }),
     ),
     ...MINOR_COMPONENTS.map(({ id, name }) =>
@@ -69,7 +69,7 @@ export const gas = defineTool({
     output('ppc', 'Pseudo-critical pressure', 'absolutePressure', OF_THE_GAS),
     output('h2s', 'H2S', 'concentration', { ...OF_THE_GAS, hiddenAtZero: true }),
   ],
-  handOffs: [{ sends: { sg: { from: 'sg' }, h2s: { from: 'h2s' } } }],
+  handOffs: [{ kind: 'value', sends: { sg: { from: 'sg' }, h2s: { from: 'h2s' } } }],
   methods: () => [kareemZ, kay],
   compute: (given, work) => {
     const parts = COMPONENTS.map((part) => ({

@@ -1,6 +1,8 @@
-import { handedTo } from '@tests/support/handOver';
+import { INITIAL_SETTINGS } from '@/domain/settings';
+import { sendTo, typeInto } from '@tests/support/handOver';
 import { psia, run } from '@tests/support/run';
 import { testFieldErrors, testLimits, testMarks, testSlips, testTrends } from '@tests/support/testTool';
+import { evaluateTool } from '../index';
 
 // The hydrate temperature here is 54.85 °F.
 const GAS = { pressure: psia(500), sg: 0.7 };
@@ -87,8 +89,9 @@ testLimits('hydrate', [
 ]);
 
 test('hydrate risk leads to a methanol rate with no number typed twice', () => {
-  const line = handedTo('methanol', 'hydrate', { ...GAS, temperature: 40 });
-  const { outputs, flags } = run('methanol', { depression: 3, ...line });
+  const held = typeInto('methanol', {}, { depression: 3 });
+  const values = sendTo('methanol', held, ['hydrate', { ...GAS, temperature: 40 }]);
+  const { outputs, flags } = evaluateTool('methanol', values, INITIAL_SETTINGS);
   expect(outputs.depression).toBeCloseTo(54.85 - 40 + 5, 2);
   expect(flags).toEqual([]);
 });

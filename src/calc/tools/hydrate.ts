@@ -1,19 +1,17 @@
 import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, optional, output } from '../declare/inputs';
-import { EMPTIED, sendTo } from '../declare/sendTo';
+import { sendCase } from '../declare/sendTo';
 import { estimateHydrates, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
 import { H2S_INPUT, hydratesIn, iceIn, isIceFirst } from './freezing';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
 const THE_LINE = {
-  depression: EMPTIED,
   pressure: { from: 'pressure' },
   temperature: { from: 'temperature' },
   sg: { from: 'sg' },
   h2s: { from: 'h2s', unlessEmpty: true },
-  hydrateTemp: EMPTIED,
 } as const;
 
 const COLDEST_POINT = {
@@ -59,7 +57,7 @@ export const hydrate = defineTool({
     },
     { ...iceIn('the line'), ...COLDEST_POINT, appliesTo: ({ hydrateTemp }) => isIceFirst(hydrateTemp) },
   ],
-  handOffs: [sendTo(methanol, THE_LINE), sendTo(glycol, THE_LINE)],
+  handOffs: [sendCase(methanol, THE_LINE), sendCase(glycol, THE_LINE)],
   methods: () => [towlerMokhatab],
   constraints: (_, isFilled) => (isFilled('h2s') ? [] : ['H2S raises the real hydrate temperature.']),
   compute: ({ pressure, sg, h2s, temperature }, work) => {

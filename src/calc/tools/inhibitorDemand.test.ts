@@ -35,7 +35,7 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
     const line = { flow: 10, pressure: psia(900), temperature: 40, depression: 24 };
     const { outputs } = run(tool, {
       ...line,
-      water: [100, 'lb/d'],
+      freeWater: [100, 'lb/d'],
       inletTemp: 100,
       inletPressure: psia(1000),
     });
@@ -45,6 +45,11 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
       run(tool, { ...line, waterFrom: 'rate', water: [606.52, 'lb/d'] }).outputs.rate,
       2e-4,
     );
+  });
+
+  test('a dose for the condensed water alone says so', () => {
+    const says = (fields) => /No free water is counted/.test(run(tool, fields).notes.join());
+    expect([{}, { freeWater: 0 }, { freeWater: 5 }, BARREL].map(says)).toEqual([true, true, false, false]);
   });
 
   test('a typed depression with no line stands, and says that it is not checked', () => {
@@ -67,6 +72,7 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
       sg: between(0.55, 0.9),
       flow: between(0.1, 100),
       water: between(-3, 1).map((power) => 10 ** power),
+      freeWater: between(0, 10),
       inletTemp: between(20, 140),
       margin: between(0, 10),
     });
@@ -83,12 +89,13 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
   });
 
   testFieldErrors(tool, [
-    [{ water: -1 }, 'water', 'Must be at least 0 bbl/d.'],
+    [{ freeWater: -1 }, 'freeWater', 'Must be at least 0 bbl/d.'],
     [{ depression: 301 }, 'depression', 'Must be at most 300 °F.'],
     [{ flow: '' }, 'flow', 'Enter the gas flow to count the water, or choose Known rate.'],
     [{ depression: 20, pressure: '' }, 'pressure', /to count the water/],
     [{ inletTemp: '' }, 'inletTemp', 'Enter a number.'],
-    [{ waterFrom: 'rate' }, 'water', 'Must be above 0 bbl/d.'],
+    [{ waterFrom: 'rate', freeWater: 2 }, 'water', 'Enter all the water, or choose Saturated gas.'],
+    [{ waterFrom: 'rate', water: 0 }, 'water', 'Must be above 0 bbl/d.'],
     [{ ...BARREL, pressure: '' }, 'pressure', 'Enter the pressure, or type a depression.'],
     [{ ...BARREL, temperature: '' }, 'temperature', 'Enter the coldest temperature, or type a depression.'],
     [{ pressure: -15 }, 'pressure', /vacuum/],
@@ -110,8 +117,11 @@ describe.each(['methanol', 'glycol'])('%s', (tool) => {
     [{ hydrateTemp: 30 }, ['Hydrates can form in wet gas: hydrateTemp']],
     [{ hydrateTemp: 30, depression: 20 }, []],
     [{ hydrateTemp: 52 }, []],
-    [{ inletTemp: 65, inletPressure: 1200, pressure: 150, temperature: 35 }, ['No water is counted: water']],
-    [{ inletTemp: 65, inletPressure: 1200, pressure: 150, temperature: 35, water: 1 }, []],
+    [
+      { inletTemp: 65, inletPressure: 1200, pressure: 150, temperature: 35 },
+      ['No water is counted: freeWater'],
+    ],
+    [{ inletTemp: 65, inletPressure: 1200, pressure: 150, temperature: 35, freeWater: 1 }, []],
   ]);
 
   testMarks(tool, [

@@ -10,10 +10,12 @@ type Known<Key extends string> = Record<Key, number | null>;
 
 type Line = Known<'depression' | 'pressure' | 'temperature' | 'hydrateTemp' | 'h2s' | 'margin'> & {
   sg: number;
-  water: number;
-} & (({ waterFrom: 'gas'; inletTemp: number } & Known<'flow' | 'inletPressure'>) | { waterFrom: 'rate' });
+} & (FromGas | KnownRate);
 
-type LineKey = Exclude<keyof Extract<Line, { waterFrom: 'gas' }>, 'waterFrom'>;
+type FromGas = { waterFrom: 'gas'; inletTemp: number; freeWater: number } & Known<'flow' | 'inletPressure'>;
+type KnownRate = { waterFrom: 'rate' } & Known<'water'>;
+
+type LineKey = Exclude<keyof Line | keyof FromGas | keyof KnownRate, 'waterFrom'>;
 type Work = ToolWork<LineKey, 'hydrateTemp' | 'hydrateEstimate'>;
 
 /** In °F. */
@@ -86,18 +88,21 @@ function depressionOf(line: Line, work: Work): Depression {
   };
 }
 
+const steady = (water: number): Water => ({ condensed: null, water, waterAt: () => water });
+
 function waterOf(line: Line, work: Work): Water {
-  const known = { condensed: null, water: line.water, waterAt: () => line.water };
-  if (line.waterFrom === 'rate') return known;
-  const { flow, pressure, temperature, inletTemp } = line;
+  if (line.waterFrom === 'rate')
+    return steady(line.water ?? work.reject('water', 'Enter all the water, or choose Saturated gas.'));
+  const { flow, pressure, temperature, inletTemp, freeWater } = line;
   if (flow === null || pressure === null || temperature === null) {
     for (const key of emptyAmong(line))
       work.reject(key, `Enter ${NAMES[key]} to count the water, or choose Known rate.`);
-    return known;
+    return steady(freeWater);
   }
   const cooling = { inletTemp, inletPressure: line.inletPressure ?? pressure, pressure, temperature };
   const { condenses, condensesBy } = work.apply(bukacek, cooling, {});
-  const withFree = (lbPerMmscf: number): number => line.water + (flow * lbPerMmscf) / WATER_LB_PER_GAL;
+  if (freeWater === 0 && flow * condenses > 0) work.note('No free water is counted, only what condenses.');
+  const withFree = (lbPerMmscf: number): number => freeWater + (flow * lbPerMmscf) / WATER_LB_PER_GAL;
   return {
     condensed: flow * condenses,
     water: withFree(condenses),

@@ -1,6 +1,6 @@
 import { quantity } from '@/domain/measures';
 import type { PlantLimit } from '@/domain/toolDef';
-import { gravityInput, input, optional, output } from '../declare/inputs';
+import { ESTIMATED, gravityInput, input, optional, output } from '../declare/inputs';
 import { H2S_INPUT, hydratesIn, iceIn, isIceFirst, isStale, STALE_HYDRATE_TEMP } from './freezing';
 
 /** The fields, rows and limits that the methanol and glycol tools share. */
@@ -28,10 +28,10 @@ export const FROM_GAS = { shownFor: { waterFrom: 'gas' } } as const;
 const SOMETIMES_NEEDED = { whenEmpty: undefined };
 
 export const LINE_INPUTS = [
-  optional('depression', 'Depression, if known', 'difference', null, { whenEmpty: 'Estimated' }),
+  optional('depression', 'Depression, if known', 'difference', null, ESTIMATED),
   optional('pressure', 'Pressure at the coldest point', 'pressure', [600, 4000], {
     ...SOMETIMES_NEEDED,
-    example: 'pressure',
+    called: 'pressure',
   }),
   optional('temperature', 'Coldest temperature', 'temperature', [42, 6], SOMETIMES_NEEDED),
   gravityInput(0.65),
@@ -43,10 +43,13 @@ export const WATER_INPUTS = [
   input('inletTemp', 'Saturation temperature', 'temperature', [100, 38], FROM_GAS),
   optional('inletPressure', 'Saturation pressure', 'pressure', null, {
     ...FROM_GAS,
+    ...ESTIMATED,
     whenEmpty: 'Same as the line',
   }),
-  input('water', 'Free water in the line', 'waterRate', 0, FROM_GAS),
-  input('water', 'All the water, with what condenses', 'waterRate', 0, {
+  input('freeWater', 'Free water in the line', 'waterRate', 0, { ...FROM_GAS, called: 'free water' }),
+  optional('water', 'All the water, with what condenses', 'waterRate', null, {
+    ...SOMETIMES_NEEDED,
+    called: 'water',
     shownFor: { waterFrom: 'rate' },
     excludesMin: true,
   }),
@@ -54,11 +57,12 @@ export const WATER_INPUTS = [
 
 export const RARE_LINE_INPUTS = [
   optional('hydrateTemp', 'Hydrate temperature', 'temperature', null, {
+    ...ESTIMATED,
     folded: true,
-    whenEmpty: 'Estimated',
   }),
   H2S_INPUT,
   input('margin', 'Margin on the estimated depression', 'difference', [5, 3], {
+    role: 'constant',
     folded: true,
     replacedBy: 'depression',
   }),
@@ -74,7 +78,7 @@ export const DEMAND_OUTPUTS = [
   output('condensed', 'Water that condenses', 'dailyMass', { onlyWith: ['inletTemp'] }),
 ] as const;
 
-type Key = (typeof DEMAND_OUTPUTS)[number]['key'] | 'temperature' | 'water';
+type Key = (typeof DEMAND_OUTPUTS)[number]['key'] | 'temperature' | 'freeWater';
 type Case = Record<Key, number | null>;
 
 const THE_LINE = {
@@ -86,7 +90,7 @@ const isUndosed = ({ depression, needed }: Case): boolean => depression === 0 &&
 
 /** No dose is too small, or zero, in silence. */
 export const DEMAND_LIMITS: readonly PlantLimit<
-  'depression' | 'temperature' | 'hydrateTemp' | 'water',
+  'depression' | 'temperature' | 'hydrateTemp' | 'freeWater',
   Key,
   Case
 >[] = [
@@ -123,12 +127,12 @@ export const DEMAND_LIMITS: readonly PlantLimit<
     id: 'noWater',
     subject: quantity('condensed', 'Water that condenses', 'dailyMass'),
     against: { value: 0, label: 'none' },
-    appliesTo: ({ water, depression }) => water === 0 && depression !== 0,
+    appliesTo: ({ freeWater, depression }) => freeWater === 0 && depression !== 0,
     flagsWhen: 'atOrBelow',
     heading: 'No water is counted',
     finding: 'By this estimate none condenses, and no free water is entered.',
     consequence:
       'Any water that is there can still plug the line. Check the saturation temperature and the flow.',
-    input: 'water',
+    input: 'freeWater',
   },
 ];

@@ -111,13 +111,15 @@ testMarks('letdown', [
 
 testSlips('letdown', [['gravity lighter than methane', { sg: 0.065 }, 'checked', 'sg', { sg: 0.65 }]]);
 
-const BY_COEFFICIENT = ['jouleThomson', 'sutton', 'kareemZ', 'towlerMokhatab'];
+const BY_COEFFICIENT = ['jouleThomson', 'soaveFlash', 'sutton', 'kareemZ', 'towlerMokhatab'];
 const BY_FLASH = ['soaveFlash', 'towlerMokhatab'];
 
 testNamedMethods('letdown', [
   [{}, BY_COEFFICIENT],
-  [{ p1: psia(1500) }, BY_COEFFICIENT],
-  [{ p1: psia(1501) }, BY_FLASH],
+  [{ p1: psia(1500), p2: 1200 }, BY_COEFFICIENT],
+  [{ p1: psia(1501), p2: 1200 }, BY_FLASH],
+  // In range, but over 3 °F from the flash.
+  [{ p1: 1080, t1: 33, p2: 510 }, BY_FLASH],
   [{ t1: 161 }, BY_FLASH],
   // An outlet cold enough for liquids, and a dense inlet that is a fifth liquid.
   [{ t1: 20 }, BY_FLASH],
@@ -127,7 +129,7 @@ testNamedMethods('letdown', [
 testTrends('letdown', [
   ['p1', 400, 1480, 'falls'],
   ['p1', 1490, 4000, 'falls'],
-  ['t1', 50, 160, 'rises'],
+  ['t1', -10, 160, 'rises'],
   ['p2', 0, 790, 'rises'],
   ['sg', 0.56, 0.75, 'falls'],
 ]);

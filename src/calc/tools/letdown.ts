@@ -1,11 +1,10 @@
 import { amount, quantity } from '@/domain/measures';
 import { letDown } from './chooseLetdown';
 import { defineTool } from '../declare/defineTool';
-import { BELOW_INLET, gravityInput, input, optional, output } from '../declare/inputs';
-import { EMPTIED, sendTo } from '../declare/sendTo';
+import { BELOW_INLET, ESTIMATED, gravityInput, input, optional, output } from '../declare/inputs';
+import { sendCase } from '../declare/sendTo';
 import { jouleThomson } from '../methods/jouleThomson';
-import { kareemZ } from '../methods/kareemZ';
-import { sutton } from '../methods/sutton';
+import { soaveFlash } from '../methods/soaveFlash';
 import { estimateHydrates, hydratePlacing, SWEET_H2S, towlerMokhatab } from '../methods/towlerMokhatab';
 import { exceeds } from '../numeric/tolerance';
 import { H2S_INPUT } from './freezing';
@@ -17,7 +16,6 @@ const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
 
 const AT_THE_OUTLET = {
   waterFrom: { option: 'gas' },
-  depression: EMPTIED,
   pressure: { from: 'p2' },
   temperature: { from: 't2', coldEnd: true },
   sg: { from: 'sg' },
@@ -44,6 +42,7 @@ export const letdown = defineTool({
     'sweating', 'wellhead', 'pressure loss', 'delta P', 'dP', 'LTS', 'Thompson', 'valve icing',
     'temperature loss', 'choking', 'choke back', 'chill down',
   ],
+  picksMethod: true,
   choices: [
     {
       key: 'water',
@@ -61,7 +60,7 @@ export const letdown = defineTool({
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     { ...gravityInput(0.65), hint: 'Of the whole stream, with any liquid.' },
     optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null, {
-      whenEmpty: 'Estimated',
+      ...ESTIMATED,
       shownFor: { water: 'wet' },
     }),
     optional('mdmt', 'MDMT (coldest metal rating)', 'temperature', null),
@@ -74,8 +73,8 @@ export const letdown = defineTool({
     output('mu', 'Mean JT coefficient', 'jtCoefficient', { anySign: true }),
   ],
   limits: LETDOWN_LIMITS,
-  handOffs: [sendTo(methanol, AT_THE_OUTLET), sendTo(glycol, AT_THE_OUTLET)],
-  methods: () => [jouleThomson, sutton, kareemZ, towlerMokhatab],
+  handOffs: [sendCase(methanol, AT_THE_OUTLET), sendCase(glycol, AT_THE_OUTLET)],
+  methods: () => [jouleThomson, soaveFlash, towlerMokhatab],
   compute: (given, work) => {
     const { p1, t1, p2, sg, h2s } = given;
     const t2 = letDown(given, work);

@@ -1,7 +1,7 @@
 import { gravityZPlacing, zFromGravity } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
-import { sendTo } from '../declare/sendTo';
+import { sendCase } from '../declare/sendTo';
 import { linePack } from '../methods/linePack';
 import { sutton } from '../methods/sutton';
 import { typedZBlame } from '../z/typedZ';
@@ -34,12 +34,12 @@ export const linefill = defineTool({
     },
   ],
   outputs: [
-    output('actual', 'Actual volume', 'volume'),
+    output('actual', 'Actual volume', 'volume', { restsOn: ['id', 'length'] }),
     output('standard', 'Standard volume', 'standardVolume', { inBar: true }),
     output('z', 'Z used', 'unitless'),
   ],
   handOffs: [
-    sendTo(blowdown, {
+    sendCase(blowdown, {
       system: { option: 'pipeline' },
       id: { from: 'id' },
       length: { from: 'length' },
@@ -48,7 +48,7 @@ export const linefill = defineTool({
       sg: { from: 'sg' },
       z: { from: 'z' },
     }),
-    sendTo(purge, { volume: { from: 'actual' } }),
+    sendCase(purge, { volume: { from: 'actual' } }),
   ],
   methods: (_, isFilled) => [linePack, ...(isFilled('z') ? [] : [sutton])],
   compute: (given, work) => {

@@ -8,7 +8,7 @@ import { readTable } from '../../../reference/table';
 
 const PARTS = ['rate', 'extra', 'vapourLoss', 'condensateLoss'];
 const BARREL = { waterFrom: 'rate', water: 1 };
-const SATURATED = { flow: 10, pressure: psia(900), temperature: 40, sg: 0.7, water: 0, inletTemp: 90 };
+const SATURATED = { flow: 10, pressure: psia(900), temperature: 40, sg: 0.7, inletTemp: 90 };
 const WITH_CONDENSATE = {
   waterFrom: 'rate',
   depression: 10,
@@ -136,6 +136,7 @@ test('the rows on show add up to the total', () => {
     temperature: between(-10, 70),
     flow: between(0, 100),
     water: between(0.01, 20),
+    freeWater: between(0, 20),
     lean: between(60, 100),
     waterFrom: fc.constantFrom('gas', 'rate'),
     condensate: fc.constantFrom('', 300),
@@ -171,7 +172,7 @@ test('dose.csv: no unflagged total is over 10 % short, and the ordinary median i
       inletPressure: 'p1_psia',
       inletTemp: 't1_f',
     });
-    const { value, flags } = run('methanol', { ...line, flow: 1, water: 0 });
+    const { value, flags } = run('methanol', { ...line, flow: 1 });
     return { kind: row.text('kind'), flags, ratio: (value * lbPerGal) / row.number('methanol_lb_mmscf') };
   });
   expect(doses.filter(({ flags, ratio }) => flags.length === 0 && !(ratio >= 0.9))).toEqual([]);
@@ -206,7 +207,7 @@ testNamedMethods('methanol', [
 
 testTrends('methanol', [
   ['depression', 1, 24, 'rises'],
-  ['water', 0, 50, 'rises'],
+  ['freeWater', 0, 50, 'rises'],
   ['flow', 0, 50, 'rises'],
   ['lean', 40, 100, 'falls'],
 ]);

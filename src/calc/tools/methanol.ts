@@ -37,7 +37,7 @@ export const methanol = defineTool({
     ...LINE_INPUTS,
     FLOW_INPUT,
     ...WATER_INPUTS,
-    input('lean', 'Methanol strength', 'weightPercent', 100, { folded: true }),
+    input('lean', 'Methanol strength', 'weightPercent', 100, { role: 'constant', folded: true }),
     ...RARE_LINE_INPUTS,
     optional('condensate', 'Condensate rate', 'condensateRate', null, { folded: true }),
   ],

@@ -2,7 +2,7 @@ import { findPipe, PIPE_SCHEDULES, PIPE_SIZES } from '@/domain/pipeTable';
 import type { Chosen } from '@/domain/toolDef';
 import { defineTool } from '../declare/defineTool';
 import { output } from '../declare/inputs';
-import { sendTo } from '../declare/sendTo';
+import { sendValue } from '../declare/sendTo';
 import { asmePipe } from '../methods/asmePipe';
 import { blowdown } from './blowdown';
 import { linefill } from './linefill';
@@ -54,9 +54,9 @@ export const pipe = defineTool({
     output('weight', 'Weight per length', 'linearMass', EXACT),
   ],
   handOffs: [
-    sendTo(linefill, BORE),
-    sendTo(velocity, BORE),
-    sendTo(blowdown, { ...BORE, system: { option: 'pipeline' } }),
+    sendValue(linefill, BORE),
+    sendValue(velocity, BORE),
+    sendValue(blowdown, { ...BORE, system: { option: 'pipeline' } }),
   ],
   methods: () => [asmePipe],
   compute: (given, { apply }) => apply(asmePipe, given, {}),

@@ -1,18 +1,15 @@
-import { MEASURES, quantity } from '@/domain/measures';
+import { quantity } from '@/domain/measures';
 import type { ToolWork } from '@/domain/toolDef';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output } from '../declare/inputs';
 import { latentHeat } from '../methods/latentHeat';
-import { soaveFlash } from '../methods/soaveFlash';
+import { NO_STATE, soaveFlash } from '../methods/soaveFlash';
 import { lbmolPerHour } from '../physics';
 
 const FROM_GAS = { shownFor: { mode: 'gas' } } as const;
 const LIQUID_PROPANE = { min: -100, excludesMin: false, max: 200 };
 
-const CHILLER_PRESSURE = {
-  ...quantity('chillerPressure', 'Pressure in the chiller', 'absolutePressure'),
-  units: MEASURES.pressure.units,
-};
+const CHILLER_PRESSURE = quantity('chillerPressure', 'Pressure in the chiller', 'pressure');
 
 type GasFlow = Record<'flow' | 'pressure' | 'sg' | 'gasIn' | 'gasOut', number>;
 const BY_THE_DUTY = ['duty', 'boiloff', 'circulation'] as const;
@@ -20,13 +17,14 @@ const BY_THE_DUTY = ['duty', 'boiloff', 'circulation'] as const;
 /** Btu/h, with a likely range for it and for the rates that follow from it. */
 function chillerDuty(
   { flow, pressure, sg, gasIn, gasOut }: GasFlow,
-  { apply, likely }: ToolWork<keyof GasFlow, (typeof BY_THE_DUTY)[number]>,
+  { apply, likely, refuse }: ToolWork<keyof GasFlow, (typeof BY_THE_DUTY)[number]>,
 ): number {
   const { heatRemoved, liquid } = apply(
     soaveFlash,
     { sg, p1: pressure, t1: gasIn, through: { kind: 'chiller', t2: gasOut } },
     { p1: 'pressure', p2: 'pressure', t1: 'gasIn', t2: 'gasOut' },
   );
+  if (Number.isNaN(heatRemoved)) return refuse(NO_STATE);
   for (const key of BY_THE_DUTY) likely(key, { fit: 'chiller', at: { liquid, pressure, sg } });
   return lbmolPerHour(flow) * heatRemoved;
 }

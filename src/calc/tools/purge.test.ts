@@ -18,6 +18,13 @@ test('a dilution into a 5 psig header takes the same volume changes, of denser n
   ]);
 });
 
+test('a dilution leads with the nitrogen to order, and then the purge volume', () => {
+  // 800 × ln(100) = 3,684 ft³, and × 29.696/14.696 = 7,444 scf.
+  const { value, unit, rows, outputs } = run('purge', { volume: 800, c0: 100, cf: 1, vent: 15 });
+  expect([value, unit, rows[1].key]).toEqual([expect.closeTo(7444.5, 0), 'scf', 'purgeVolume']);
+  expect(outputs.purgeVolume).toBeCloseTo(3684.1, 1);
+});
+
 test('a pressure ratio of exactly 3 takes 21 % to 7 % in one cycle', () => {
   const cycle = (cf) => run('purge', { ...CYCLES, c0: 21, cf, charge: [3, 'bara'] }, { atmPressureKpa: 100 });
   expect(cycle(7)).toMatchObject({

@@ -44,6 +44,7 @@ export const purge = defineTool({
       rules: [{ is: 'above', other: 'atmosphere', message: 'Charge pressure must be above atmospheric.' }],
     }),
     input('vent', 'Vent pressure', 'pressure', 0, {
+      role: 'usual',
       hint: 'Atmospheric, or the pressure of the vent header.',
       rules: [
         { is: 'atLeast', other: 'atmosphere', message: 'Vent pressure cannot be below atmospheric.' },
@@ -65,11 +66,11 @@ export const purge = defineTool({
     }),
   ],
   outputs: [
-    output('purgeVolume', 'Purge volume at vent pressure', 'volume', DILUTION),
-    output('changes', 'Volume changes', 'unitless', DILUTION),
     output('cycles', 'Pressure cycles', 'unitless', { digits: 'whole', ...CYCLES }),
     output('residual', 'Left after the last cycle', 'concentration', CYCLES),
     output('nitrogen', 'Nitrogen', 'standardVolume'),
+    output('purgeVolume', 'Purge volume at vent pressure', 'volume', DILUTION),
+    output('changes', 'Volume changes', 'unitless', DILUTION),
   ],
   methods: ({ mode }) => [mode === 'cycles' ? cyclePurge : dilutionPurge],
   compute: (given, { apply }) =>

@@ -28,6 +28,7 @@ export const velocity = defineTool({
     gravityInput(0.65),
     Z_INPUT,
     input('c', 'Erosional constant C', 'unitless', 100, {
+      role: 'constant',
       hint: 'In field units: 100 for continuous service, 125 for intermittent.',
     }),
   ],

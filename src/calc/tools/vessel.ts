@@ -1,6 +1,6 @@
 import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
-import { sendTo } from '../declare/sendTo';
+import { sendCase } from '../declare/sendTo';
 import { tankGeometry, tankHeight, tankOf } from '../methods/tankGeometry';
 import { blowdown } from './blowdown';
 import { purge } from './purge';
@@ -63,7 +63,7 @@ export const vessel = defineTool({
   ],
   outputs: [
     output('liquid', 'Liquid volume', 'volume'),
-    output('total', 'Total volume', 'volume'),
+    output('total', 'Total volume', 'volume', { restsOn: ['diameter', 'length'] }),
     output('vapour', 'Vapour space', 'volume'),
     output('percentFull', 'Full, by volume', 'percent'),
     output('height', 'Liquid height', 'vesselSize', { onlyWith: ['spanLow', 'spanHigh'] }),
@@ -73,8 +73,8 @@ export const vessel = defineTool({
     isFilled('spanLow') ? [] : ['A transmitter’s percent covers its own span, not the vessel’s height.'],
   handOffs: [
     // Only the gas above the liquid blows down, while a vessel is drained before it is purged.
-    sendTo(blowdown, { system: { option: 'vessel' }, volume: { from: 'vapour' } }),
-    sendTo(purge, { volume: { from: 'total' } }),
+    sendCase(blowdown, { system: { option: 'vessel' }, volume: { from: 'vapour' } }),
+    sendCase(purge, { volume: { from: 'total' } }),
   ],
   frame: (chosen, { spanLow: low, spanHigh: high, ...sizes }) => ({
     span: tankHeight(tankOf({ ...chosen, ...sizes })) || undefined,

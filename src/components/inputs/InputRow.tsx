@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { isMinus } from '@/calc/typing/parseNumber';
+import type { Mark } from '@/domain/toolDef';
 import { GAP } from '@/theme/metrics';
 import { FieldMessage } from './FieldMessage';
 import { InputKeys } from './InputKeys';
@@ -15,8 +16,7 @@ export interface InputRowProps extends EditedEntry {
   error?: string;
   alternatives?: readonly string[];
   flagged?: boolean;
-  /** The number is a default that nobody has typed or sent. */
-  isExample?: boolean;
+  mark?: Mark;
   focus?: FieldFocus;
   /** The chip opens a list, and picking from it keeps the number as typed. */
   picksUnit?: boolean;
@@ -25,8 +25,7 @@ export interface InputRowProps extends EditedEntry {
 }
 
 export function InputRow(props: InputRowProps): ReactElement {
-  const { input, value, unit, unitLabel, alternatives, flagged, isExample, focus, picksUnit, hasDoneKey } =
-    props;
+  const { input, value, unit, unitLabel, alternatives, flagged, mark, focus, picksUnit, hasDoneKey } = props;
   const field = useRef<TextInput>(null);
   const { visit, unconverted, box, sign, nextUnit, pickUnit, pickReading } = useEntryKeys(props, field);
   // A lone minus is waiting for its digits.
@@ -48,7 +47,7 @@ export function InputRow(props: InputRowProps): ReactElement {
           error={error}
           flagged={flagged}
           hasDoneKey={hasDoneKey}
-          isExample={isExample}
+          mark={mark}
           visit={visit}
           keys={box}
           onFocus={() => focus?.focused(input.key)}

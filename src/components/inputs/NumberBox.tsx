@@ -1,7 +1,8 @@
 import type { ReactElement, RefObject } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputSelectionChangeEvent } from 'react-native';
 import type { Visit } from '@/calc/typing/visit';
-import type { InputDef } from '@/domain/toolDef';
+import type { InputDef, Mark } from '@/domain/toolDef';
+import { MARK_NAMES } from '@/format/markText';
 import { useFieldEvents, withPastedBreaks } from '@/lib/textField';
 import { GAP, NARROW_SCREEN, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -19,7 +20,7 @@ interface Props {
   error?: string;
   flagged?: boolean;
   hasDoneKey?: boolean;
-  isExample?: boolean;
+  mark?: Mark;
   visit: Visit | undefined;
   keys: BoxKeys;
   onFocus: () => void;
@@ -33,8 +34,7 @@ const LABEL_OVERLAP = 26;
 
 /** A small label over a large number. */
 export function NumberBox(props: Props): ReactElement {
-  const { input, text, unitLabel, error, flagged, hasDoneKey, isExample, visit, keys, onFocus, field } =
-    props;
+  const { input, text, unitLabel, error, flagged, hasDoneKey, mark, visit, keys, onFocus, field } = props;
   const styles = useStyles();
   const palette = usePalette();
   const scale = useTextScale();
@@ -43,7 +43,7 @@ export function NumberBox(props: Props): ReactElement {
     useWindowDimensions().width < NARROW_SCREEN && scale <= 1 && input.signed && text.length > 6;
   const isEmpty = text === '';
   const state = error ? styles.invalid : flagged ? styles.flagged : visit && styles.focused;
-  const name = [input.label, unitLabel, isExample && 'example', error, flagged && 'flagged']
+  const name = [input.label, unitLabel, mark && MARK_NAMES[mark].toLowerCase(), error, flagged && 'flagged']
     .filter(Boolean)
     .join(', ');
   const events = useFieldEvents(field, {
@@ -87,12 +87,7 @@ export function NumberBox(props: Props): ReactElement {
           placeholderTextColor={error ? palette.inkQuiet : palette.inkHint}
           cursorColor={palette.focus}
           maxFontSizeMultiplier={maxScaleOf('entry')}
-          style={[
-            styles.input,
-            isExample && styles.example,
-            isTight && styles.tight,
-            isEmpty && styles.empty,
-          ]}
+          style={[styles.input, mark && styles.example, isTight && styles.tight, isEmpty && styles.empty]}
         />
       </View>
       {input.units.length === 1 && unitLabel !== '' && (
@@ -100,7 +95,7 @@ export function NumberBox(props: Props): ReactElement {
           {unitLabel}
         </AppText>
       )}
-      {isExample && <OutlineNote text="Example" testID={`example-${input.key}`} />}
+      {mark && <OutlineNote text={MARK_NAMES[mark]} testID={`example-${input.key}`} />}
       {flagged && (
         <View style={styles.mark}>
           <Icon name="alert" tone="cautionText" size="small" />

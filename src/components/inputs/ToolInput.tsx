@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { entryOf, isExample } from '@/domain/form';
+import { entryOf, markOf } from '@/domain/form';
 import { isInputFlagged } from '@/domain/result';
 import { fieldUnitLabel } from '@/domain/units';
 import { editInputs } from '@/state/inputs';
@@ -19,7 +19,7 @@ export function ToolInput({ input, ...rest }: Props): ReactElement {
       unitLabel: fieldUnitLabel(input.dimension, unit, result.context),
       error: result.fieldErrors[input.key],
       alternatives: result.alternatives[input.key],
-      isExample: isExample(form, input),
+      mark: markOf(form, input),
       flagged: isInputFlagged(result, input.key),
     };
   });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { goToMethod } from '@/lib/navigation';
 import { useToolResult, useTool } from '@/state/toolResult';
-import { GAP } from '@/theme/metrics';
+import { GAP, TARGET } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
@@ -10,12 +10,17 @@ import { Tile } from '../Tile';
 import { Touch } from '../Touch';
 
 /** Names every method behind a result. It opens the page of a lone method, and a list of several. */
-export function MethodsRow(): ReactElement | null {
+export function MethodsRow(): ReactElement {
   const tool = useTool();
   const methods = useToolResult(({ result }) => result.methods);
   const [isListing, setIsListing] = useState(false);
   const [main, ...others] = methods;
-  if (!main) return null;
+  if (!main)
+    return (
+      <View testID="methods" style={styles.unnamed}>
+        <AppText tone="inkQuiet">The numbers pick the method, so it is named with the result.</AppText>
+      </View>
+    );
 
   const helpers =
     others.length > 0 && `with ${others.map(({ name, shortName }) => shortName ?? name).join(' · ')}`;
@@ -65,4 +70,5 @@ export function MethodsRow(): ReactElement | null {
 const styles = StyleSheet.create({
   row: { marginVertical: -GAP.hair, paddingVertical: GAP.hair },
   words: { flex: 1 },
+  unnamed: { minHeight: TARGET.least - GAP.tight, justifyContent: 'center' },
 });

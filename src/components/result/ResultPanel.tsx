@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ESTIMATE_ADVICE, ESTIMATE_ONLY } from '@/domain/disclaimer';
 import { bannersOf } from '@/format/banners';
-import { examplesLine, faultText, noteLines } from '@/format/statusText';
+import { markLines } from '@/format/markText';
+import { faultText, noteLines } from '@/format/statusText';
 import { useToolResult } from '@/state/toolResult';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -70,7 +71,7 @@ export function ResultPanel({ headline, onSummaryLayout, children }: Props): Rea
       <View style={styles.summary} onLayout={onSummaryLayout}>
         {headline}
         <FaultLine testID="result-error" type="strong" text={({ result }) => faultText(result)} />
-        <LiveLine testID="result-examples" type="label" text={({ result }) => examplesLine(result)} />
+        <LiveLine testID="result-examples" type="label" text={({ result }) => markLines(result).join('\n')} />
         <Flags />
       </View>
       {children && <RuleUnlessFlagged />}

@@ -5,6 +5,7 @@ import { FaultLine } from '@/components/result/FaultLine';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { Live, LiveLine } from '@/components/result/Live';
 import { ESTIMATE_ONLY } from '@/domain/disclaimer';
+import { marksInBrief } from '@/format/markText';
 import { printOutput } from '@/format/outputText';
 import { faultText, printTotal } from '@/format/statusText';
 import { keepUnitsWhole } from '@/format/unbroken';
@@ -14,12 +15,6 @@ import { GAP } from '@/theme/metrics';
 function secondOutput({ outputs }: FormAndResult): string | undefined {
   const second = outputs.find(({ output, hasValue }, index) => index > 0 && output.inBar && hasValue);
   return second && `${second.output.label} ${printOutput(second)}`;
-}
-
-function countExamples({ result: { examples } }: FormAndResult): string | undefined {
-  return examples.length > 0
-    ? `From ${examples.length} example value${examples.length > 1 ? 's' : ''}`
-    : undefined;
 }
 
 function faultUnlessFlagged({ result }: FormAndResult): string | null {
@@ -61,7 +56,12 @@ export function BarSummary({ isShort }: { isShort: boolean }): ReactElement {
         </AppText>
       </View>
       <LiveLine testID="bar-second" type="compactStrong" text={secondOutput} />
-      <LiveLine testID="bar-examples" type="compact" tone="inkQuiet" text={countExamples} />
+      <LiveLine
+        testID="bar-examples"
+        type="compact"
+        tone="inkQuiet"
+        text={({ result }) => marksInBrief(result)}
+      />
       <FaultLine type="compactStrong" text={faultUnlessFlagged} />
       <FirstFlag isShort={isShort} />
     </>

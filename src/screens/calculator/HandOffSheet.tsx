@@ -12,6 +12,7 @@ import { describeDeliveries } from '@/format/handOffText';
 import { faultText } from '@/format/statusText';
 import { goToTool } from '@/lib/navigation';
 import { valuesOf } from '@/state/inputs';
+import { currentSettings } from '@/state/settings';
 import { handOver } from '@/state/undoable';
 import { GAP } from '@/theme/metrics';
 
@@ -51,6 +52,7 @@ export function HandOffSheet({
   const lines = describeDeliveries(
     deliveries.filter(({ fault }) => !fault),
     valuesOf,
+    currentSettings().unitSystem,
   );
   const send = (delivery: Delivery): void => {
     const only = loneReceiver(delivery);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { ToolInput } from '@/components/inputs/ToolInput';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
-import { isAtDefault } from '@/domain/form';
+import { isAtDefault, markOf } from '@/domain/form';
 import { isInputFlagged } from '@/domain/result';
 import type { InputDef } from '@/domain/toolDef';
 import { guardTaps } from '@/lib/tapGuard';
@@ -27,7 +27,10 @@ function FoldedInputs({ inputs, focus }: GroupProps): ReactElement {
   const mustUnfold = useToolResult(({ form, result }) =>
     inputs.some(
       (input) =>
-        !isAtDefault(form, input) || input.key in result.fieldErrors || isInputFlagged(result, input.key),
+        !isAtDefault(form, input) ||
+        markOf(form, input) ||
+        input.key in result.fieldErrors ||
+        isInputFlagged(result, input.key),
     ),
   );
   // Once open it stays open, so that a field never vanishes while it is being typed in.

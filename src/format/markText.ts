@@ -1,0 +1,21 @@
+import type { ToolResult } from '@/domain/result';
+import type { Mark } from '@/domain/toolDef';
+
+export const MARK_NAMES: Record<Mark, string> = { example: 'Example', lastCase: 'Last case' };
+
+type Marked = Pick<ToolResult, 'examples' | 'lastCase'>;
+
+const listed = (lead: string, names: readonly string[]): string[] =>
+  names.length > 0 ? [`${lead}: ${names.join(', ')}`] : [];
+
+/** A sentence for each kind of mark that the fields have. */
+export function markLines({ examples, lastCase }: Marked): string[] {
+  const lines = [...listed(MARK_NAMES.lastCase, lastCase), ...listed('Still an example', examples)];
+  return lines.map((line) => `${line}.`);
+}
+
+/** The same for the result bar, which only counts the examples. */
+export function marksInBrief({ examples: { length }, lastCase }: Marked): string {
+  const counted = length > 0 ? [`${length} example value${length > 1 ? 's' : ''}`] : [];
+  return [...listed(MARK_NAMES.lastCase, lastCase), ...counted].join(' · ');
+}
