@@ -1,4 +1,4 @@
-"""Rebuilds the tables in reference/wide and reference/service."""
+"""Rebuilds heat_capacity.csv, and the tables in the folders wide, service and described."""
 
 import argparse
 import contextlib
@@ -6,10 +6,11 @@ import csv
 from collections.abc import Callable
 from functools import partial
 from pathlib import Path
-from random import Random
 from typing import NamedTuple
 
-from cases import Row, blowdowns, chilling, expansion, hydrates, z
+from cases import Row, blowdowns, chilling, expansion, heat_capacity, hydrates, water, z
+from cases.described import DESCRIBED
+from cases.gases import SWEET, Family
 from draws import Draws
 
 REFERENCE = Path(__file__).resolve().parent.parent
@@ -25,24 +26,43 @@ def alike(case: Callable[[Draws], Row], draw: Draws) -> Callable[[int], Row]:
     return lambda _: case(draw)
 
 
+def of(gases: Family, case: Callable[[Family, Draws], Row], draw: Draws) -> Callable[[int], Row]:
+    return lambda _: case(gases, draw)
+
+
 # Each table has its own seed, so that it can be rebuilt alone.
 TABLES = {
-    "wide/blowdown": Table(1000, alike(blowdowns.blowdown, Draws(1, 876))),
-    "wide/chiller": Table(1000, alike(chilling.chiller, Draws(1, 739))),
-    "wide/expander": Table(1500, alike(expansion.expander, Draws(1, 855))),
+    "heat_capacity": Table(24, heat_capacity.over_r),
+    "wide/blowdown": Table(1000, of(SWEET, blowdowns.blowdown, Draws(1, 876))),
+    "wide/chiller": Table(1000, of(SWEET, chilling.chiller, Draws(1, 739))),
+    "wide/expander": Table(1500, of(SWEET, expansion.expander, Draws(1, 855))),
     "wide/hydrate": Table(2500, alike(hydrates.hydrate, Draws(1, 1379))),
-    "wide/letdown": Table(2000, alike(expansion.letdown, Draws(1, 765))),
+    "wide/letdown": Table(2000, of(SWEET, expansion.letdown, Draws(1, 765))),
     "wide/pipeline": Table(600, partial(blowdowns.sales_pipeline, Draws(1))),
     "wide/z_analysis": Table(2000, alike(z.z_analysis, Draws(1, 1085))),
     "wide/z_blends": Table(2500, partial(z.z_blends, Draws(1, 849))),
-    "wide/z_gravity": Table(2000, alike(z.z_gravity, Draws(1, 991))),
-    "service/any_pipeline": Table(1500, alike(blowdowns.any_pipeline, Draws(1, 1277))),
-    "service/choke": Table(1500, alike(expansion.choke, Draws(1, 522))),
-    "service/edge_blowdown": Table(600, alike(blowdowns.edge_blowdown, Draws(1, 1376))),
+    "wide/z_gravity": Table(2000, of(SWEET, z.z_gravity, Draws(1, 991))),
+    "service/any_pipeline": Table(1500, of(SWEET, blowdowns.any_pipeline, Draws(1, 1277))),
+    "service/choke": Table(1500, of(SWEET, expansion.choke, Draws(1, 522))),
+    "service/edge_blowdown": Table(600, of(SWEET, blowdowns.edge_blowdown, Draws(1, 1376))),
     "service/hydrate": Table(1500, alike(hydrates.any_hydrate, Draws(1, 1379))),
-    "service/jt_skid": Table(1500, alike(expansion.jt_skid, Draws(1, 744))),
-    "service/rich_chiller": Table(1500, alike(chilling.rich_chiller, Draws(1, 1256))),
-    "service/sour_hydrate": Table(400, partial(hydrates.sour_hydrate, Random("1/sour_hydrate"))),
+    "service/jt_skid": Table(1500, of(SWEET, expansion.jt_skid, Draws(1, 744))),
+    "service/rich_chiller": Table(1500, of(SWEET, chilling.rich_chiller, Draws(1, 1256))),
+    "described/blowdown": Table(1000, of(DESCRIBED, blowdowns.blowdown, Draws(2, 1))),
+    "described/edge_blowdown": Table(600, of(DESCRIBED, blowdowns.edge_blowdown, Draws(2, 2))),
+    "described/pipeline": Table(1500, of(DESCRIBED, blowdowns.any_pipeline, Draws(2, 3))),
+    "described/chiller": Table(1000, of(DESCRIBED, chilling.chiller, Draws(2, 4))),
+    "described/rich_chiller": Table(2000, of(DESCRIBED, chilling.rich_chiller, Draws(2, 5))),
+    "described/expander": Table(2000, of(DESCRIBED, expansion.expander, Draws(2, 6))),
+    "described/letdown": Table(2500, of(DESCRIBED, expansion.letdown, Draws(2, 7))),
+    "described/choke": Table(2500, of(DESCRIBED, expansion.choke, Draws(2, 8))),
+    "described/jt_skid": Table(2000, of(DESCRIBED, expansion.jt_skid, Draws(2, 9))),
+    "described/z": Table(3000, of(DESCRIBED, z.z_gravity, Draws(2, 10))),
+    "described/hydrate": Table(2500, alike(partial(hydrates.described_hydrate, is_sour=False), Draws(2, 11))),
+    "described/sour_hydrate": Table(
+        1500, alike(partial(hydrates.described_hydrate, is_sour=True), Draws(2, 12))
+    ),
+    "described/water": Table(1000, alike(water.acid_gas_water, Draws(2, 13))),
 }
 
 

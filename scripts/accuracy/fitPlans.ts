@@ -7,7 +7,22 @@ const VESSEL = {
   allowance: 0.002,
 };
 
-/** Pressures are in psia, a drop in °F, and liquid in mol% at the outlet. A fall is target ÷ start pressure. */
+const LETDOWN_KNOTS = { drop: [0, 20, 45, 80, 130], liquid: [0, 1, 5, 25], p1: [800, 1500, 3000, 5000] };
+const CHILLER_KNOTS = { liquid: [0, 2, 8, 30], pressure: [200, 700, 1200], sg: [0.57, 0.65, 0.85] };
+
+const EXPANDER = {
+  knots: { drop: [20, 60, 110], liquid: [0, 5, 25], sg: [0.58, 0.66, 0.85] },
+  tail: 0.01,
+  allowance: 0.8,
+};
+
+const PIPELINE = {
+  knots: { frictionNumber: [0, 0.3, 1.5, 10, 100], fall: [0.02, 0.15, 0.5, 0.9], z: [0.75, 1] },
+  tail: 0.005,
+  allowance: 0.012,
+};
+
+/** A gravity is that of the hydrocarbons. Pressures are in psia, a drop in °F, and liquid in mol% at the outlet. A fall is target ÷ start pressure. */
 export const FIT_PLANS: { [Id in FitId]: FitPlan<AxisOf<Id>> } = {
   // The allowance also covers the model's own 0.6 °F from measurements.
   hydrate: {
@@ -15,31 +30,36 @@ export const FIT_PLANS: { [Id in FitId]: FitPlan<AxisOf<Id>> } = {
     tail: 0.01,
     allowance: 0.6,
   },
-  letdown: {
-    knots: { drop: [0, 20, 45, 80, 130], liquid: [0, 1, 5, 25], p1: [800, 1500, 3000, 5000] },
-    tail: 0.005,
-    allowance: 0.7,
-    lowGuard: 1,
-  },
-  expander: {
-    knots: { drop: [20, 60, 110], liquid: [0, 5, 25], sg: [0.58, 0.66, 0.85] },
-    tail: 0.01,
-    allowance: 0.8,
-  },
+  letdown: { knots: LETDOWN_KNOTS, tail: 0.005, allowance: 0.7, lowGuard: 1 },
+  expander: EXPANDER,
   blowdownIsothermal: VESSEL,
   blowdownAdiabatic: VESSEL,
-  pipeline: {
-    knots: { frictionNumber: [0, 0.3, 1.5, 10, 100], fall: [0.02, 0.15, 0.5, 0.9], z: [0.75, 1] },
-    tail: 0.005,
-    allowance: 0.012,
-  },
-  chiller: {
-    knots: { liquid: [0, 2, 8, 30], pressure: [200, 700, 1200], sg: [0.57, 0.65, 0.85] },
-    tail: 0.01,
-    allowance: 0.018,
-  },
+  pipeline: PIPELINE,
+  chiller: { knots: CHILLER_KNOTS, tail: 0.01, allowance: 0.018 },
   zGravity: {
     knots: { z: [0.6, 0.75, 0.87, 0.95, 1], sg: [0.56, 0.6, 0.66, 0.8] },
+    tail: 0.005,
+    allowance: 0.002,
+  },
+  // Sweet and sour gases share it, so it is no narrower where the reference is weaker.
+  hydrateDescribed: {
+    knots: { sg: [0.555, 0.565, 0.58, 0.6, 0.63, 0.68, 0.85], pressure: [60, 300, 1300, 5000] },
+    tail: 0.01,
+    allowance: 1.2,
+  },
+  letdownDescribed: {
+    knots: { ...LETDOWN_KNOTS, acidGas: [0, 25] },
+    tail: 0.005,
+    allowance: 0.1,
+    lowGuard: 0.6,
+  },
+  expanderDescribed: { ...EXPANDER, allowance: 1.2 },
+  chillerDescribed: { knots: { ...CHILLER_KNOTS, acidGas: [0, 25] }, tail: 0.015, allowance: 0.002 },
+  blowdownIsothermalDescribed: { ...VESSEL, tail: 0.02, allowance: 0 },
+  blowdownAdiabaticDescribed: { ...VESSEL, tail: 0.02, allowance: 0 },
+  pipelineDescribed: { ...PIPELINE, allowance: 0.004 },
+  zGravityDescribed: {
+    knots: { z: [0.6, 0.75, 0.87, 0.95, 1], sg: [0.56, 0.62, 0.8], acidGas: [0, 20] },
     tail: 0.005,
     allowance: 0.002,
   },

@@ -4,8 +4,9 @@ import { parseArgs } from 'node:util';
 import mapValues from 'lodash/mapValues';
 import { format, resolveConfig } from 'prettier';
 import { findStudy, type FitId, type StudyId } from '@/domain/studies';
-import { ESTIMATES } from './comparisons';
+import { ESTIMATES, type Estimate } from './comparisons';
 import { coverageOf, holdingOf, holdsTooFew } from './coverage';
+import { DESCRIBED } from './describedGases';
 import { fitAndJudge } from './fit';
 import { FIT_PLANS } from './fitPlans';
 import { coverageTable, figuresTable, jobsTable } from './markdown';
@@ -29,12 +30,13 @@ async function main(): Promise<void> {
     fitAndJudge(trials[id as FitId].points, plan, findStudy(id as FitId).measure === 'percent'),
   );
   const verdicts = new Map(Object.values(fitted).flatMap((each) => each.verdicts));
-  const coverage = Object.values(ESTIMATES).flatMap((estimate) => coverageOf(estimate, verdicts));
+  const estimates: Estimate[] = [...Object.values(ESTIMATES), ...Object.values(DESCRIBED)];
+  const coverage = estimates.flatMap((estimate) => coverageOf(estimate, verdicts));
   const jobs = jobShares();
   const faults = [
     ...coverage.flatMap(({ table, faults }) => faults.map((fault) => `${table}: ${fault}.`)),
-    ...Object.entries(ESTIMATES).flatMap(([name, estimate]) =>
-      overreaches(estimate).map((fault) => `${name}: ${fault}.`),
+    ...estimates.flatMap((estimate) =>
+      overreaches(estimate).map((fault) => `${Object.keys(estimate.tables)[0]}: ${fault}.`),
     ),
     ...jobs
       .filter(({ percent }) => percent < LEAST_JOB_PERCENT)

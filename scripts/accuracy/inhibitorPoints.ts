@@ -1,3 +1,4 @@
+import type { Amounts } from '@/calc/gas/description';
 import { bukacek } from '@/calc/methods/bukacek';
 import { moshfeghian } from '@/calc/methods/moshfeghian';
 import type { ToolResult } from '@/domain/result';
@@ -39,16 +40,26 @@ export function deepMethanolPoints(rows: Row[]): Point[] {
     .map((row) => inhibitorPoint(row, 'strength'));
 }
 
-export function waterPoint(row: Row): Point {
+function saturatedPoint(row: Row, amounts: Partial<Amounts>): Point {
   const [pressure, temperature] = [row.number('p_psia'), row.number('t_f')];
-  const { out } = runMethod(bukacek, {
+  // The gravity has no part in Bukacek's equation.
+  const state = {
+    ...amounts,
+    sg: 0.8,
     inletPressure: pressure,
     inletTemp: temperature,
     pressure,
     temperature,
-  });
-  return { isFlagged: false, estimate: out.held, reference: row.number('water_lb_mmscf') };
+  };
+  const { out, outside } = runMethod(bukacek, state);
+  const isFlagged = outside.some(({ range }) => range.kind === 'checked');
+  return { isFlagged, estimate: out.held, reference: row.number('water_lb_mmscf') };
 }
+
+export const waterPoint = (row: Row): Point => saturatedPoint(row, {});
+
+export const acidWaterPoint = (row: Row): Point =>
+  saturatedPoint(row, { co2: row.number('co2_pct'), h2s: row.number('h2s_pct') });
 
 export function vapourLossPoint(row: Row): Point {
   const { out, outside } = runMethod(moshfeghian, {

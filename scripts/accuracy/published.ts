@@ -29,6 +29,11 @@ function scored(subject: string, measure: Scored['measure'], points: Point[]): S
 
 const hydrates = (name: string): Point[] =>
   readTable(name, folder).map((row) => pointOf(ESTIMATES.hydrate, row));
+/** The analysis is written as "C1=93.2 N2=0.43". The app is given only its N2 and CO2. */
+const described = readTable('hydrate_measured', folder).map((row) => {
+  const shareOf = (id: string): string => new RegExp(`${id}=([\\d.]+)`).exec(row.text('mol_pct'))?.[1] ?? '0';
+  return pointOf(ESTIMATES.hydrate, row, { n2: shareOf('N2'), co2: shareOf('CO2') });
+});
 const inhibitors = readTable('inhibitor_measured', folder);
 const blowdown = readTable('blowdown_measured', folder).map((row) => pointOf(BLOWDOWN, row));
 
@@ -46,6 +51,7 @@ console.log(
   figuresTable([
     scored('Hydrate, chart readings', 'difference', hydrates('hydrate_chart')),
     scored('Hydrate, measured', 'difference', hydrates('hydrate_measured')),
+    scored('The same by Munck, given N2 and CO2', 'difference', described),
     scored('Methanol by Hammerschmidt, measured', 'difference', hammerschmidtPoints(inhibitors, 'methanol')),
     scored('Methanol by Nielsen–Bucklin, measured', 'difference', deepMethanolPoints(inhibitors)),
     scored('Glycol, measured', 'difference', hammerschmidtPoints(inhibitors, 'EG')),

@@ -37,6 +37,19 @@ export const SHIFT_JOBS: readonly Job[] = [
   ['Line fill', 'linefill', { pressure: [0, 1200], temperature: [40, 140], sg: [0.58, 0.75] }],
 ];
 
+/** The same job on a sour gas with the same hydrocarbons. */
+export function onSourGas([name, tool, spans, fixed]: Job): Job {
+  const [low, high] = spans.sg;
+  // 5 % N2, 4 % CO2 and 3 % H2S add this to 88 % of the hydrocarbons' gravity.
+  const gravityOf = (hydrocarbons: number): number => 0.88 * hydrocarbons + 0.1444;
+  return [
+    name,
+    tool,
+    { ...spans, sg: [gravityOf(low), gravityOf(high)] },
+    { ...fixed, n2: 5, co2: 4, h2s: 3 },
+  ];
+}
+
 export function casesOf([, , spans, fixed]: Job, count: number): Fields[] {
   const drawn = fc.record(mapValues(spans, ([low, high]) => between(low, high)));
   return fc.sample(drawn, { seed: 1, numRuns: count }).map((fields) => ({ ...fixed, ...fields }));

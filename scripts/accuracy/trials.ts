@@ -1,7 +1,9 @@
 import { jouleThomson } from '@/calc/methods/jouleThomson';
 import type { FitId, StudyId } from '@/domain/studies';
 import { readTable } from '../../reference/table';
+import { DESCRIBED } from './describedGases';
 import {
+  acidWaterPoint,
   deepMethanolPoints,
   dosePoint,
   hammerschmidtPoints,
@@ -25,6 +27,8 @@ const PROPANE: Comparison = {
   reference: 'ref_circulation_lb_h',
   columns: { evaporator: 't_evap_F', liquid: 't_liquid_F' },
 };
+
+const ADIABATIC = { fixed: { mode: 'adiabatic' } };
 
 const pointsOf = (estimate: Estimate): Point[] => Object.values(pointsByTable(estimate)).flat();
 
@@ -63,7 +67,7 @@ export function runTrials(): Record<StudyId, Trial> {
     expanderFormula: { points: variedPoints(ESTIMATES.expander, { output: 't2' }) },
     expanderFlash: { points: variedPoints(ESTIMATES.expander, { output: 'realT2' }) },
     blowdownIsothermal: { points: pointsOf(ESTIMATES.blowdown) },
-    blowdownAdiabatic: { points: variedPoints(ESTIMATES.blowdown, { fixed: { mode: 'adiabatic' } }) },
+    blowdownAdiabatic: { points: variedPoints(ESTIMATES.blowdown, ADIABATIC) },
     pipeline: { points: pointsOf(ESTIMATES.pipeline) },
     propane: {
       points: readTable('propane').map((row) =>
@@ -75,5 +79,14 @@ export function runTrials(): Record<StudyId, Trial> {
     zKareem: placedIn('zKareem', analyses),
     zVirial: placedIn('zVirial', analyses),
     zGravity: { points: pointsOf(ESTIMATES.zGravity) },
+    acidWater: { points: readTable('described/water').map(acidWaterPoint), band: [-20, Infinity] },
+    hydrateDescribed: { points: pointsOf(DESCRIBED.hydrate) },
+    letdownDescribed: { points: pointsOf(DESCRIBED.letdown) },
+    expanderDescribed: { points: pointsOf(DESCRIBED.expander) },
+    chillerDescribed: { points: pointsOf(DESCRIBED.chiller) },
+    blowdownIsothermalDescribed: { points: pointsOf(DESCRIBED.blowdown) },
+    blowdownAdiabaticDescribed: { points: variedPoints(DESCRIBED.blowdown, ADIABATIC) },
+    pipelineDescribed: { points: pointsOf(DESCRIBED.pipeline) },
+    zGravityDescribed: { points: pointsOf(DESCRIBED.zGravity) },
   };
 }

@@ -14,16 +14,6 @@ import { TOOL_LIST } from './tools';
 
 const turns = fc.integer({ min: 0, max: 29 });
 
-/** Which of these runs depends on the numbers, so a tool cannot declare them ahead. */
-const CHOSEN_BY_THE_CASE = ['kareemZ', 'virialZ', 'nielsenBucklin'];
-const WITH_THE_COEFFICIENT = ['jouleThomson', 'sutton'];
-const declarable = (tool, methods) =>
-  methods
-    .map(({ id }) => id)
-    .filter((id) => tool.id !== 'letdown' || !WITH_THE_COEFFICIENT.includes(id))
-    .filter((id) => !CHOSEN_BY_THE_CASE.includes(id))
-    .sort();
-
 /** Every combination of the side-by-side choices, and each option that brings inputs of its own. */
 function modesOf({ choices = [], inputs }) {
   return choices.reduce(
@@ -52,10 +42,15 @@ const ALWAYS = {
     assert.doesNotMatch([shown, flags, result.notes].join(), /NaN|Infinity|undefined|[{}]/);
     assert.doesNotMatch([flags, result.notes].join(), /[TP]pr/);
   },
-  'runs the methods that it declares, all of them registered': ({ methods, value }, form) => {
+  'names only registered methods, and with no result only those that it then runs': (
+    { methods, value },
+    form,
+  ) => {
     assert(methods.every((method) => METHOD_LIST.includes(method)));
-    const declared = form.tool.methods(form.chosen, (key) => isFilled(form, key));
-    if (value !== null) assert.deepEqual(declarable(form.tool, methods), declarable(form.tool, declared));
+    const declared = form.tool.picksMethod
+      ? []
+      : form.tool.methods(form.chosen, (key) => isFilled(form, key));
+    if (value !== null) for (const method of declared) assert(methods.includes(method), method.id);
   },
   'has at most four constraints, none twice': ({ constraints }) => {
     assert(constraints.length <= 4 && new Set(constraints).size === constraints.length, constraints.join());

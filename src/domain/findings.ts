@@ -58,6 +58,7 @@ export interface Assessment extends Pick<
   | 'rows'
   | 'likely'
   | 'nearestLikely'
+  | 'isForSweetGas'
   | 'marks'
   | 'methods'
   | 'constraints'

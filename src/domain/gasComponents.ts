@@ -46,3 +46,9 @@ export const MINOR_COMPONENTS = [
   { id: 'H2', name: 'Hydrogen (H2)', molarMass: 2.0159, tcR: 59.66, pcPsia: 188, omega: -0.219 },
   { id: 'O2', name: 'Oxygen (O2)', molarMass: 31.9988, tcR: 278.28, pcPsia: 731.9, omega: 0.0222 },
 ] as const satisfies readonly GasComponent[];
+
+export type ComponentId = (typeof GAS_COMPONENTS)[number]['id'];
+
+const BY_ID = Object.fromEntries(GAS_COMPONENTS.map((component) => [component.id, component]));
+
+export const componentOf = (id: ComponentId): GasComponent => BY_ID[id] as GasComponent;

@@ -24,6 +24,8 @@ export interface RangeLimits<Key extends string = string, Switch extends string 
   above?: string;
   /** Opens the flag's sentence, in place of "<label> is". */
   lead?: string;
+  /** Stands in for that whole sentence, where its figures would mislead. */
+  finding?: string;
   /** The range applies only while all of these hold. */
   when?: readonly RangeCondition<Key>[];
   /** The range applies only while this argument or result is true. */

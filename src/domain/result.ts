@@ -42,6 +42,8 @@ export interface ToolResult {
   likely: Record<string, Interval>;
   /** The same, with the nearest range that was measured wherever a range flag leaves none to show. */
   nearestLikely: Record<string, Interval>;
+  /** The likely ranges hold only for a typical sweet gas, since the gas is not described. */
+  isForSweetGas: boolean;
   /** What the fields that still hold an example are called. */
   examples: string[];
   /** The same, for those left from the last case. */

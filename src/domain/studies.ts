@@ -61,7 +61,7 @@ const expanderStudy = {
   measure: 'difference',
 } as const;
 
-const STUDIES = {
+const PLAIN = {
   hydrate: {
     subject: 'Hydrate temperature',
     against: 'NeqSim 3.24 (SRK-CPA), a full hydrate model',
@@ -100,7 +100,28 @@ const STUDIES = {
   zKareem: zStudy('Z from an analysis, by Kareem'),
   zVirial: zStudy('Z from an analysis, by the virial equation'),
   zGravity: zStudy('Z of sweet gas from its gravity'),
+  acidWater: { subject: 'Water in saturated gas with CO2 and H2S', against: NEQSIM, measure: 'percent' },
 } satisfies Record<string, Study>;
+
+const described = (study: Study, subject: string): Study => ({
+  ...study,
+  subject: `${subject}, with N2, CO2 and H2S`,
+});
+
+const STUDIES = {
+  ...PLAIN,
+  hydrateDescribed: {
+    ...described(PLAIN.hydrate, 'Hydrate temperature'),
+    against: 'NeqSim 3.24 (SRK-CPA), with its PVTsim-type hydrate model for sour gas',
+  },
+  letdownDescribed: described(PLAIN.letdown, 'Letdown outlet'),
+  expanderDescribed: described(PLAIN.expander, 'Expander outlet'),
+  chillerDescribed: described(PLAIN.chiller, 'Chiller duty'),
+  blowdownIsothermalDescribed: described(PLAIN.blowdownIsothermal, 'Isothermal blowdown time'),
+  blowdownAdiabaticDescribed: described(PLAIN.blowdownAdiabatic, 'Adiabatic blowdown time'),
+  pipelineDescribed: described(PLAIN.pipeline, 'Pipeline blowdown time'),
+  zGravityDescribed: described(PLAIN.zGravity, 'Z from gravity'),
+};
 
 export type StudyId = keyof typeof STUDIES;
 
@@ -112,6 +133,11 @@ export function findStudy(id: StudyId): Study & StudyFigures {
 export type FitId = keyof typeof fits;
 
 export const LIKELY_FITS: Record<FitId, LikelyFit> = fits;
+
+/** A fit for gases known by their gravity alone. Each has a twin for described gases. */
+export type GravityFit = { [Id in FitId]: `${Id}Described` extends FitId ? Id : never }[FitId];
+
+export const hasDescribedTwin = (fit: FitId): boolean => `${fit}Described` in fits;
 
 /** The quantities by which a fit places a case. */
 export type AxisOf<Id extends FitId> = keyof (typeof fits)[Id]['knots'];

@@ -1,7 +1,7 @@
 import type { IconName } from './icons';
 import type { Interval, WithError } from './likelyFit';
 import type { Quantity } from './measures';
-import type { Method, MethodDef, MethodWork } from './methodDef';
+import type { MethodDef, MethodWork } from './methodDef';
 import type { Placing } from './studies';
 import type { UnitContext } from './units';
 
@@ -61,6 +61,8 @@ export interface InputField<Key extends string = string> extends Quantity<Key> {
   signed?: boolean;
   /** Sits under "More inputs". */
   folded?: boolean;
+  /** Sits in the fold under the gravity. */
+  inGasFold?: boolean;
   /** One of a set of percentages that must total 100. */
   share?: boolean;
 }
@@ -103,6 +105,8 @@ export interface OutputDef<Input extends string = string, Options = Chosen> exte
   onlyWith?: readonly Input[];
   /** Its row shows only while these are empty. */
   onlyWithout?: readonly Input[];
+  /** It has no row. A limit or a hand-off uses it. */
+  unlisted?: boolean;
   /** Its row shows only while it is more than zero. */
   hiddenAtZero?: boolean;
   /** An estimate has three significant figures. An exact value has six, or these decimals in each unit. */
@@ -170,12 +174,8 @@ export interface ToolWork<
   Input extends string = string,
   Output extends string = string,
 > extends MethodWork<Input> {
-  /** Runs a method whose ranges qualify one output alone, and not the whole result. */
-  applyFor: <Args, Out, Checked extends string>(
-    output: Output,
-    method: Method<Args, Out, Checked>,
-    args: NoInfer<Args>,
-  ) => Out;
+  /** Work on one output, whose methods' ranges qualify it alone. It can neither lead nor refuse the whole result. */
+  aside: (output: Output) => ToolWork<Input, Output>;
   /** Gives an output a likely range. `withError` is for one that does not simply carry the table's own error. */
   likely: (output: Output, placing: Placing, withError?: WithError) => void;
   /** Makes a method that ran the main one, and its output the headline, in place of the tool's first. */

@@ -5,7 +5,7 @@ import { fieldUnitLabel } from '@/domain/units';
 import { printShown, showIn } from './display';
 import { markLines } from './markText';
 import { TYPED_FIGURES, withPlainMinus } from './number';
-import { describeOutputs, printOutput } from './outputText';
+import { describeOutputs, likelyLine, printOutput } from './outputText';
 import { atmosphereLine, baseLines, faultText, typedUnits } from './statusText';
 
 function inputLines(form: ToolForm, result: ToolResult): string[] {
@@ -34,7 +34,7 @@ function section(title: string, lines: readonly string[]): string[] {
 export function logText(form: ToolForm, result: ToolResult): string {
   const outputs = describeOutputs(form, result);
   const outputLines = outputs.map(
-    (output) => `${output.label}: ${printOutput(output)}${output.likely ? `. ${output.likely}` : ''}`,
+    (output) => `${output.label}: ${printOutput(output)}${output.likely ? `. ${likelyLine(output)}` : ''}`,
   );
   const fault = faultText(result);
   const lines = [

@@ -15,6 +15,8 @@ export interface OutputText {
   text: string;
   hasValue: boolean;
   likely: string | undefined;
+  /** The first likely range says which gases it holds for. */
+  likelyScope?: string;
   unit: string;
   unitLabel: string;
   flagged: boolean;
@@ -28,6 +30,7 @@ function digitsOf(value: number, { digits }: OutputDef, unit: string): string {
 }
 
 export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[] {
+  const firstEstimate = result.rows.find(({ key }) => key in result.likely);
   return result.rows.map((output) => {
     const { key, label, dimension } = output;
     const value = result.outputs[key] ?? null;
@@ -43,6 +46,7 @@ export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[
       text: value === null ? NO_VALUE : digitsOf(shown(value), output, unit),
       hasValue: value !== null,
       likely: range && printLikely({ low: shown(range.low), high: shown(range.high) }, unitLabel),
+      likelyScope: result.isForSweetGas && output === firstEstimate ? ' for a typical sweet gas' : undefined,
       unit,
       unitLabel,
       flagged: result.flags.some(({ quantityKey }) => quantityKey === key),
@@ -52,4 +56,8 @@ export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[
 
 export function printOutput({ text, hasValue, unitLabel }: OutputText): string {
   return hasValue ? withUnit(text, unitLabel) : text;
+}
+
+export function likelyLine({ likely, likelyScope = '' }: OutputText): string | undefined {
+  return likely && likely + likelyScope;
 }

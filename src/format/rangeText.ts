@@ -26,7 +26,7 @@ export function rangeFlag(found: RangeFinding, inputs: Assessment['inputs'], dis
   const reach = `${range.kind} ${side === 'below' ? 'down to' : 'up to'} ${limitText}`;
   const known = range.when?.filter(({ plain }) => !plain) ?? [];
   const scope = range.plain ? ` for ${range.plain.holdsFor}` : conditionText(known, display);
-  const finding = `${range.lead ?? `${shown.label} is`} ${valueText}; ${reach}${scope}.`;
+  const finding = range.finding ?? `${range.lead ?? `${shown.label} is`} ${valueText}; ${reach}${scope}.`;
   const meaning = inUserUnits(range[side] ?? '', display);
   return {
     key: [method.id, range.key, range.kind, ...(range.when ?? []).map(({ key }) => key)].join('.'),

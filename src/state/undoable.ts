@@ -1,5 +1,6 @@
 /** The changes to a tool's inputs that offer Undo. */
 import isEqual from 'fast-deep-equal';
+import { scaledAnalysis } from '@/calc';
 import { receive, type Delivery } from '@/domain/delivery';
 import { applyEdits, keptOnReset } from '@/domain/edits';
 import { buildForm } from '@/domain/form';
@@ -8,6 +9,7 @@ import { guardTaps } from '@/lib/tapGuard';
 import { replaceInputs, valuesOf } from './inputs';
 import { currentSettings } from './settings';
 import { offerUndo, useToastStore } from './toast';
+import { currentResult } from './toolResult';
 
 /** Changes these tools at once, and offers Undo on one tool's screen. */
 function changeWithUndo(
@@ -45,6 +47,14 @@ export function clearAnalysis(tool: ToolDef): void {
   changeWithUndo('Analysis cleared', tool, [tool], () =>
     applyEdits(tool, valuesOf(tool), emptied, currentSettings().unitSystem),
   );
+}
+
+export function scaleAnalysis(tool: ToolDef): void {
+  const { form, result } = currentResult(tool);
+  changeWithUndo('Analysis scaled to 100 %', tool, [tool], () => ({
+    ...form.values,
+    ...scaledAnalysis(form, result),
+  }));
 }
 
 /** The receivers' rows must have been read. A lone receiver opens next, so its screen has the Undo. */

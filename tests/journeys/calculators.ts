@@ -73,7 +73,7 @@ export const calculators: Journeys = {
       /Method: Soave–Redlich–Kwong flash; Katz/,
       /Below your MDMT\./,
       /Outside checked range\./,
-      /Takes a typical analysis/,
+      /Assumes sweet natural gas/,
       /Estimate only\. Check against your facility’s approved methods\.$/,
     ]) {
       assert.match(copied, line);

@@ -4,6 +4,7 @@ import { disclaimer } from './disclaimer';
 import { entries } from './entries';
 import { handOffs } from './handOffs';
 import type { Journeys } from './operator';
+import { ownGas } from './ownGas';
 import { referenceTools } from './referenceTools';
 import { resultCard } from './resultCard';
 import { searching } from './searching';
@@ -17,6 +18,7 @@ export const JOURNEYS: Journeys = {
   ...resultCard,
   ...handOffs,
   ...secondCases,
+  ...ownGas,
   ...referenceTools,
   ...searching,
 };

@@ -77,7 +77,7 @@ export const referenceTools: Journeys = {
     await app.reads('result-unit', /^min/);
     await type(app, { volume: '30' });
     await app.reads('result-unit', /^s/);
-    await app.reads('result-likely', / s$/);
+    await app.reads('result-likely', / s for/);
     await app.tapId('result-unit');
     await app.reads('result-unit', /^h/);
     await app.tapId('result-unit');

@@ -30,9 +30,9 @@ export const resultCard: Journeys = {
     await app.launch('/tool/letdown');
     await type(app, { p1: '800', t1: '60', p2: '400', sg: '0.65' });
     // The estimate is 31.3 °F, or −0.4 °C.
-    await app.reads('result-likely', /^Likely 2\d to (3[2-9]|40)\s°F$/);
+    await app.reads('result-likely', /^Likely 2\d to (3[2-9]|40)\s°F for a typical sweet gas$/);
     await app.tapId('result-unit');
-    await app.reads('result-likely', /^Likely −\d\.\d to \d\.\d\s°C$/);
+    await app.reads('result-likely', /^Likely −\d\.\d to \d\.\d\s°C for/);
     await app.tap('Copy result');
     assert.match(await app.clipboard(), /Outlet temperature: -0\.\d+ °C\. Likely -\d\.\d to \d\.\d °C/);
     await type(app, { p1: '7000' });
@@ -50,7 +50,7 @@ export const resultCard: Journeys = {
   'Line fill’s exact volume has no range, and its standard volume has': async (app) => {
     await app.launch('/tool/linefill');
     await app.reads('result-panel', /88\.4(?!.*Likely.*Standard volume).*Standard volume.*Likely/);
-    await app.reads('result-likely', /^Likely 3,\d\d0 to 3,\d\d0\sscf$/);
+    await app.reads('result-likely', /^Likely 3,\d\d0 to 3,\d\d0\sscf for a typical sweet gas$/);
     await type(app, { z: '0.92' });
     await app.lacks('result-likely');
   },

@@ -73,6 +73,7 @@ test.each(['vessel', 'methanol', 'gas'])(
       await phone.tap('Mixture');
     }
     await phone.tap('More inputs');
+    if (toolId === 'methanol') await phone.tapId('fold-gas');
     const drawn = screen.getAllByTestId(/^input-/).map(({ props }) => props.testID.replace('input-', ''));
     expect(fieldOrder(TOOLS[toolId].inputs).filter((key) => key !== 'water')).toEqual(drawn);
   },

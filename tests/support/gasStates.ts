@@ -43,3 +43,31 @@ export function typedZCases(pressure: string, temperature: string): RangeCase[] 
     ['checked richTpr from 1.25', (tpr: number) => state(0.7, 0.8, 1000, tpr)],
   ];
 }
+
+/** The gravity of a gas with these mol%, whose hydrocarbons have this gravity. */
+export function gravityWith(
+  hydrocarbons: number,
+  { n2 = 0, co2 = 0, h2s = 0 }: Record<string, number>,
+): number {
+  return (
+    hydrocarbons * (1 - (n2 + co2 + h2s) / 100) + (28.0135 * n2 + 44.0098 * co2 + 34.0809 * h2s) / 2896.55
+  );
+}
+
+const gasWith = (amounts: Record<string, number>, hydrocarbons: number = 0.65): object => ({
+  n2: 0,
+  co2: 0,
+  ...amounts,
+  sg: gravityWith(hydrocarbons, amounts),
+});
+
+export const NOT_DESCRIBED = { n2: null, co2: null, h2s: null };
+
+export const DESCRIBED_CASES: RangeCase[] = [
+  ['checked sg from 0.55 to 0.85 if isDescribed', (sg: number) => gasWith({ n2: 9 }, sg)],
+  ['checked n2 to 30 if isDescribed', (n2: number) => gasWith({ n2 })],
+  ['checked co2 to 25 if isDescribed', (co2: number) => gasWith({ co2 })],
+  ['checked h2s to 15 if isDescribed', (h2s: number) => gasWith({ h2s })],
+  ['checked together to 40 if isDescribed', (all: number) => gasWith({ n2: all - 20, co2: 20 })],
+  ['checked h2sAlone to 0.5 if isDescribed', (h2s: number) => ({ n2: 1, co2: null, h2s })],
+];

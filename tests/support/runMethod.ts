@@ -1,6 +1,6 @@
 import { blankWorksheet, workOn } from '@/calc/engine/worksheet';
 import type { RangeFinding } from '@/domain/findings';
-import type { Method } from '@/domain/methodDef';
+import type { Blame, Method } from '@/domain/methodDef';
 
 /** One method on its own: what it returns, and the values outside its ranges. */
 export function runMethod<Args, Out, Checked extends string>(
@@ -8,6 +8,6 @@ export function runMethod<Args, Out, Checked extends string>(
   args: Args,
 ): { out: Out; outside: RangeFinding[]; refusal: string | undefined } {
   const sheet = blankWorksheet();
-  const out = workOn(sheet, () => false).applyFor('', method, args);
+  const out = workOn(sheet, () => false).apply(method, args, {} as Blame<Checked, string>);
   return { out, outside: sheet.outside, refusal: sheet.refusal };
 }

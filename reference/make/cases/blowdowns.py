@@ -3,7 +3,7 @@
 import math
 
 from cases import Row
-from cases.gases import natural_gas, pipeline_gas
+from cases.gases import ANY_GRAVITY, SWEET, Family, pipeline_gas
 from draws import Draws
 from models import pipeline, vessel
 from models.lumped_gas import LumpedGas
@@ -18,8 +18,8 @@ NEARLY_EMPTY = 15.2
 HUNDRED_PSIG = 114.7
 
 
-def blowdown(draw: Draws, psia: Span = (100, 1515), degrees_f: Span = (20, 140)) -> Row:
-    gas = LumpedGas(natural_gas(draw))
+def blowdown(gases: Family, draw: Draws, psia: Span = (100, 1515), degrees_f: Span = (20, 140)) -> Row:
+    gas = LumpedGas(gases.draw(draw, *ANY_GRAVITY))
     p1 = round(draw.uniform(*psia))
     t1 = round(draw.uniform(*degrees_f))
     targets = [draw.uniform(0.4, 0.92) * p1, min(HUNDRED_PSIG, 0.6 * p1), draw.log_uniform(16, 0.5 * p1)]
@@ -31,14 +31,15 @@ def blowdown(draw: Draws, psia: Span = (100, 1515), degrees_f: Span = (20, 140))
     orifice = round(math.sqrt(4 / math.pi * area) / INCH, 3)
     shape = vessel.Vessel(volume, length_over_diameter=draw.uniform(3, 8), orifice=orifice * INCH)
     seconds = vessel.blowdown_time(gas, shape, p1 * PSI, kelvin(t1), target * PSI)
-    return _row(gas.gravity, {"volume_ft3": cubic_feet, "orifice_in": orifice}, p1, t1, target, seconds)
+    size = {"volume_ft3": cubic_feet, "orifice_in": orifice}
+    return _row(gases.columns(gas.gravity, gas.analysis) | size, p1, t1, target, seconds)
 
 
-def edge_blowdown(draw: Draws) -> Row:
+def edge_blowdown(gases: Family, draw: Draws) -> Row:
     """A vessel at low pressure, or as cold as a winter's day."""
     if draw.chance(0.5):
-        return blowdown(draw, psia=(35, 110), degrees_f=(-20, 140))
-    return blowdown(draw, degrees_f=(-20, 25))
+        return blowdown(gases, draw, psia=(35, 110), degrees_f=(-20, 140))
+    return blowdown(gases, draw, degrees_f=(-20, 25))
 
 
 def sales_pipeline(draw: Draws, row: int) -> Row:
@@ -47,12 +48,12 @@ def sales_pipeline(draw: Draws, row: int) -> Row:
     p1 = round(draw.uniform(150, 1400))
     t1 = round(draw.uniform(40, 110))
     target = round(draw.pick([*_full_blowdowns(p1), p1 / 2]), 1)
-    return _line_row(gas, size, p1, t1, target)
+    return _line_row(SWEET, gas, size, p1, t1, target)
 
 
-def any_pipeline(draw: Draws) -> Row:
+def any_pipeline(gases: Family, draw: Draws) -> Row:
     """It adds cold ground, rich gas, low pressures, small vents and shallow drops."""
-    gas = Mixture(natural_gas(draw, 0.555, 0.8))
+    gas = Mixture(gases.draw(draw, 0.555, 0.8))
     size = _line_size(draw, [2.067, *BORES, 41.0], longest=50, least_vent_share=0.05)
     p1 = round(draw.uniform(45, 1500))
     t1 = round(draw.uniform(25, 120))
@@ -61,7 +62,7 @@ def any_pipeline(draw: Draws) -> Row:
         raise ValueError("the target is too low to reach")
     if not gas.is_one_phase(p1 * PSI, kelvin(t1)):
         raise ValueError("two phases")
-    return _line_row(gas, size, p1, t1, target)
+    return _line_row(gases, gas, size, p1, t1, target)
 
 
 def _full_blowdowns(p1: float) -> list[float]:
@@ -75,18 +76,13 @@ def _line_size(draw: Draws, bores: list[float], longest: float, least_vent_share
     return {"id_in": bore, "length_mi": miles, "vent_in": vent}
 
 
-def _line_row(gas: Mixture, size: dict[str, float], p1: float, t1: float, target: float) -> Row:
+def _line_row(
+    gases: Family, gas: Mixture, size: dict[str, float], p1: float, t1: float, target: float
+) -> Row:
     line = pipeline.Pipeline(size["id_in"] * INCH, size["length_mi"] * MILE, size["vent_in"] * INCH)
     seconds = pipeline.blowdown_time(gas, line, p1 * PSI, kelvin(t1), target * PSI)
-    return _row(gas.gravity, size, p1, t1, target, seconds)
+    return _row(gases.columns(gas.gravity, gas.analysis) | size, p1, t1, target, seconds)
 
 
-def _row(gravity: float, size: dict[str, float], p1: float, t1: float, target: float, seconds: float) -> Row:
-    return {
-        "sg": f"{gravity:.4f}",
-        **size,
-        "p1_psia": p1,
-        "t1_f": t1,
-        "target_psia": target,
-        "time_s": f"{seconds:.5g}",
-    }
+def _row(system: Row, p1: float, t1: float, target: float, seconds: float) -> Row:
+    return system | {"p1_psia": p1, "t1_f": t1, "target_psia": target, "time_s": f"{seconds:.5g}"}

@@ -1,8 +1,25 @@
 """Random sweet natural gases."""
 
+from collections.abc import Callable
+from typing import NamedTuple
+
+from cases import Row
 from draws import Draws
 from models.components import MAIN_IDS, Analysis
 from models.mixture import Mixture
+
+
+class Family(NamedTuple):
+    """A kind of gas that a table can be drawn for."""
+
+    # It is given the lightest and the heaviest gravity.
+    draw: Callable[[Draws, float, float], Analysis]
+    # What an operator knows of the gas besides its gravity.
+    known: Callable[[Analysis], Row]
+
+    def columns(self, gravity: float, gas: Analysis) -> Row:
+        return {"sg": f"{gravity:.4f}", **self.known(gas)}
+
 
 # Mol % of C2, C3, iC4, nC4, iC5, nC5, C6plus, N2, CO2 and H2S, from plant residue to a typical field gas.
 PIPELINE_FAMILIES: list[list[float]] = [
@@ -34,10 +51,10 @@ def sweet_gas(draw: Draws) -> Analysis:
         "N2": inert * nitrogen_share,
         "CO2": inert * (1 - nitrogen_share),
     }
-    return _in_methane({key: round(share, 3) for key, share in others.items() if share > 0.002})
+    return in_methane({key: round(share, 3) for key, share in others.items() if share > 0.002})
 
 
-def natural_gas(draw: Draws, lightest: float = 0, heaviest: float = 0.9) -> Analysis:
+def natural_gas(draw: Draws, lightest: float, heaviest: float) -> Analysis:
     """A sweet gas with a gravity in this span."""
     while True:
         analysis = sweet_gas(draw)
@@ -49,8 +66,12 @@ def pipeline_gas(draw: Draws, row: int) -> Analysis:
     """The families take turns, with each component scaled by 0.75 to 1.25."""
     family = PIPELINE_FAMILIES[row % len(PIPELINE_FAMILIES)]
     shares = [round(share * draw.uniform(0.75, 1.25), 2) for share in family]
-    return _in_methane(dict(zip(MAIN_IDS[1:], shares)))
+    return in_methane(dict(zip(MAIN_IDS[1:], shares)))
 
 
-def _in_methane(others: Analysis) -> Analysis:
+def in_methane(others: Analysis) -> Analysis:
     return {"C1": round(100 - sum(others.values()), 3), **others}
+
+
+SWEET = Family(natural_gas, lambda _: {})
+ANY_GRAVITY = (0, 0.9)

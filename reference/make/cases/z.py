@@ -1,7 +1,7 @@
 """Z from a gravity, from an analysis, and from the analysis of an unusual blend."""
 
 from cases import Row
-from cases.gases import natural_gas, sweet_gas
+from cases.gases import ANY_GRAVITY, Family, sweet_gas
 from draws import Draws
 from models.components import MAIN_IDS, Analysis, blend, with_air_split
 from models.compressibility import mixture_z, pure_z
@@ -15,12 +15,12 @@ LIGHT_GASES = {"He": 5, "H2": 20, "O2": 2}
 BLEND_KINDS = 9 * ["light"] + 9 * ["diluted"] + 7 * ["any"]
 
 
-def z_gravity(draw: Draws) -> Row:
-    gas = Mixture(natural_gas(draw))
+def z_gravity(gases: Family, draw: Draws) -> Row:
+    gas = Mixture(gases.draw(draw, *ANY_GRAVITY))
     psia = round(draw.uniform(15, 3000) if draw.chance(0.5) else draw.uniform(15, 1300))
     degrees_f = round(draw.uniform(-40, 250) if draw.chance(0.5) else draw.uniform(0, 130), 1)
     z = mixture_z(gas, psia * PSI, kelvin(degrees_f))
-    return {"sg": f"{gas.gravity:.4f}", "p_psia": psia, "t_f": degrees_f, "z": f"{z:.5f}"}
+    return gases.columns(gas.gravity, gas.analysis) | {"p_psia": psia, "t_f": degrees_f, "z": f"{z:.5f}"}
 
 
 def z_analysis(draw: Draws) -> Row:

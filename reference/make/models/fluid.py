@@ -38,6 +38,10 @@ class Fluid:
         self._state.set_mole_fractions(list(self.fractions))
         self.molar_mass = float(self.fractions @ self._constants(CoolProp.imolar_mass))
 
+    @property
+    def analysis(self) -> Analysis:
+        return {key: 100 * float(fraction) for key, fraction in zip(self.ids, self.fractions)}
+
     def at_density(self, density: float, temperature: float) -> State:
         self._state.update(CoolProp.DmolarT_INPUTS, density, temperature)
         return self._state

@@ -1,4 +1,4 @@
-"""The hydrate temperature of a gas over liquid water, from NeqSim's SRK-CPA. It works in °F and psia."""
+"""A gas over liquid water, in NeqSim's SRK-CPA: its hydrates and its water. It works in °F and psia."""
 
 import functools
 import math
@@ -6,8 +6,8 @@ from typing import Any, Literal
 
 from neqsim import jneqsim
 
-from models.components import Analysis
-from units import kelvin
+from models.components import Analysis, pentanes_plus
+from units import LB_PER_MMSCF_OF_WATER, kelvin
 
 HydrateModel = Literal["cpa", "pvtsim"]
 
@@ -30,6 +30,14 @@ CPA_MIXING_RULE = 10
 HYDRATE_PHASE = 4
 
 
+def in_neqsim_components(analysis: Analysis) -> Analysis:
+    shares = {key: analysis.get(key, 0) for key in ("C1", "C2", "C3", "iC4", "nC4", "N2", "CO2")}
+    shares["nC5"] = pentanes_plus(analysis)
+    # Every component keeps a trace, so that one NeqSim system serves every sweet gas.
+    gas = {key: max(share, 1e-4) for key, share in shares.items()}
+    return gas | ({"H2S": analysis["H2S"]} if analysis.get("H2S") else {})
+
+
 def gravity(gas: Analysis) -> float:
     return sum(COMPONENTS[key][1] * share for key, share in gas.items()) / sum(gas.values()) / AIR_MOLAR_MASS
 
@@ -49,17 +57,29 @@ def hydrate_temperature(gas: Analysis, psia: float, model: HydrateModel) -> floa
     raise ValueError("the hydrate temperature did not converge")
 
 
-def _margin(gas: Analysis, psia: float, degrees_f: float, model: HydrateModel) -> float:
-    """ln(water's fugacity in the hydrate / in the fluid), which is zero at the hydrate point."""
+def water_content(gas: Analysis, psia: float, degrees_f: float) -> float:
+    """lb/MMscf in the saturated gas."""
+    system = _flashed(gas, psia, degrees_f, "cpa")
+    if system.getNumberOfPhases() != 2:
+        raise ValueError("no free water, or a condensate")
+    return LB_PER_MMSCF_OF_WATER * min(system.getPhase(at).getComponent("water").getx() for at in range(2))
+
+
+def _flashed(gas: Analysis, psia: float, degrees_f: float, model: HydrateModel) -> Any:
     system = _empty_system(tuple(gas), model).clone()
     moles = [*gas.values(), WATER_PER_100_MOL]
     system.setMolarComposition([each / sum(moles) for each in moles])
     system.setTemperature(kelvin(degrees_f))
     system.setPressure(psia * BAR_PER_PSI)
-    operations = jneqsim.thermodynamicoperations
-    operations.ThermodynamicOperations(system).TPflash()
+    jneqsim.thermodynamicoperations.ThermodynamicOperations(system).TPflash()
     _check_phases(system)
-    operations.flashops.saturationops.HydrateFormationTemperatureFlash(system).setFug()
+    return system
+
+
+def _margin(gas: Analysis, psia: float, degrees_f: float, model: HydrateModel) -> float:
+    """ln(water's fugacity in the hydrate / in the fluid), which is zero at the hydrate point."""
+    system = _flashed(gas, psia, degrees_f, model)
+    jneqsim.thermodynamicoperations.flashops.saturationops.HydrateFormationTemperatureFlash(system).setFug()
     hydrate = system.getPhase(HYDRATE_PHASE)
     hydrate.getComponent("water").fugcoef(hydrate)
     hydrate.getComponent("water").setx(1.0)

@@ -1,4 +1,4 @@
-"""A sweet gas in seven components, for the expander and the vessel, which evaluate it many times a row.
+"""A gas in at most eight components, for the expander and the vessel, which evaluate it many times a row.
 
 It skips `Mixture`'s stability test, and so gives up on other cases than `Mixture` does.
 """
@@ -25,7 +25,7 @@ class LumpedGas(Fluid):
     def __init__(self, analysis: Analysis) -> None:
         light = {key: analysis.get(key, 0) for key in ("C1", "C2", "C3")}
         heavy = {"nC4": analysis.get("iC4", 0) + analysis.get("nC4", 0), "nC5": pentanes_plus(analysis)}
-        inert = {key: analysis.get(key, 0) for key in ("N2", "CO2")}
+        inert = {key: analysis.get(key, 0) for key in ("N2", "CO2", "H2S")}
         super().__init__(light | heavy | inert)
         self._critical_volumes = 1 / self._constants(CoolProp.irhomolar_critical)
 

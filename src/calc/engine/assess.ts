@@ -2,6 +2,7 @@ import type { Assessment } from '@/domain/findings';
 import { isFilled, type ToolForm } from '@/domain/form';
 import type { MethodDef } from '@/domain/methodDef';
 import { ATMOSPHERE_KPA } from '@/domain/settings';
+import { hasDescribedTwin } from '@/domain/studies';
 import type { Values } from '@/domain/toolDef';
 import { checkLimits } from './checkLimits';
 import { distinct } from './checkRanges';
@@ -56,7 +57,7 @@ export function assess(form: ToolForm): Assessment {
   const unchecked = (tool.limits ?? []).filter(({ name, input }) => name && !filled(input));
 
   const outside = distinct(findings.filter(({ outputKey }) => !outputKey));
-  const asides = isAnswered ? distinct(findings.filter(({ outputKey }) => outputKey)) : [];
+  const asides = isAnswered ? distinct([...outside, ...findings]).slice(outside.length) : [];
   // Outside a range there is no likely range to show, but the nearest one still widens "close to".
   const nearest = likelyRanges(sheet.spreads, outputs);
   const shown = Object.entries(nearest).filter(
@@ -72,6 +73,7 @@ export function assess(form: ToolForm): Assessment {
     rows,
     likely: Object.fromEntries(shown),
     nearestLikely: nearest,
+    isForSweetGas: sheet.spreads.some(({ fit }) => hasDescribedTwin(fit)),
     spreads: sheet.spreads,
     runs: sheet.runs,
     methods: tool.picksMethod && sheet.ran.size === 0 ? [] : methods,

@@ -52,7 +52,7 @@ export function isInRange({ validity }: MethodDef, readings: Readings): boolean 
 export function distinct(findings: readonly RangeFinding[]): RangeFinding[] {
   const causes = findings.map(({ range, side, inputKey }) => {
     const { dimension, label } = range.plain?.as ?? range;
-    return [range.kind, side, dimension, dimension === 'unitless' ? label : (inputKey ?? label)].join();
+    return [range.kind, side, dimension, dimension === 'unitless' ? range.key : (inputKey ?? label)].join();
   });
   return findings.filter((_, at) => causes.indexOf(causes[at] ?? '') === at);
 }

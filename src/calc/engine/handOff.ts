@@ -1,11 +1,11 @@
 import type { Delivery, Parcel } from '@/domain/delivery';
 import { entryOf, markOf, systemUnit, type ToolForm } from '@/domain/form';
 import { hasFieldError, type ToolResult } from '@/domain/result';
+import { resultUnit } from '@/domain/resultUnits';
 import type { Entry, HandOff, InputDef, OutputDef, Sent } from '@/domain/toolDef';
 import { fromEngine } from '@/domain/units';
 import { roundedOutward } from '@/format/likelyText';
 import { ESTIMATE_FIGURES, toFieldText, TYPED_FIGURES } from '@/format/number';
-import { describeOutputs } from '@/format/outputText';
 import { readEntry } from './evaluate';
 import { TOOL_LIST } from '../tools';
 
@@ -27,8 +27,8 @@ function fromOutput(
 ): Contents | null {
   const { key, label, dimension, digits, restsOn } = output;
   const estimate = result.outputs[key] ?? null;
-  const unit = describeOutputs(form, result).find((row) => row.output.key === key)?.unit;
-  if (estimate === null || unit === undefined) return null;
+  if (estimate === null) return null;
+  const unit = resultUnit(output, form.values, form.settings, estimate);
   const shown = (value: number): number => fromEngine(value, dimension, unit, result.context);
   const mark = markFrom(
     form.inputs.filter((input) => restsOn?.includes(input.key) ?? true),
@@ -53,7 +53,7 @@ function fromOutput(
   };
 }
 
-/** An input goes as typed. Anything that the sender does not show empties the receiver's field. */
+/** An input goes as typed. Anything that the sender does not have empties the receiver's field. */
 function contentsFor(field: InputDef, sent: Sent, form: ToolForm, result: ToolResult): Contents | null {
   const input = form.inputs.find(({ key }) => key === sent.from);
   if (input) {
@@ -61,7 +61,7 @@ function contentsFor(field: InputDef, sent: Sent, form: ToolForm, result: ToolRe
     return { label: input.label, entry: { value: value.trim(), unit, ...markFrom([input], form) } };
   }
   const output = form.outputs.find(({ key }) => key === sent.from);
-  if (output && !(output.hiddenAtZero && result.outputs[output.key] === 0))
+  if (output && !(output.unlisted && result.outputs[output.key] === null))
     return fromOutput(output, sent, form, result);
   return { label: field.label, entry: { value: '', unit: systemUnit(field, form.settings.unitSystem) } };
 }

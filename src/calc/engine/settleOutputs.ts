@@ -34,6 +34,7 @@ export function soundOutputs(form: ToolForm, raw: Readonly<Outputs>, sheet: Work
 export function shownRows(form: ToolForm, outputs: Outputs, sheet: Worksheet): OutputDef[] {
   const filled = (key: string): boolean => isFilled(form, key);
   const rows = form.outputs
+    .filter(({ unlisted }) => !unlisted)
     .filter(({ onlyWith = [], onlyWithout = [] }) => onlyWith.every(filled) && !onlyWithout.some(filled))
     .filter(({ key, hiddenAtZero }) =>
       hiddenAtZero ? outputs[key] : outputs[key] !== null || !hasAnswer(sheet),

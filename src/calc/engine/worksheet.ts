@@ -41,9 +41,9 @@ export function hasAnswer({ refusal, faults }: Worksheet): boolean {
 type InputBehind = (key: string) => string | undefined;
 
 /** The calls that a computation may make, each of which writes on the sheet. */
-export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): ToolWork {
+export function workOn(sheet: Worksheet, isInput: (key: string) => boolean, outputKey?: string): ToolWork {
   const refuse = (reason: string): number => {
-    sheet.refusal ??= reason;
+    if (!outputKey) sheet.refusal ??= reason;
     return NaN;
   };
 
@@ -51,10 +51,9 @@ export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): Too
     method: Method<Args, Out, Checked>,
     args: Args,
     inputBehind: InputBehind,
-    outputKey?: string,
   ): Out {
     sheet.ran.add(method);
-    const out = method.compute(args, { apply: applier(inputBehind, outputKey), refuse });
+    const out = method.compute(args, { apply: applier(inputBehind), refuse });
     const readings: Record<string, unknown> = {};
     Object.assign(readings, args, out);
     sheet.runs.push({ method, readings });
@@ -66,21 +65,21 @@ export function workOn(sheet: Worksheet, isInput: (key: string) => boolean): Too
     return out;
   }
 
-  function applier(callersInput: InputBehind, outputKey?: string): Apply<string> {
+  function applier(callersInput: InputBehind): Apply<string> {
     return (method, args, blame) => {
       const blamed: Partial<Record<string, string | null>> = blame;
       const inputBehind: InputBehind = (key) =>
         blamed[key] === null ? undefined : callersInput(blamed[key] ?? key);
-      return run(method, args, inputBehind, outputKey);
+      return run(method, args, inputBehind);
     };
   }
 
   return {
     apply: applier((key) => (isInput(key) ? key : undefined)),
-    applyFor: (output, method, args) => run(method, args, () => undefined, output),
+    aside: (output) => workOn(sheet, isInput, output),
     refuse,
     likely: (output, placing, withError) => void sheet.spreads.push({ output, ...placing, withError }),
-    lead: (main, headline) => void Object.assign(sheet, { main, headline }),
+    lead: (main, headline) => void (outputKey || Object.assign(sheet, { main, headline })),
     reject: (input, error) => {
       sheet.faults[input] = { error };
       return NaN;

@@ -3,7 +3,7 @@ import { strict as assert } from 'node:assert';
 import { between } from '@tests/support/arbitraries';
 import { outletOf } from './equipment';
 import { atEquilibrium } from './stream';
-import { typicalGas } from './typicalGas';
+import { mixtureOf } from './mixture';
 
 const logarithmic = (low, high) => between(Math.log(low), Math.log(high)).map(Math.exp);
 
@@ -54,7 +54,7 @@ test('a valve’s outlet has converged: the inlet’s enthalpy lies within 0.01 
     fc.property(anyInlet, (inlet) => {
       const { kelvin } = outlet(inlet, null);
       if (Number.isNaN(kelvin)) return;
-      const gas = typicalGas(inlet.sg);
+      const gas = mixtureOf(inlet);
       const { enthalpy } = atEquilibrium(gas, inlet.p1, (inlet.t1 + 459.67) / 1.8);
       const [colder, warmer] = [-0.01, 0.01].map((off) =>
         atEquilibrium(gas, inlet.p1 * inlet.fall, kelvin + off),

@@ -1,6 +1,6 @@
 /** Finds the temperature at which a stream has a given enthalpy or entropy. Both rise with temperature. */
 import { asOnePhase, atEquilibrium, type Stream } from './stream';
-import type { Gas } from './typicalGas';
+import type { Mixture } from './mixture';
 
 /** Kelvin. Methane freezes at 90.7, and the heat capacities mean little far above their fit. */
 export const COLDEST = 90;
@@ -74,12 +74,12 @@ function solve(
 }
 
 /** The stream that has the target's enthalpy or entropy, from another at the same pressure. All NaN if none is found. */
-export function searchFrom(near: Stream, gas: Gas, psia: number, key: Conserved, target: number): Stream {
+export function searchFrom(near: Stream, gas: Mixture, psia: number, key: Conserved, target: number): Stream {
   return solve((kelvin) => atEquilibrium(gas, psia, kelvin), key, target, near, FINELY);
 }
 
 /** The inlet at another pressure, with the same enthalpy or entropy. The search starts where it would end with no liquid. */
-export function flashTo(inlet: Stream, gas: Gas, psia: number, key: Conserved): Stream {
+export function flashTo(inlet: Stream, gas: Mixture, psia: number, key: Conserved): Stream {
   const dryAt = (kelvin: number): Stream => asOnePhase(gas, psia, kelvin);
   const dry = solve(dryAt, key, inlet[key], dryAt(inlet.kelvin), ROUGHLY);
   const guess = Math.min(HOTTEST, Math.max(COLDEST, dry.kelvin || inlet.kelvin));

@@ -2,7 +2,7 @@
 import { wilsonLnK } from './kValues';
 import { split, type Share } from './phaseSplit';
 import { residuals, termsOf } from './srk';
-import type { Gas } from './typicalGas';
+import type { Mixture } from './mixture';
 
 /** For one mole of the whole stream. Every figure but the temperature is NaN where the split did not settle. */
 export interface Stream {
@@ -18,7 +18,7 @@ export interface Stream {
 }
 
 /** Each starts from Wilson's K-value. */
-function sharesOf({ parts }: Gas, psia: number, kelvin: number): Share[] {
+function sharesOf({ parts }: Mixture, psia: number, kelvin: number): Share[] {
   return parts.map(({ component, z }) => {
     const { a, b, d } = termsOf(component, psia, kelvin);
     return { a, b, d, z, lnK: wilsonLnK(component, psia, 1.8 * kelvin), k: 1, change: 0 };
@@ -43,7 +43,13 @@ function phaseOf(
   return { h: enthalpy, s: entropy + mixing, Z, B: mean.b };
 }
 
-function streamOf(gas: Gas, psia: number, kelvin: number, shares: readonly Share[], vapour: number): Stream {
+function streamOf(
+  gas: Mixture,
+  psia: number,
+  kelvin: number,
+  shares: readonly Share[],
+  vapour: number,
+): Stream {
   const liquidFraction = vapour === 0 ? 0 : 1 - vapour;
   const inLiquid = ({ z, k }: Share): number => z / (liquidFraction + vapour * k);
   const upper = phaseOf(shares, liquidFraction === 0 ? ({ z }) => z : (share) => share.k * inLiquid(share));
@@ -65,11 +71,11 @@ function streamOf(gas: Gas, psia: number, kelvin: number, shares: readonly Share
 }
 
 /** As if nothing condensed. It needs no search, so it makes a cheap first guess. */
-export function asOnePhase(gas: Gas, psia: number, kelvin: number): Stream {
+export function asOnePhase(gas: Mixture, psia: number, kelvin: number): Stream {
   return streamOf(gas, psia, kelvin, sharesOf(gas, psia, kelvin), 1);
 }
 
-export function atEquilibrium(gas: Gas, psia: number, kelvin: number): Stream {
+export function atEquilibrium(gas: Mixture, psia: number, kelvin: number): Stream {
   const shares = sharesOf(gas, psia, kelvin);
   return streamOf(gas, psia, kelvin, shares, split(shares));
 }

@@ -1,9 +1,11 @@
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { published } from '../declare/ranges';
+import { checked, published, under } from '../declare/ranges';
+import type { GasFields } from '../gas/description';
+import { CO2_ASKED_FOR, gasReadings, MOST_CO2, MOST_H2S, WHILE_DESCRIBED } from '../gas/ranges';
 import { rankine } from '../physics';
 
-interface Cooling {
+interface Cooling extends GasFields {
   /** psia and °F, where the gas was last saturated. */
   inletPressure: number;
   inletTemp: number;
@@ -29,6 +31,26 @@ function waterContent(psia: number, degF: number): number {
   return (47484 * waterVapourPressure(degF)) / psia + 10 ** (6.69449 - 3083.87 / (degF + 459.6));
 }
 
+/** How much of H2S's effect on the water the same amount of CO2 has, in reference/described/water.csv. */
+const CO2_AS_H2S = 0.35;
+
+const SATURATED_AT = quantity('inletTemp', 'Temperature where last saturated', 'temperature');
+
+const ACID_PRESSURE = {
+  ...quantity('acidPressure', `Partial pressure of H2S + ${CO2_AS_H2S} × CO2`, 'absolutePressure'),
+  plain: {
+    as: quantity('inletPressure', 'Saturation pressure', 'pressure'),
+    by: 'perAcidPressure',
+    holdsFor: 'this gas and temperature',
+  },
+} as const;
+
+const HOLDS_MORE = {
+  ...WHILE_DESCRIBED,
+  above:
+    'Acid gas can hold a quarter more water than is counted, or over twice as much, so the dose may be too small.',
+};
+
 export const bukacek = defineMethod({
   id: 'bukacek',
   name: 'Bukacek water content',
@@ -46,25 +68,40 @@ export const bukacek = defineMethod({
     'T: temperature, °F; Q: gas flow, MMSCFD',
     't = 1 − K/647.096, with K the temperature in kelvin',
   ],
-  compute: ({ inletPressure, inletTemp, pressure, temperature }: Cooling) => {
+  compute: ({ inletPressure, inletTemp, pressure, temperature, ...fields }: Cooling) => {
+    const gas = gasReadings(fields);
+    const acidShare = (gas.h2s + CO2_AS_H2S * gas.co2) / 100;
     const held = waterContent(inletPressure, inletTemp);
     const condensesBy = (degF: number): number => Math.max(0, held - waterContent(pressure, degF));
-    return { held, condenses: condensesBy(temperature), condensesBy };
+    return {
+      ...gas,
+      acidPressure: acidShare * inletPressure,
+      perAcidPressure: 1 / acidShare,
+      held,
+      condenses: condensesBy(temperature),
+      condensesBy,
+    };
   },
   validity: [
-    published(quantity('inletTemp', 'Temperature where last saturated', 'temperature'), {
+    published(SATURATED_AT, {
       min: 60,
       max: 460,
       below: 'The condensed water is less certain, either way.',
       above: 'That is far hotter than plant gas; check the number and its unit.',
     }),
+    checked(ACID_PRESSURE, { ...HOLDS_MORE, max: 150, when: [under(SATURATED_AT, 110)] }),
+    checked(ACID_PRESSURE, { ...HOLDS_MORE, max: 190, when: [under(SATURATED_AT, 160)] }),
+    checked(ACID_PRESSURE, { ...HOLDS_MORE, max: 400 }),
+    { ...MOST_CO2, above: HOLDS_MORE.above },
+    { ...MOST_H2S, above: HOLDS_MORE.above },
+    CO2_ASKED_FOR,
   ],
   constraints: [],
   notes: [
-    'For sweet gas over liquid water, also below freezing.',
+    'For sweet gas over liquid water, also below freezing. CO2 and H2S make a gas hold more, so it is flagged from where the reference first shows it a fifth low.',
     'At the coldest point it is used below its published range. Gas that cold holds little water, so the miss is small: see the measured error.',
   ],
-  accuracy: { kind: 'measured', studies: ['water', 'coldWater'] },
+  accuracy: { kind: 'measured', studies: ['water', 'coldWater', 'acidWater'] },
   citation:
     'Bukacek (1955), IGT Research Bulletin 8. Vapour pressure: Wagner & Pruss (1993), J. Phys. Chem. Ref. Data 22, 783.',
   shortCitation: 'Bukacek, 1955',

@@ -2,10 +2,11 @@ import { R_VOLUME } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, GAS_TEMPERATURE, NO_LIGHTER_THAN_METHANE, published } from '../declare/ranges';
+import type { GasFields } from '../gas/description';
 import { molarMassOf, rankine, speedOfSound, speedPerMmscfd } from '../physics';
 import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../z/typedZ';
 
-interface PipeFlow extends ZInUse {
+interface PipeFlow extends ZInUse, GasFields {
   /** MMSCFD */
   flow: number;
   /** ft */
@@ -14,7 +15,6 @@ interface PipeFlow extends ZInUse {
   pressure: number;
   /** °F */
   temperature: number;
-  sg: number;
   c: number;
 }
 
@@ -37,7 +37,8 @@ export const erosional = defineMethod({
     'd: density, lb/ft³; M: molar mass',
     'C: erosional constant, always in field units',
   ],
-  compute: ({ flow, id, pressure, temperature, sg, c, z, typedZ }: PipeFlow) => {
+  compute: (given: PipeFlow) => {
+    const { flow, id, pressure, temperature, sg, c, z, typedZ } = given;
     const perFlow = speedPerMmscfd(id, pressure, temperature, z);
     const density = (pressure * molarMassOf(sg)) / (z * R_VOLUME * rankine(temperature));
     const limit = c / Math.sqrt(density);
@@ -48,7 +49,7 @@ export const erosional = defineMethod({
       erosional: limit,
       maxFlow: limit / perFlow,
       mach,
-      ...testTypedZ(typedZ, sg, pressure, temperature),
+      ...testTypedZ(typedZ, given, pressure, temperature),
     };
   },
   validity: [

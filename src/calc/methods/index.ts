@@ -1,6 +1,7 @@
 import type { MethodDef } from '@/domain/methodDef';
 import { asmePipe } from './asmePipe';
 import { bukacek } from './bukacek';
+import { correctedSutton } from './correctedSutton';
 import { cyclePurge } from './cyclePurge';
 import { dilutionPurge } from './dilutionPurge';
 import { erosional } from './erosional';
@@ -13,10 +14,11 @@ import { latentHeat } from './latentHeat';
 import { lineFriction } from './lineFriction';
 import { linePack } from './linePack';
 import { moshfeghian } from './moshfeghian';
+import { munck } from './munck';
 import { nielsenBucklin } from './nielsenBucklin';
 import { nistFactors } from './nistFactors';
 import { orificeDischarge } from './orificeDischarge';
-import { soaveFlash } from './soaveFlash';
+import { describedFlash, soaveFlash } from './soaveFlash';
 import { sutton } from './sutton';
 import { tankGeometry } from './tankGeometry';
 import { tipMach } from './tipMach';
@@ -26,6 +28,7 @@ import { virialZ } from './virialZ';
 /** In the order of the method list. */
 export const METHOD_LIST: readonly MethodDef[] = [
   towlerMokhatab,
+  munck,
   hammerschmidtMethanol,
   hammerschmidtGlycol,
   nielsenBucklin,
@@ -33,6 +36,7 @@ export const METHOD_LIST: readonly MethodDef[] = [
   bukacek,
   jouleThomson,
   soaveFlash,
+  describedFlash,
   isentropic,
   orificeDischarge,
   lineFriction,
@@ -46,6 +50,7 @@ export const METHOD_LIST: readonly MethodDef[] = [
   kareemZ,
   virialZ,
   sutton,
+  correctedSutton,
   kay,
   asmePipe,
   nistFactors,

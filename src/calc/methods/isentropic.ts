@@ -2,7 +2,6 @@ import { amount, quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import {
   checked,
-  GRAVITY,
   HEAT_RATIO,
   INLET_PRESSURE,
   naturalGasGravity,
@@ -11,10 +10,12 @@ import {
   reducedTemperature,
   tabled,
 } from '../declare/ranges';
+import type { GasFields } from '../gas/description';
+import { DESCRIBED_GRAVITY, gasReadings, HYDROCARBON_GRAVITY, HYDROCARBONS_NOTE } from '../gas/ranges';
 import { fahrenheit, rankine } from '../physics';
 import { DENSE, RICH_GAS, suttonCriticals } from './sutton';
 
-interface Expansion {
+interface Expansion extends GasFields {
   /** psia */
   p1: number;
   p2: number;
@@ -23,7 +24,6 @@ interface Expansion {
   /** % */
   efficiency: number;
   k: number;
-  sg: number;
 }
 
 function expandedTemperature({ p1, t1, p2, efficiency, k }: Expansion): { t2: number; t2s: number } {
@@ -49,8 +49,10 @@ export const isentropic = defineMethod({
     'E: isentropic efficiency, as a fraction',
   ],
   compute: (given: Expansion) => {
-    const { tpc } = suttonCriticals(given.sg);
+    const gas = gasReadings(given);
+    const { tpc } = suttonCriticals(gas.sg);
     return {
+      ...gas,
       ...expandedTemperature(given),
       pressureRatio: given.p1 / given.p2,
       tpc,
@@ -77,14 +79,15 @@ export const isentropic = defineMethod({
       below: NOT_COMPARED,
       above: 'Gas this dense is far from ideal, and the real outlet can be much colder or warmer.',
     }),
-    naturalGasGravity('The outlet may be far off.'),
+    DESCRIBED_GRAVITY,
+    { ...naturalGasGravity('The outlet may be far off.'), ...HYDROCARBON_GRAVITY },
     checked(reducedTemperature('inletTpr', 'Inlet Tpr', 'Inlet temperature'), {
       min: 1.05,
       below: 'The inlet is likely to be liquid or close to it, and the result is for gas only.',
     }),
     checked(reducedTemperature('inletTpr', 'Inlet Tpr', 'Inlet temperature'), {
       min: RICH_GAS.tpr,
-      when: [over(INLET_PRESSURE, RICH_GAS.psia), over(GRAVITY, RICH_GAS.sg)],
+      when: [over(INLET_PRESSURE, RICH_GAS.psia), over(HYDROCARBON_GRAVITY, RICH_GAS.sg)],
       below: DENSE,
     }),
     checked(HEAT_RATIO, {
@@ -106,8 +109,9 @@ export const isentropic = defineMethod({
   notes: [
     'Gas gravity does not enter the formula. It sets the flags, and the real-gas outlet that the Soave–Redlich–Kwong flash gives.',
     `The formula leads where it is in range and within ${amount(NEAR_THE_FLASH, 'difference')} of the flash, or where k is not 1.3. Otherwise the flash leads. The likely range is built around the flash, and stretched to hold the headline.`,
+    HYDROCARBONS_NOTE,
   ],
-  accuracy: { kind: 'measured', studies: ['expanderFormula', 'expander'] },
+  accuracy: { kind: 'measured', studies: ['expanderFormula', 'expander', 'expanderDescribed'] },
   citation: 'NASA Glenn Research Center, “Power Turbine Thermodynamics”.',
   shortCitation: 'NASA Glenn',
   sourceUrl: 'https://www.grc.nasa.gov/www/k-12/airplane/powtrbth.html',

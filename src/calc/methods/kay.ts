@@ -25,20 +25,22 @@ interface Analysis {
 }
 
 /** Kay (1936): mole averages. */
-function kayAverages(mixture: readonly Constituent[]): CriticalPoint & { molarMass: number; omega: number } {
+export function kayAverages(
+  mixture: readonly Omit<Constituent, 'id' | 'name'>[],
+): CriticalPoint & { molarMass: number; omega: number } {
   const mean = (key: 'tcR' | 'pcPsia' | 'molarMass' | 'omega'): number =>
     mixture.reduce((sum, part) => sum + part.y * part[key], 0);
   return { tpc: mean('tcR'), ppc: mean('pcPsia'), molarMass: mean('molarMass'), omega: mean('omega') };
 }
 
 /** Wichert and Aziz (1972), from the mole fractions of CO2 and H2S. */
-function wichertAzizCriticals({ tpc, ppc }: CriticalPoint, co2: number, h2s: number): CriticalPoint {
+export function wichertAzizCriticals({ tpc, ppc }: CriticalPoint, co2: number, h2s: number): CriticalPoint {
   const acid = co2 + h2s;
   const shift = 120 * (acid ** 0.9 - acid ** 1.6) + 15 * (h2s ** 0.5 - h2s ** 4);
   return { tpc: tpc - shift, ppc: (ppc * (tpc - shift)) / (tpc + h2s * (1 - h2s) * shift) };
 }
 
-const BEYOND_THE_DATA = 'The acid-gas correction has no data there, so Z can be off either way.';
+export const BEYOND_THE_DATA = 'The acid-gas correction has no data there, so Z can be off either way.';
 const DENSE_MIXTURES = {
   when: [over(PPR, 1)],
   only: 'isGasMixture',
@@ -79,7 +81,8 @@ export const kay = defineMethod({
       mixtureH2S: 100 * h2s,
       acidGas: 100 * (co2 + h2s),
       methane: 100 * shareOf('C1'),
-      inerts: 100 * (shareOf('N2') + shareOf('air') + co2),
+      /** To the other tools, oxygen is nearer to nitrogen than to any hydrocarbon. */
+      inerts: 100 * (shareOf('N2') + shareOf('air') + shareOf('O2')),
       He: 100 * shareOf('He'),
       H2: 100 * shareOf('H2'),
       O2: 100 * shareOf('O2'),

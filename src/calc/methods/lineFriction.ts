@@ -1,14 +1,15 @@
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, GRAVITY, NOT_COMPARED, over, published, tabled } from '../declare/ranges';
+import { checked, NOT_COMPARED, over, published, tabled } from '../declare/ranges';
+import type { GasFields } from '../gas/description';
+import { gasReadings, HYDROCARBON_GRAVITY, HYDROCARBONS_NOTE } from '../gas/ranges';
 
-interface Pipeline {
+interface Pipeline extends GasFields {
   /** ft */
   id: number;
   length: number;
   orifice: number;
   cd: number;
-  sg: number;
   /** psia */
   p1: number;
   target: number;
@@ -59,7 +60,7 @@ export const lineFriction = defineMethod({
     'N = u² × f L/ID',
     'f = 1/(2 log10(3.7 ID/0.0007 in))²',
   ],
-  compute: ({ id, length, orifice, cd, p1, target }: Pipeline) => {
+  compute: ({ id, length, orifice, cd, p1, target, ...gas }: Pipeline) => {
     const u = cd * (orifice / id) ** 2;
     const resistance = length / id / (2 * Math.log10((3.7 * id) / ROUGHNESS)) ** 2;
     const correction = cubic(
@@ -70,6 +71,7 @@ export const lineFriction = defineMethod({
       cubic(u, -0.054856, 2.6258, -8.9593, 12.139),
     );
     return {
+      ...gasReadings(gas),
       correction: Math.max(1, correction),
       areaRatio: 1 / u,
       resistance,
@@ -99,7 +101,7 @@ export const lineFriction = defineMethod({
       above: 'The far end of so long a line lags, and the real time can be over twice as long.',
     }),
     checked(FALL, { max: 0.95, above: NOT_COMPARED }),
-    checked(GRAVITY, { max: 0.8, above: NOT_COMPARED }),
+    checked(HYDROCARBON_GRAVITY, { max: 0.8, above: NOT_COMPARED }),
     tabled(quantity('p1', 'Start pressure', 'pressure'), 45, 1500),
     tabled(quantity('t1', 'Start temperature', 'temperature'), 25, 120),
     checked(
@@ -114,7 +116,8 @@ export const lineFriction = defineMethod({
     ),
   ],
   constraints: ['One vent, at one end.'],
-  accuracy: { kind: 'measured', studies: ['pipeline'] },
+  notes: [HYDROCARBONS_NOTE],
+  accuracy: { kind: 'measured', studies: ['pipeline', 'pipelineDescribed'] },
   citation:
     'Weiss, Botros & Jungowski (1988), “Simple method predicts gas line blowdown times”, Oil & Gas Journal, 12 December.',
   shortCitation: 'Weiss et al., 1988',

@@ -1,9 +1,10 @@
 import { defineMethod } from '../declare/defineMethod';
 import { GAS_TEMPERATURE, NO_LIGHTER_THAN_METHANE } from '../declare/ranges';
+import type { GasFields } from '../gas/description';
 import { circleArea, scfPerCubicFoot } from '../physics';
 import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../z/typedZ';
 
-interface Line extends ZInUse {
+interface Line extends ZInUse, Omit<GasFields, 'sg'> {
   /** ft */
   id: number;
   length: number;
@@ -26,12 +27,12 @@ export const linePack = defineMethod({
     'T: temperature, °R',
     'Z: compressibility factor, typed or estimated from gravity',
   ],
-  compute: ({ id, length, pressure, temperature, sg, z, typedZ }: Line) => {
+  compute: ({ id, length, pressure, temperature, sg, z, typedZ, ...amounts }: Line) => {
     const actual = circleArea(id) * length;
     return {
       actual,
       standard: actual * scfPerCubicFoot(pressure, temperature, z),
-      ...testTypedZ(typedZ, sg, pressure, temperature),
+      ...testTypedZ(typedZ, sg === null ? null : { ...amounts, sg }, pressure, temperature),
     };
   },
   validity: [NO_LIGHTER_THAN_METHANE, GAS_TEMPERATURE, ...TYPED_Z_RANGES],

@@ -1,5 +1,5 @@
 import { expectNear } from '@tests/support/expectNear';
-import { typedZCases } from '@tests/support/gasStates';
+import { DESCRIBED_CASES, NOT_DESCRIBED, typedZCases } from '@tests/support/gasStates';
 import { runMethod } from '@tests/support/runMethod';
 import { testRanges } from '@tests/support/testRanges';
 import { orificeDischarge } from './orificeDischarge';
@@ -54,7 +54,8 @@ testRanges(
     'checked z from 0.65',
     'checked k from 1.1 to 1.41',
     'checked cd from 0.2',
+    ...DESCRIBED_CASES,
     ...typedZCases('p1', 't1'),
   ],
-  { isVessel: false },
+  { ...NOT_DESCRIBED, isVessel: false },
 );

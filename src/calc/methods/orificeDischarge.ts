@@ -1,6 +1,8 @@
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked, HEAT_RATIO, naturalGasGravity, NOT_COMPARED, tabled } from '../declare/ranges';
+import type { GasFields } from '../gas/description';
+import { DESCRIBED_RANGES, gasReadings, HYDROCARBON_GRAVITY, HYDROCARBONS_NOTE } from '../gas/ranges';
 import { circleArea, scfPerCubicFoot, speedOfSound } from '../physics';
 import { fallsShort } from '../numeric/tolerance';
 import { testTypedZ, TYPED_Z_RANGES, type ZInUse } from '../z/typedZ';
@@ -54,7 +56,7 @@ function botrosTime({ timeScale, k, start, back }: Discharge, target: number, ad
 /** ft */
 const PINHOLE = 1 / 16 / 12;
 
-interface Vessel extends ZInUse {
+interface Vessel extends ZInUse, GasFields {
   /** ft³ */
   volume: number;
   /** ft */
@@ -65,7 +67,6 @@ interface Vessel extends ZInUse {
   back: number;
   /** °F */
   t1: number;
-  sg: number;
   k: number;
   /** A pipeline may rightly take days, and has its own check on the vent. */
   isVessel: boolean;
@@ -96,11 +97,13 @@ export const orificeDischarge = defineMethod({
     'Isothermal: s = k, n = (3 − k)/(2(k − 1))',
     'Adiabatic: s = (P1/Pb)^e, n = (2 − k)/(k − 1)',
   ],
-  compute: ({ volume, orifice, cd, p1, back, t1, sg, k, z, typedZ, isVessel }: Vessel) => {
+  compute: (given: Vessel) => {
+    const { volume, orifice, cd, p1, back, t1, sg, k, z, typedZ, isVessel } = given;
     const timeScale = volume / (cd * circleArea(orifice) * speedOfSound(k, z, t1, sg));
     const flux = fluxAt(k, Math.min(1, throatMach(k, p1, back)));
     return {
-      ...testTypedZ(typedZ, sg, p1, t1),
+      ...gasReadings(given),
+      ...testTypedZ(typedZ, given, p1, t1),
       timeConstant: timeScale / fluxAt(k, 1),
       isVesselWithNoPinhole: isVessel && !fallsShort(orifice, PINHOLE),
       /** MMSCFD */
@@ -128,7 +131,11 @@ export const orificeDischarge = defineMethod({
       only: 'isVesselWithNoPinhole',
       scope: 'For a vessel.',
     }),
-    naturalGasGravity('It may hold liquid, and the time can be off either way.'),
+    ...DESCRIBED_RANGES,
+    {
+      ...naturalGasGravity('It may hold liquid, and the time can be off either way.'),
+      ...HYDROCARBON_GRAVITY,
+    },
     checked(quantity('p1', 'Start pressure', 'pressure'), {
       min: 35,
       max: 1515,
@@ -160,8 +167,17 @@ export const orificeDischarge = defineMethod({
     'Isothermal means the steel keeps the gas warm; adiabatic means the gas gets no heat. Isothermal is the default because it tends to read long.',
     'Gas vented is counted once the gas left behind has warmed again. A typed Z serves at both pressures. The peak rate is the rate at the start.',
     'For a vessel, API 521’s guideline is about 15 minutes to 50 % of design pressure (pool fire) or to 100 psig (690 kPag). It is a reference, not a pass mark.',
+    HYDROCARBONS_NOTE,
   ],
-  accuracy: { kind: 'measured', studies: ['blowdownIsothermal', 'blowdownAdiabatic'] },
+  accuracy: {
+    kind: 'measured',
+    studies: [
+      'blowdownIsothermal',
+      'blowdownAdiabatic',
+      'blowdownIsothermalDescribed',
+      'blowdownAdiabaticDescribed',
+    ],
+  },
   citation: 'Botros, Jungowski & Weiss (1989), Can. J. Chem. Eng. 67(4), 529–539.',
   shortCitation: 'Botros et al., 1989',
   sourceUrl: 'https://doi.org/10.1002/cjce.5450670402',

@@ -1,7 +1,8 @@
 import { expectNear } from '@tests/support/expectNear';
+import { DESCRIBED_CASES, NOT_DESCRIBED } from '@tests/support/gasStates';
 import { runMethod } from '@tests/support/runMethod';
 import { solve, testRanges } from '@tests/support/testRanges';
-import { soaveFlash } from './soaveFlash';
+import { describedFlash, soaveFlash } from './soaveFlash';
 
 const valve = (p2) => ({ through: { kind: 'valve', p2 } });
 const chiller = (t2) => ({ through: { kind: 'chiller', t2 } });
@@ -40,22 +41,23 @@ const leavingAt = (degF) => {
   return { ...cold, t1: solve((t1) => flash({ ...cold, t1 }).out.t2, degF, 60, -10) };
 };
 
+const CONDITIONS = [
+  'checked p1 from 100 to 6000 if isValve',
+  'checked t1 from 60 when p1 over 2015 if isValve',
+  'checked t1 to 160 when p1 under 1500 if isValve',
+  'checked t1 from -10 to 220 if isValve',
+  ['checked p2 from 200 to 2000 when p1 over 2015 if isValve', (p2, p1) => ({ p1, ...valve(p2) })],
+  ['checked t2 from -100 if isValve', leavingAt],
+  ['checked p1 from 150 to 1215 if isChiller', chiller(0)],
+  ['checked t1 from 10 to 120 if isChiller', chiller(0)],
+  ['checked t2 from -40 if isChiller', chiller],
+];
+
 testRanges(
   soaveFlash,
   CHOKE,
-  [
-    'checked sg from 0.55',
-    'checked sg to 0.85 if isBeyondDryInlets',
-    'checked sg to 0.9',
-    'checked p1 from 100 to 6000 if isValve',
-    'checked t1 from 60 when p1 over 2015 if isValve',
-    'checked t1 to 160 when p1 under 1500 if isValve',
-    'checked t1 from -10 to 220 if isValve',
-    ['checked p2 from 200 to 2000 when p1 over 2015 if isValve', (p2, p1) => ({ p1, ...valve(p2) })],
-    ['checked t2 from -100 if isValve', leavingAt],
-    ['checked p1 from 150 to 1215 if isChiller', chiller(0)],
-    ['checked t1 from 10 to 120 if isChiller', chiller(0)],
-    ['checked t2 from -40 if isChiller', chiller],
-  ],
+  ['checked sg from 0.55', 'checked sg to 0.85 if isBeyondDryInlets', 'checked sg to 0.9', ...CONDITIONS],
   EXPANDER,
 );
+
+testRanges(describedFlash, CHOKE, [...DESCRIBED_CASES, ...CONDITIONS], { ...EXPANDER, ...NOT_DESCRIBED });

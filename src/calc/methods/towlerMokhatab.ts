@@ -1,21 +1,11 @@
-import { amount, quantity } from '@/domain/measures';
-import type { Placing } from '@/domain/studies';
-import type { ToolWork } from '@/domain/toolDef';
 import { defineMethod } from '../declare/defineMethod';
-import { checked, GRAVITY, NO_LIGHTER_THAN_METHANE, PRESSURE, published, tabled } from '../declare/ranges';
+import { GRAVITY, NO_LIGHTER_THAN_METHANE, PRESSURE, published, tabled } from '../declare/ranges';
 
 interface WetGas {
   /** psia */
   pressure: number;
   sg: number;
-  /** vol%. It only raises a flag: the chart is for sweet gas. */
-  h2s: number | null;
 }
-
-/** vol%: a gas with more H2S than this is sour. */
-export const SWEET_H2S = 0.5;
-
-const warmer = (degF: number): string => amount(degF, 'difference');
 
 export const towlerMokhatab = defineMethod({
   id: 'towlerMokhatab',
@@ -38,13 +28,10 @@ export const towlerMokhatab = defineMethod({
     NO_LIGHTER_THAN_METHANE,
     tabled(GRAVITY, 0.555, 0.9),
     tabled(PRESSURE, 50, 5000),
-    checked(quantity('h2s', 'H2S', 'concentration'), {
-      max: SWEET_H2S,
-      above: `In a model of sour gas, hydrates form up to about ${warmer(6)} warmer than this estimate at 2 % H2S, ${warmer(10)} at 5 % and ${warmer(13)} at 15 %.`,
-    }),
   ],
   constraints: ['Assumes sweet natural gas; no free water chemistry effects.'],
   notes: [
+    'Once N2 or CO2 is entered, or H2S is over 0.5 %, Munck’s model takes its place.',
     'No published pressure range could be confirmed.',
     'For lean gas and at high pressure the fit mostly reads warm, so there the likely range lies mostly below it.',
   ],
@@ -54,20 +41,4 @@ export const towlerMokhatab = defineMethod({
   shortCitation: 'Towler & Mokhatab, 2005',
   sourceUrl: 'https://doi.org/10.22108/gpj.2018.112052.1036',
   linkNote: 'The link is a review of these chart fits, not the original paper.',
-});
-
-/** °F. With `asideFor`, the chart's ranges qualify that one output. Otherwise they flag the whole result. */
-export function estimateHydrates<Field extends string, Output extends string>(
-  { apply, applyFor }: ToolWork<Field | 'sg' | 'h2s', Output>,
-  gas: WetGas,
-  pressure: NoInfer<Field>,
-  asideFor?: NoInfer<Output>,
-): number {
-  if (asideFor) return applyFor(asideFor, towlerMokhatab, gas).hydrateTemp;
-  return apply(towlerMokhatab, gas, { pressure, sg: 'sg', h2s: 'h2s' }).hydrateTemp;
-}
-
-export const hydratePlacing = (pressure: number, sg: number): Placing => ({
-  fit: 'hydrate',
-  at: { sg, pressure },
 });

@@ -27,7 +27,13 @@ test('a vapour that would have a Z under 0.70 is taken for a liquid', () => {
   });
 });
 
-testRanges(virialZ, PROPANE, [
-  ['checked z from 0.85', giving],
-  ['checked liquidTpr from 1.05', (tpr) => ({ tpr, isLiquid: true })],
-]);
+testRanges(
+  virialZ,
+  PROPANE,
+  [
+    ['checked z from 0.85', giving],
+    ['checked liquidTpr from 1.05', (tpr) => ({ tpr, isLiquid: true })],
+    ['checked liquidTpr from 1.05 if isLiquid', (tpr) => ({ tpr, isLiquid: true })],
+  ],
+  { isLiquid: false },
+);

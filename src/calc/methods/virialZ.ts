@@ -20,6 +20,13 @@ export function pitzerAbbottCompressibility(tpr: number, ppr: number, omega: num
 
 export const isLiquidLike = (tpr: number, z: number): boolean => tpr < 1.05 && !(z >= 0.7);
 
+const DENSE_FLUID = checked(reducedTemperature('liquidTpr', 'Tpr of a dense fluid', 'Temperature'), {
+  min: 1.05,
+  finding: 'At this pressure and temperature the fluid is mostly liquid, or close to it.',
+  below: 'Z is for gas only, so there is none.',
+  scope: 'Where the equation gives under 0.70.',
+});
+
 export const virialZ = defineMethod({
   id: 'virialZ',
   name: 'Pitzer–Abbott virial Z',
@@ -42,11 +49,14 @@ export const virialZ = defineMethod({
       min: 0.85,
       below: 'The vapour is dense or close to turning liquid, and Z can be far off, usually high.',
     }),
-    checked(reducedTemperature('liquidTpr', 'Tpr of a dense fluid', 'Temperature'), {
-      min: 1.05,
-      below: 'At this pressure the fluid is liquid or close to it.',
-      scope: 'Where the equation gives under 0.70, or over half of a mixture is liquid. There is then no Z.',
-    }),
+    // Of two equal limits, the first raises the flag.
+    {
+      ...DENSE_FLUID,
+      only: 'isLiquid',
+      finding: 'The sample is mostly liquid.',
+      scope: 'Where over half of a mixture is liquid.',
+    },
+    DENSE_FLUID,
   ],
   constraints: [],
   notes: Z_NOTES,

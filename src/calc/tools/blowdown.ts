@@ -1,15 +1,19 @@
 import { quantity } from '@/domain/measures';
-import { zFromGravity } from '../z/chooseZ';
+import { zFromGravity, zMethods } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
-import { gravityInput, heatRatioInput, input, optional, output, Z_INPUT } from '../declare/inputs';
+import { heatRatioInput, input, optional, output, Z_INPUT } from '../declare/inputs';
+import { gasInputs, gasOf } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
+import { GAS_BLAME } from '../gas/ranges';
 import { lineFriction } from '../methods/lineFriction';
 import { orificeDischarge } from '../methods/orificeDischarge';
-import { sutton } from '../methods/sutton';
 import { typedZBlame } from '../z/typedZ';
 import { circleArea, scfPerCubicFoot } from '../physics';
 
 const VESSEL = { shownFor: { system: 'vessel' } } as const;
 const PIPELINE = { shownFor: { system: 'pipeline' } } as const;
+
+const Z_AT_THE_START = { ...Z_INPUT, label: 'Z factor at the start', folded: true };
 
 const GUIDELINE = 'API 521 guideline, not a pass mark: about 15 min to half of design pressure.';
 
@@ -68,7 +72,7 @@ export const blowdown = defineTool({
     input('target', 'Target pressure', 'pressure', [100, 700], {
       rules: [{ is: 'below', other: 'p1', message: 'Target pressure must be below start pressure.' }],
     }),
-    gravityInput(0.65),
+    ...gasInputs(0.65),
     input('back', 'Back pressure', 'pressure', 0, {
       role: 'usual',
       folded: true,
@@ -88,7 +92,7 @@ export const blowdown = defineTool({
       folded: true,
       hint: '0.85 suits a bare orifice. A valve and stack pass less, so a lower Cd is right for them.',
     }),
-    { ...Z_INPUT, label: 'Z factor at the start', folded: true },
+    Z_AT_THE_START,
     optional('design', 'Design pressure', 'pressure', null, { folded: true }),
   ],
   outputs: [
@@ -112,19 +116,21 @@ export const blowdown = defineTool({
   methods: ({ system }, isFilled) => [
     ...(system === 'pipeline' ? [lineFriction] : []),
     orificeDischarge,
-    ...(isFilled('z') ? [] : [sutton]),
+    ...zMethods(isFilled),
   ],
   constraints: ({ system }) => (system === 'vessel' ? ['For a long line, choose Pipeline.'] : []),
   compute: (given, work) => {
-    const { p1, t1, sg, target, back, design, atmosphere } = given;
+    const { p1, t1, target, back, design, atmosphere } = given;
+    const gas = gasOf(given, work);
     const zAt = (pressure: number): number =>
-      given.z ?? zFromGravity(work, { sg, pressure, temperature: t1 }, { pressure: 'p1', temperature: 't1' });
+      given.z ??
+      zFromGravity(work, gas, { pressure, temperature: t1 }, { pressure: 'p1', temperature: 't1' });
     const z = zAt(p1);
     const volume = given.system === 'vessel' ? given.volume : circleArea(given.id) * given.length;
     const discharge = work.apply(
       orificeDischarge,
       { ...given, volume, z, typedZ: given.z, isVessel: given.system === 'vessel' },
-      { ...typedZBlame('p1', 't1'), timeConstant: 'orifice', z: given.z === null ? 'p1' : 'z' },
+      { ...GAS_BLAME, ...typedZBlame('p1', 't1'), timeConstant: 'orifice', z: given.z === null ? 'p1' : 'z' },
     );
     const vented =
       volume * Math.max(0, scfPerCubicFoot(p1, t1, z) - scfPerCubicFoot(target, t1, zAt(target)));
@@ -138,13 +144,13 @@ export const blowdown = defineTool({
         fall: 'target',
       });
       work.relabel('time', 'Time to target, at the far end');
-      work.likely('time', { fit: 'pipeline', at: { frictionNumber, fall, z } });
+      work.likely('time', placingFor(gas, 'pipeline', { frictionNumber, fall, z }));
       return { time: correction * timeTo(target, false), vented, peakFlow };
     }
 
     const adiabatic = given.mode === 'adiabatic';
     work.relabel('otherTime', adiabatic ? 'If isothermal' : 'If adiabatic');
-    work.likely('time', { fit: adiabatic ? 'blowdownAdiabatic' : 'blowdownIsothermal', at: { fall, z } });
+    work.likely('time', placingFor(gas, adiabatic ? 'blowdownAdiabatic' : 'blowdownIsothermal', { fall, z }));
     const halfDesign = ((design ?? NaN) + atmosphere) / 2;
     const whyNot = noGuidelineTime(halfDesign, p1, back);
     work.note(whyNot ? `${GUIDELINE} ${whyNot}` : GUIDELINE);

@@ -1,8 +1,11 @@
 import { defineTool } from '../declare/defineTool';
-import { BELOW_INLET, gravityInput, heatRatioInput, input, output } from '../declare/inputs';
+import { BELOW_INLET, heatRatioInput, input, output } from '../declare/inputs';
 import { isInRange } from '../engine/checkRanges';
+import { flashFor } from '../gas/chooseFlash';
+import { gasInputs, gasOf } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
+import { GAS_BLAME } from '../gas/ranges';
 import { isentropic, NEAR_THE_FLASH } from '../methods/isentropic';
-import { soaveFlash } from '../methods/soaveFlash';
 import { specLeads } from './specOrFlash';
 
 const USUAL_K = 1.3;
@@ -26,24 +29,24 @@ export const expander = defineTool({
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     input('efficiency', 'Isentropic efficiency', 'percent', 80),
     heatRatioInput(USUAL_K),
-    {
-      ...gravityInput(0.62),
-      hint: 'At the expander inlet. It sets the real-gas outlet and the likely range.',
-    },
+    ...gasInputs(0.62),
   ],
   outputs: [
     output('t2', OUTLET, 'temperature'),
     output('realT2', 'Allowing for real gas and liquid', 'temperature'),
     output('t2s', 'Formula at 100 % efficiency', 'temperature'),
   ],
-  methods: () => [isentropic, soaveFlash],
-  compute: (given, { apply, likely, lead, relabel }) => {
+  methods: () => [isentropic],
+  compute: (given, work) => {
+    const { apply, likely, lead, relabel } = work;
+    const gas = gasOf(given, work);
+    const flash = flashFor(gas);
     const outlet = apply(isentropic, given, { pressureRatio: 'p2', inletTpr: 't1', t2: 't1' });
-    const { sg, p1, t1, p2, efficiency } = given;
+    const { p1, t1, p2, efficiency } = given;
     const real = apply(
-      soaveFlash,
-      { sg, p1, t1, through: { kind: 'expander', p2, efficiency } },
-      { t2: null },
+      flash,
+      { ...gas, p1, t1, through: { kind: 'expander', p2, efficiency } },
+      { ...GAS_BLAME, t2: null },
     );
     if (Number.isNaN(real.t2)) return { ...outlet, realT2: null };
 
@@ -51,12 +54,12 @@ export const expander = defineTool({
     const byFormula = { ...outlet, isInRange: isInRange(isentropic, { ...given, ...outlet }) };
     const headline = given.k !== USUAL_K || specLeads(byFormula, real.t2, NEAR_THE_FLASH) ? 't2' : 'realT2';
     if (headline === 'realT2') {
-      lead(soaveFlash, headline);
+      lead(flash, headline);
       relabel('realT2', OUTLET);
       relabel('t2', 'By the ideal-gas formula');
     }
-    const at = { drop: t1 - real.t2, liquid: real.liquid, sg };
-    likely(headline, { fit: 'expander', at }, (error) => real.t2 + error);
+    const at = { drop: t1 - real.t2, liquid: real.liquid };
+    likely(headline, placingFor(gas, 'expander', at), (error) => real.t2 + error);
     return { ...outlet, realT2: real.t2 };
   },
 });

@@ -1,13 +1,6 @@
+/** What the tools that watch for hydrates and ice share. */
 import { FREEZING } from '@/domain/constants';
 import type { PlantLimit } from '@/domain/toolDef';
-import { optional } from '../declare/inputs';
-
-/** What the tools that watch for hydrates and ice share. */
-export const H2S_INPUT = optional('h2s', 'H2S in the gas', 'concentration', null, {
-  called: 'H2S',
-  folded: true,
-  excludesMin: false,
-});
 
 /** A temperature is close to a limit within 5 °F of its estimate, or 2 °F of its likely range. */
 export const CLOSE = { ofEstimate: 5, ofRange: 2 };

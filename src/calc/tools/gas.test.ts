@@ -66,7 +66,7 @@ test.each([
 ])('an analysis with %d %% methane and 13 %% of others: accepted is %s', (C1, accepted) => {
   const { error, outputs } = run('gas', { gas: 'mixture', C1 });
   expect(error).toBe(accepted ? null : 'Total must be 100 %');
-  expect(Object.values(outputs).filter((value) => value !== null)).toHaveLength(accepted ? 6 : 0);
+  expect(Object.values(outputs).filter((value) => value !== null)).toHaveLength(accepted ? 8 : 0);
 });
 
 test('an analysis a little off 100 % is normalised', () => {
@@ -107,16 +107,20 @@ test('the gravity goes to every tool that has one, in one tap', () => {
   const withGravity = TOOL_LIST.filter(({ inputs }) => inputs.some(({ key }) => key === 'sg'));
   expect(deliveries('gas').map(({ to }) => to)).toEqual([withGravity]);
   expect(handedTo('flare', 'gas')).toEqual({ sg: '0.554' });
-  expect(handedTo('hydrate', 'gas')).toEqual({ sg: '0.554', h2s: ['', 'vol%'] });
+  expect(handedTo('hydrate', 'gas')).toEqual({
+    sg: '0.554',
+    n2: ['0', '%'],
+    co2: ['0', '%'],
+    h2s: ['0', 'vol%'],
+  });
   expect(deliveries('gas', { gas: 'mixture', C1: 80 })).toEqual([]);
 });
 
 test.each([
-  [{ C1: 99.5, H2S: 0.5 }, null],
-  [{ C1: 99.4, H2S: 0.6 }, expect.stringMatching('H2S')],
-  [{ C1: 95, N2: 3, CO2: 2 }, null],
-  [{ C1: 94.9, N2: 3, CO2: 2.1 }, expect.stringMatching(/N2 \+ CO2/)],
-])('the hand-off of %j warns only if the gas is not sweet', (parts, warning) => {
+  [{ C1: 70, N2: 20, CO2: 4, H2S: 6 }, null],
+  [{ C1: 99, He: 0.5, H2: 0.5 }, null],
+  [{ C1: 98.9, He: 0.5, H2: 0.6 }, expect.stringMatching('helium and hydrogen')],
+])('the hand-off of %j warns only of what other tools cannot be told', (parts, warning) => {
   expect(run('gas', analysis(parts)).handOffWarning).toEqual(warning);
 });
 
@@ -124,4 +128,12 @@ testTrends('gas', [['temperature', -40, 250, 'rises']]);
 
 test('with no Z, neither Z method is named', () => {
   expect(run('gas', { gas: 'mixture', C1: 80 })).toMatchObject({ methodId: null, methodIds: [] });
+});
+
+test('a condensate is said to be mostly liquid, with no limit on its temperature', () => {
+  const { value, flags } = run('gas', analysis({ C1: 5, C3: 10, nC4: 20, nC5: 25, C6plus: 40 }));
+  expect([value, flags.map(({ message }) => message)]).toEqual([
+    null,
+    ['The sample is mostly liquid. Z is for gas only, so there is none.'],
+  ]);
 });

@@ -2,10 +2,10 @@ import { GAS_COMPONENTS, MINOR_COMPONENTS } from '@/domain/gasComponents';
 import { chooseZ } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { input, optional, output } from '../declare/inputs';
+import { totalOf } from '../gas/description';
 import { kareemZ } from '../methods/kareemZ';
 import { kay } from '../methods/kay';
-import { SWEET_H2S } from '../methods/towlerMokhatab';
-import { exceeds } from '../numeric/tolerance';
+import { exceeds, fallsShort } from '../numeric/tolerance';
 
 const DEFAULT_ANALYSIS: Record<string, number> = { C1: 87, C2: 6, C3: 3, nC4: 1.2, N2: 1.5, CO2: 1.3 };
 
@@ -20,6 +20,10 @@ const COMPONENTS = [...GAS_COMPONENTS, ...MINOR_COMPONENTS];
 
 /** These hold for a liquid too, which has no Z. */
 const OF_THE_GAS = { standsAlone: true, restsOn: COMPONENTS.map(({ id }) => id) };
+const ONLY_SENT = { ...OF_THE_GAS, unlisted: true };
+
+/** mol% */
+const MOST_LIGHT_GAS = 1;
 
 export const gas = defineTool({
   id: 'gas',
@@ -67,9 +71,16 @@ export const gas = defineTool({
     output('sg', 'Specific gravity (air = 1)', 'unitless', OF_THE_GAS),
     output('tpc', 'Pseudo-critical temperature', 'absoluteTemperature', OF_THE_GAS),
     output('ppc', 'Pseudo-critical pressure', 'absolutePressure', OF_THE_GAS),
-    output('h2s', 'H2S', 'concentration', { ...OF_THE_GAS, hiddenAtZero: true }),
+    output('n2', 'N2', 'molePercent', ONLY_SENT),
+    output('co2', 'CO2', 'molePercent', ONLY_SENT),
+    output('h2s', 'H2S', 'concentration', ONLY_SENT),
   ],
-  handOffs: [{ kind: 'value', sends: { sg: { from: 'sg' }, h2s: { from: 'h2s' } } }],
+  handOffs: [
+    {
+      kind: 'value',
+      sends: { sg: { from: 'sg' }, n2: { from: 'n2' }, co2: { from: 'co2' }, h2s: { from: 'h2s' } },
+    },
+  ],
   methods: () => [kareemZ, kay],
   compute: (given, work) => {
     const parts = COMPONENTS.map((part) => ({
@@ -96,14 +107,13 @@ export const gas = defineTool({
       fit: method === kareemZ ? 'zKareem' : 'zVirial',
       at: { z, acidGas: fluid.acidGas, methane: fluid.methane },
     });
-    if (exceeds(fluid.mixtureH2S, SWEET_H2S))
+    if (exceeds(fluid.He + fluid.H2, MOST_LIGHT_GAS))
       work.warnOnHandOff(
-        `This gas has over ${SWEET_H2S} % H2S, which raises the hydrate temperature and lowers Z. The hydrate tools will flag it; the others will not.`,
+        'They take helium and hydrogen for hydrocarbon, and so take this gas for a leaner one.',
       );
-    else if (exceeds(fluid.inerts, 5))
-      work.warnOnHandOff(
-        'This gas has over 5 % N2 + CO2. Its gravity alone will mislead them, since they take it for a richer gas.',
-      );
-    return { ...fluid, z, h2s: fluid.mixtureH2S };
+    // A gas with no hydrocarbon is known by its gravity alone.
+    const amounts = { n2: fluid.inerts, co2: fluid.mixtureCO2, h2s: fluid.mixtureH2S };
+    const isNatural = fallsShort(totalOf(amounts) + fluid.He + fluid.H2, 100);
+    return { ...fluid, z, ...(isNatural ? amounts : { n2: null, co2: null, h2s: null }) };
   },
 });

@@ -1,17 +1,18 @@
 import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
-import { gravityInput, input, optional, output } from '../declare/inputs';
+import { input, optional, output } from '../declare/inputs';
 import { sendCase } from '../declare/sendTo';
-import { estimateHydrates, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
-import { H2S_INPUT, hydratesIn, iceIn, isIceFirst } from './freezing';
+import { estimateHydrates, hydrateMethods } from '../gas/chooseHydrates';
+import { gasInputs, gasOf, THE_GAS } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
+import { hydratesIn, iceIn, isIceFirst } from './freezing';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
 const THE_LINE = {
   pressure: { from: 'pressure' },
   temperature: { from: 'temperature' },
-  sg: { from: 'sg' },
-  h2s: { from: 'h2s', unlessEmpty: true },
+  ...THE_GAS,
 } as const;
 
 const COLDEST_POINT = {
@@ -35,9 +36,8 @@ export const hydrate = defineTool({
   ],
   inputs: [
     input('pressure', 'Pressure', 'pressure', [600, 4000]),
-    gravityInput(0.65),
+    ...gasInputs(0.65),
     optional('temperature', 'Coldest point of the line', 'temperature', null),
-    H2S_INPUT,
   ],
   outputs: [
     output('hydrateTemp', 'Hydrate temperature', 'temperature'),
@@ -58,11 +58,12 @@ export const hydrate = defineTool({
     { ...iceIn('the line'), ...COLDEST_POINT, appliesTo: ({ hydrateTemp }) => isIceFirst(hydrateTemp) },
   ],
   handOffs: [sendCase(methanol, THE_LINE), sendCase(glycol, THE_LINE)],
-  methods: () => [towlerMokhatab],
-  constraints: (_, isFilled) => (isFilled('h2s') ? [] : ['H2S raises the real hydrate temperature.']),
-  compute: ({ pressure, sg, h2s, temperature }, work) => {
-    const hydrateTemp = estimateHydrates(work, { pressure, sg, h2s }, 'pressure');
-    work.likely('hydrateTemp', hydratePlacing(pressure, sg));
+  methods: (_, isFilled) => hydrateMethods(isFilled),
+  compute: (given, work) => {
+    const { pressure, temperature } = given;
+    const gas = gasOf(given, work);
+    const hydrateTemp = estimateHydrates(work, gas, pressure, 'pressure');
+    work.likely('hydrateTemp', placingFor(gas, 'hydrate', { pressure }));
     return { hydrateTemp, margin: temperature === null ? null : temperature - hydrateTemp };
   },
 });

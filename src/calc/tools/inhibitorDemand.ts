@@ -3,14 +3,17 @@ import { amount } from '@/domain/measures';
 import type { MethodDef } from '@/domain/methodDef';
 import type { ToolWork } from '@/domain/toolDef';
 import { WATER_LB_PER_GAL } from '@/domain/units';
+import { estimateHydrates, hydrateMethods } from '../gas/chooseHydrates';
+import type { GasFields } from '../gas/description';
+import { gasOf } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
 import { bukacek } from '../methods/bukacek';
-import { estimateHydrates, hydratePlacing, towlerMokhatab } from '../methods/towlerMokhatab';
 
 type Known<Key extends string> = Record<Key, number | null>;
 
-type Line = Known<'depression' | 'pressure' | 'temperature' | 'hydrateTemp' | 'h2s' | 'margin'> & {
-  sg: number;
-} & (FromGas | KnownRate);
+type Line = Known<'depression' | 'pressure' | 'temperature' | 'hydrateTemp' | 'margin'> &
+  Required<GasFields> &
+  (FromGas | KnownRate);
 
 type FromGas = { waterFrom: 'gas'; inletTemp: number; freeWater: number } & Known<'flow' | 'inletPressure'>;
 type KnownRate = { waterFrom: 'rate' } & Known<'water'>;
@@ -46,17 +49,12 @@ export function missingFrom(line: Known<keyof typeof NAMES>): string {
     .join(' and ');
 }
 
-function depressionOf(line: Line, work: Work): Depression {
-  const { pressure, temperature, sg, h2s, hydrateTemp: typed } = line;
+function depressionOf(line: Line, gas: GasFields, work: Work): Depression {
+  const { pressure, temperature, hydrateTemp: typed } = line;
   const estimate =
     pressure === null || temperature === null
       ? null
-      : estimateHydrates(
-          work,
-          { pressure, sg, h2s },
-          'pressure',
-          typed === null ? undefined : 'hydrateEstimate',
-        );
+      : estimateHydrates(typed === null ? work : work.aside('hydrateEstimate'), gas, pressure, 'pressure');
   const hydrateTemp = typed ?? estimate;
 
   if (temperature === null || hydrateTemp === null) {
@@ -78,7 +76,10 @@ function depressionOf(line: Line, work: Work): Depression {
     );
     // A dose of nothing rests wholly on the estimate, so its range decides whether the line is close.
     if (pressure !== null)
-      work.likely(typed === null ? 'hydrateTemp' : 'hydrateEstimate', hydratePlacing(pressure, sg));
+      work.likely(
+        typed === null ? 'hydrateTemp' : 'hydrateEstimate',
+        placingFor(gas, 'hydrate', { pressure }),
+      );
   }
   return {
     depression,
@@ -90,7 +91,7 @@ function depressionOf(line: Line, work: Work): Depression {
 
 const steady = (water: number): Water => ({ condensed: null, water, waterAt: () => water });
 
-function waterOf(line: Line, work: Work): Water {
+function waterOf(line: Line, gas: GasFields, work: Work): Water {
   if (line.waterFrom === 'rate')
     return steady(line.water ?? work.reject('water', 'Enter all the water, or choose Saturated gas.'));
   const { flow, pressure, temperature, inletTemp, freeWater } = line;
@@ -99,8 +100,11 @@ function waterOf(line: Line, work: Work): Water {
       work.reject(key, `Enter ${NAMES[key]} to count the water, or choose Known rate.`);
     return steady(freeWater);
   }
-  const cooling = { inletTemp, inletPressure: line.inletPressure ?? pressure, pressure, temperature };
-  const { condenses, condensesBy } = work.apply(bukacek, cooling, {});
+  const cooling = { ...gas, inletTemp, inletPressure: line.inletPressure ?? pressure, pressure, temperature };
+  const { condenses, condensesBy } = work.apply(bukacek, cooling, {
+    acidPressure: line.inletPressure === null ? 'pressure' : 'inletPressure',
+    h2sAlone: 'co2',
+  });
   if (freeWater === 0 && flow * condenses > 0) work.note('No free water is counted, only what condenses.');
   const withFree = (lbPerMmscf: number): number => freeWater + (flow * lbPerMmscf) / WATER_LB_PER_GAL;
   return {
@@ -112,7 +116,8 @@ function waterOf(line: Line, work: Work): Water {
 
 /** How much depression the line needs, and for how much water. */
 export function demandOf(line: Line, work: Work): Depression & Water {
-  return { ...depressionOf(line, work), ...waterOf(line, work) };
+  const gas = gasOf(line, work);
+  return { ...depressionOf(line, gas, work), ...waterOf(line, gas, work) };
 }
 
 /** The methods behind the demand, as far as the choice and the filled fields tell. */
@@ -120,8 +125,8 @@ export function demandMethods(
   { waterFrom }: Pick<Line, 'waterFrom'>,
   isFilled: (key: LineKey) => boolean,
 ): MethodDef[] {
-  if (waterFrom === 'gas') return [towlerMokhatab, bukacek];
-  return isFilled('pressure') && isFilled('temperature') ? [towlerMokhatab] : [];
+  if (waterFrom === 'gas') return [...hydrateMethods(isFilled), bukacek];
+  return isFilled('pressure') && isFilled('temperature') ? hydrateMethods(isFilled) : [];
 }
 
 export function tooWeak(wtPct: number): string {

@@ -1,7 +1,8 @@
 import { quantity } from '@/domain/measures';
 import type { PlantLimit } from '@/domain/toolDef';
-import { ESTIMATED, gravityInput, input, optional, output } from '../declare/inputs';
-import { H2S_INPUT, hydratesIn, iceIn, isIceFirst, isStale, STALE_HYDRATE_TEMP } from './freezing';
+import { ESTIMATED, input, optional, output } from '../declare/inputs';
+import { gasInputs } from '../gas/inputs';
+import { hydratesIn, iceIn, isIceFirst, isStale, STALE_HYDRATE_TEMP } from './freezing';
 
 /** The fields, rows and limits that the methanol and glycol tools share. */
 // prettier-ignore
@@ -34,7 +35,7 @@ export const LINE_INPUTS = [
     called: 'pressure',
   }),
   optional('temperature', 'Coldest temperature', 'temperature', [42, 6], SOMETIMES_NEEDED),
-  gravityInput(0.65),
+  ...gasInputs(0.65),
 ] as const;
 
 export const FLOW_INPUT = optional('flow', 'Gas flow', 'standardFlow', [5, 140], SOMETIMES_NEEDED);
@@ -60,7 +61,6 @@ export const RARE_LINE_INPUTS = [
     ...ESTIMATED,
     folded: true,
   }),
-  H2S_INPUT,
   input('margin', 'Margin on the estimated depression', 'difference', [5, 3], {
     role: 'constant',
     folded: true,

@@ -1,13 +1,12 @@
 import { amount, quantity } from '@/domain/measures';
 import { letDown } from './chooseLetdown';
 import { defineTool } from '../declare/defineTool';
-import { BELOW_INLET, ESTIMATED, gravityInput, input, optional, output } from '../declare/inputs';
+import { BELOW_INLET, ESTIMATED, input, optional, output } from '../declare/inputs';
 import { sendCase } from '../declare/sendTo';
+import { estimateHydrates, hydrateMethods } from '../gas/chooseHydrates';
+import { gasInputs, gasOf, THE_GAS } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
 import { jouleThomson } from '../methods/jouleThomson';
-import { soaveFlash } from '../methods/soaveFlash';
-import { estimateHydrates, hydratePlacing, SWEET_H2S, towlerMokhatab } from '../methods/towlerMokhatab';
-import { exceeds } from '../numeric/tolerance';
-import { H2S_INPUT } from './freezing';
 import { glycol } from './glycol';
 import { LETDOWN_LIMITS } from './letdownLimits';
 import { methanol } from './methanol';
@@ -18,8 +17,7 @@ const AT_THE_OUTLET = {
   waterFrom: { option: 'gas' },
   pressure: { from: 'p2' },
   temperature: { from: 't2', coldEnd: true },
-  sg: { from: 'sg' },
-  h2s: { from: 'h2s', unlessEmpty: true },
+  ...THE_GAS,
   hydrateTemp: { from: 'hydrateTemp' },
   inletTemp: { from: 't1' },
   inletPressure: { from: 'p1' },
@@ -58,13 +56,12 @@ export const letdown = defineTool({
     input('p1', 'Inlet pressure', 'pressure', [800, 5500]),
     input('t1', 'Inlet temperature', 'temperature', [100, 38]),
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
-    { ...gravityInput(0.65), hint: 'Of the whole stream, with any liquid.' },
+    ...gasInputs(0.65),
     optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null, {
       ...ESTIMATED,
       shownFor: { water: 'wet' },
     }),
     optional('mdmt', 'MDMT (coldest metal rating)', 'temperature', null),
-    H2S_INPUT,
   ],
   outputs: [
     OUTLET,
@@ -74,20 +71,14 @@ export const letdown = defineTool({
   ],
   limits: LETDOWN_LIMITS,
   handOffs: [sendCase(methanol, AT_THE_OUTLET), sendCase(glycol, AT_THE_OUTLET)],
-  methods: () => [jouleThomson, soaveFlash, towlerMokhatab],
+  methods: (_, isFilled) => [jouleThomson, ...hydrateMethods(isFilled)],
   compute: (given, work) => {
-    const { p1, t1, p2, sg, h2s } = given;
-    const t2 = letDown(given, work);
-
-    // Where the hydrate check rests on the estimate for a sour gas, a note under its row would be too quiet.
-    const isInDoubt = given.water === 'wet' && given.hydrateTemp === null && exceeds(h2s ?? 0, SWEET_H2S);
-    const hydrateEstimate = estimateHydrates(
-      work,
-      { pressure: p2, sg, h2s },
-      'p2',
-      isInDoubt ? undefined : 'hydrateEstimate',
-    );
-    work.likely('hydrateEstimate', hydratePlacing(p2, sg));
+    const { p1, t1, p2 } = given;
+    const gas = gasOf(given, work);
+    const t2 = letDown(gas, given, work);
+    const estimate = estimateHydrates(work.aside('hydrateEstimate'), gas, p2, 'p2');
+    const hydrateEstimate = Number.isNaN(estimate) ? null : estimate;
+    work.likely('hydrateEstimate', placingFor(gas, 'hydrate', { pressure: p2 }));
     if (given.water === 'dry') work.note((likely) => dewPointNote(likely.t2?.low ?? t2));
     return { t2, drop: t1 - t2, hydrateEstimate, mu: (t1 - t2) / (p1 - p2) };
   },

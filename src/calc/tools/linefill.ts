@@ -1,9 +1,10 @@
-import { gravityZPlacing, zFromGravity } from '../z/chooseZ';
+import { zFromGravity, zMethods } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
 import { sendCase } from '../declare/sendTo';
+import { AMOUNT_INPUTS, gasOf, THE_GAS } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
 import { linePack } from '../methods/linePack';
-import { sutton } from '../methods/sutton';
 import { typedZBlame } from '../z/typedZ';
 import { blowdown } from './blowdown';
 import { purge } from './purge';
@@ -30,8 +31,8 @@ export const linefill = defineTool({
       ...gravityInput(0.65),
       required: false,
       whenEmpty: 'Needed without Z',
-      hint: 'Estimates Z, or checks a typed one.',
     },
+    ...AMOUNT_INPUTS,
   ],
   outputs: [
     output('actual', 'Actual volume', 'volume', { restsOn: ['id', 'length'] }),
@@ -45,20 +46,19 @@ export const linefill = defineTool({
       length: { from: 'length' },
       p1: { from: 'pressure' },
       t1: { from: 'temperature' },
-      sg: { from: 'sg' },
+      ...THE_GAS,
       z: { from: 'z' },
     }),
     sendCase(purge, { volume: { from: 'actual' } }),
   ],
-  methods: (_, isFilled) => [linePack, ...(isFilled('z') ? [] : [sutton])],
+  methods: (_, isFilled) => [linePack, ...zMethods(isFilled)],
   compute: (given, work) => {
     if (given.sg === null && given.z === null) {
       work.reject('sg', 'Enter the gravity, or a Z.');
       return { actual: null, standard: null, z: null };
     }
-    const sg = given.sg ?? NaN;
-    const z =
-      given.z ?? zFromGravity(work, { ...given, sg }, { pressure: 'pressure', temperature: 'temperature' });
+    const gas = given.sg === null ? { sg: NaN } : gasOf({ ...given, sg: given.sg }, work);
+    const z = given.z ?? zFromGravity(work, gas, given, { pressure: 'pressure', temperature: 'temperature' });
     const { actual, standard } = work.apply(
       linePack,
       { ...given, z, typedZ: given.z },
@@ -66,8 +66,8 @@ export const linefill = defineTool({
     );
     if (given.sg === null) work.note('The typed Z is not checked: that needs the gravity.');
     if (given.z === null) {
-      work.likely('z', gravityZPlacing(z, sg));
-      work.likely('standard', gravityZPlacing(z, sg), (ratio) => standard / ratio);
+      work.likely('z', placingFor(gas, 'zGravity', { z }));
+      work.likely('standard', placingFor(gas, 'zGravity', { z }), (ratio) => standard / ratio);
     }
     return { actual, standard, z };
   },

@@ -1,9 +1,14 @@
 import { quantity } from '@/domain/measures';
 import type { ToolWork } from '@/domain/toolDef';
 import { defineTool } from '../declare/defineTool';
-import { gravityInput, input, output } from '../declare/inputs';
+import { input, output } from '../declare/inputs';
+import { flashFor, flashMethods } from '../gas/chooseFlash';
+import type { GasFields } from '../gas/description';
+import { gasInputs, gasOf } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
+import { GAS_BLAME } from '../gas/ranges';
 import { latentHeat } from '../methods/latentHeat';
-import { NO_STATE, soaveFlash } from '../methods/soaveFlash';
+import { NO_STATE } from '../methods/soaveFlash';
 import { lbmolPerHour } from '../physics';
 
 const FROM_GAS = { shownFor: { mode: 'gas' } } as const;
@@ -11,21 +16,20 @@ const LIQUID_PROPANE = { min: -100, excludesMin: false, max: 200 };
 
 const CHILLER_PRESSURE = quantity('chillerPressure', 'Pressure in the chiller', 'pressure');
 
-type GasFlow = Record<'flow' | 'pressure' | 'sg' | 'gasIn' | 'gasOut', number>;
+type GasFlow = Record<'flow' | 'pressure' | 'gasIn' | 'gasOut', number> & Required<GasFields>;
 const BY_THE_DUTY = ['duty', 'boiloff', 'circulation'] as const;
 
 /** Btu/h, with a likely range for it and for the rates that follow from it. */
-function chillerDuty(
-  { flow, pressure, sg, gasIn, gasOut }: GasFlow,
-  { apply, likely, refuse }: ToolWork<keyof GasFlow, (typeof BY_THE_DUTY)[number]>,
-): number {
-  const { heatRemoved, liquid } = apply(
-    soaveFlash,
-    { sg, p1: pressure, t1: gasIn, through: { kind: 'chiller', t2: gasOut } },
-    { p1: 'pressure', p2: 'pressure', t1: 'gasIn', t2: 'gasOut' },
+function chillerDuty(given: GasFlow, work: ToolWork<keyof GasFlow, (typeof BY_THE_DUTY)[number]>): number {
+  const { flow, pressure, gasIn, gasOut } = given;
+  const gas = gasOf(given, work);
+  const { heatRemoved, liquid } = work.apply(
+    flashFor(gas),
+    { ...gas, p1: pressure, t1: gasIn, through: { kind: 'chiller', t2: gasOut } },
+    { ...GAS_BLAME, p1: 'pressure', p2: 'pressure', t1: 'gasIn', t2: 'gasOut' },
   );
-  if (Number.isNaN(heatRemoved)) return refuse(NO_STATE);
-  for (const key of BY_THE_DUTY) likely(key, { fit: 'chiller', at: { liquid, pressure, sg } });
+  if (Number.isNaN(heatRemoved)) return work.refuse(NO_STATE);
+  for (const key of BY_THE_DUTY) work.likely(key, placingFor(gas, 'chiller', { liquid, pressure }));
   return lbmolPerHour(flow) * heatRemoved;
 }
 
@@ -64,7 +68,7 @@ export const propane = defineTool({
     input('duty', 'Chiller duty', 'duty', [1, 300], { shownFor: { mode: 'duty' } }),
     input('flow', 'Gas flow', 'standardFlow', [10, 280], FROM_GAS),
     input('pressure', 'Gas pressure', 'pressure', [800, 5500], FROM_GAS),
-    { ...gravityInput(0.6), ...FROM_GAS, hint: 'Of the whole stream, with any liquid.' },
+    ...gasInputs(0.6, FROM_GAS),
     input('gasIn', 'Gas inlet temperature', 'temperature', [60, 15], FROM_GAS),
     input('gasOut', 'Gas outlet temperature', 'temperature', [0, -18], {
       ...FROM_GAS,
@@ -91,7 +95,7 @@ export const propane = defineTool({
       input: 'evaporator',
     },
   ],
-  methods: ({ mode }) => (mode === 'gas' ? [latentHeat, soaveFlash] : [latentHeat]),
+  methods: ({ mode }, isFilled) => [latentHeat, ...(mode === 'gas' ? flashMethods(isFilled) : [])],
   constraints: ({ mode }) =>
     mode === 'gas' ? ['Duty covers the gas and what condenses from it, but not water or glycol.'] : [],
   compute: (given, work) => {

@@ -1,9 +1,10 @@
 import { quantity } from '@/domain/measures';
-import { gravityZPlacing, zFromGravity } from '../z/chooseZ';
+import { zFromGravity, zMethods } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
-import { gravityInput, input, output, Z_INPUT } from '../declare/inputs';
+import { input, output, Z_INPUT } from '../declare/inputs';
+import { gasInputs, gasOf } from '../gas/inputs';
+import { placingFor } from '../gas/placing';
 import { erosional } from '../methods/erosional';
-import { sutton } from '../methods/sutton';
 import { typedZBlame } from '../z/typedZ';
 
 const VELOCITY = quantity('velocity', 'Gas velocity', 'speed');
@@ -25,7 +26,7 @@ export const velocity = defineTool({
     input('id', 'Inside diameter', 'diameter', [6.065, 154]),
     input('pressure', 'Pressure', 'pressure', [800, 5500], { signed: true }),
     input('temperature', 'Temperature', 'temperature', [80, 27]),
-    gravityInput(0.65),
+    ...gasInputs(0.65),
     Z_INPUT,
     input('c', 'Erosional constant C', 'unitless', 100, {
       role: 'constant',
@@ -51,11 +52,12 @@ export const velocity = defineTool({
       input: 'flow',
     },
   ],
-  methods: (_, isFilled) => [erosional, ...(isFilled('z') ? [] : [sutton])],
+  methods: (_, isFilled) => [erosional, ...zMethods(isFilled)],
   compute: (given, work) => {
-    const z = given.z ?? zFromGravity(work, given, { pressure: 'pressure', temperature: 'temperature' });
+    const gas = gasOf(given, work);
+    const z = given.z ?? zFromGravity(work, gas, given, { pressure: 'pressure', temperature: 'temperature' });
     if (given.z === null)
-      for (const key of ['velocity', 'z'] as const) work.likely(key, gravityZPlacing(z, given.sg));
+      for (const key of ['velocity', 'z'] as const) work.likely(key, placingFor(gas, 'zGravity', { z }));
     // Near atmospheric, a flow that is too fast more likely comes from the pressure than from the flow.
     const mach = given.pressure < 2 * given.atmosphere ? 'pressure' : 'flow';
     return {

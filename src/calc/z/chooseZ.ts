@@ -1,8 +1,11 @@
 import type { MethodDef, MethodWork } from '@/domain/methodDef';
-import type { Placing } from '@/domain/studies';
 import { isNaturalGas } from '../declare/ranges';
+import { describeGas, type GasFields } from '../gas/description';
+import { isDescribedBy, type GasKey } from '../gas/inputs';
+import { GAS_BLAME } from '../gas/ranges';
+import { correctedSutton } from '../methods/correctedSutton';
 import { kareemZ } from '../methods/kareemZ';
-import { sutton, type GravityState } from '../methods/sutton';
+import { sutton } from '../methods/sutton';
 import { virialZ } from '../methods/virialZ';
 import type { ReducedState } from '../physics';
 import { pickZ } from './pickZ';
@@ -14,7 +17,7 @@ interface Fluid extends ReducedState {
   saturation: number | null;
 }
 
-/** The tool's own keys for the pressure and temperature. */
+/** The pressure and temperature, or the tool's own keys for them. */
 interface Fields<Field> {
   pressure: Field;
   temperature: Field;
@@ -42,25 +45,32 @@ export function chooseZ<Field extends string>(
   };
 }
 
+/** By Sutton, corrected for a described gas. */
 export function zFromGravity<Field extends string>(
-  work: MethodWork<Field | 'sg'>,
-  state: GravityState,
+  work: MethodWork<Field | GasKey>,
+  gas: GasFields,
+  { pressure: psia, temperature: degF }: Fields<number>,
   fields: Fields<Field>,
 ): number {
+  const { isDescribed, hydrocarbonGravity } = describeGas(gas);
   // A gravity that is not natural gas is a likelier slip than the conditions that it then puts out of range.
-  const { pressure, temperature } = isNaturalGas(state.sg)
+  const { pressure, temperature } = isNaturalGas(hydrocarbonGravity)
     ? fields
     : ({ pressure: 'sg', temperature: 'sg' } as const);
-  const reduced = work.apply(
-    sutton,
-    { ...state, givesZ: true },
-    { ...fields, sg: 'sg', tpr: temperature, denseTpr: temperature, denseZ: pressure },
-  );
+  const state = { ...gas, pressure: psia, temperature: degF, givesZ: true };
+  const blame = { ...fields, sg: 'sg', tpr: temperature, denseTpr: temperature, denseZ: pressure } as const;
+  const { whole } = isDescribed
+    ? work.apply(correctedSutton, state, { ...GAS_BLAME, ...blame })
+    : work.apply(sutton, state, blame);
   return chooseZ(
     work,
-    { ...reduced, omega: null, isLiquid: false, saturation: null },
+    { ...whole, omega: null, isLiquid: false, saturation: null },
     { pressure, temperature },
   ).z;
 }
 
-export const gravityZPlacing = (z: number, sg: number): Placing => ({ fit: 'zGravity', at: { z, sg } });
+/** The same choice, as far as the filled fields tell. A typed Z needs neither. */
+export function zMethods(isFilled: (key: GasKey | 'z') => boolean): MethodDef[] {
+  const isDescribed = isDescribedBy(isFilled);
+  return isFilled('z') || isDescribed === undefined ? [] : [isDescribed ? correctedSutton : sutton];
+}

@@ -1,6 +1,8 @@
 import { amount, quantity } from '@/domain/measures';
 import { checked, isNaturalGas, PRESSURE, reducedTemperature } from '../declare/ranges';
 import { paraffinVapourPressure } from './liquidSigns';
+import { describeGas, type GasFields } from '../gas/description';
+import { criticalsOf } from '../methods/correctedSutton';
 import { RICH_GAS, suttonCriticals } from '../methods/sutton';
 import { isLiquidLike } from '../methods/virialZ';
 import { reducedState } from '../physics';
@@ -37,17 +39,19 @@ const UNTESTED: TypedZTests = {
   vapourPressure: NaN,
 };
 
-/** Gravity here only judges the typed Z, and no number on the result comes from it. */
+/** The gas here only judges the typed Z, and no number on the result comes from it. */
 export function testTypedZ(
   typedZ: number | null,
-  sg: number | null,
+  gas: GasFields | null,
   psia: number,
   degF: number,
 ): TypedZTests {
-  if (typedZ === null || sg === null) return UNTESTED;
-  const { tpc, tpr, ppr } = reducedState(suttonCriticals(sg), psia, degF);
-  const { z: estimate } = pickZ(tpr, ppr, 0);
-  const isLiquid = isLiquidLike(tpr, estimate);
+  if (typedZ === null || gas === null) return UNTESTED;
+  const sg = describeGas(gas).hydrocarbonGravity;
+  const { tpc, tpr } = reducedState(suttonCriticals(sg), psia, degF);
+  const whole = reducedState(criticalsOf(gas), psia, degF);
+  const { z: estimate } = pickZ(whole.tpr, whole.ppr, 0);
+  const isLiquid = isLiquidLike(whole.tpr, estimate);
   const vapourPressure = paraffinVapourPressure(sg, degF);
   return {
     zMismatch: isNaturalGas(sg) && !isLiquid ? 100 * Math.abs(typedZ / estimate - 1) : null,
@@ -69,7 +73,7 @@ export const TYPED_Z_RANGES = [
   }),
   checked(quantity('zMismatch', 'Gap between the typed and the estimated Z', 'percent'), {
     max: 10,
-    lead: 'The typed Z differs from the estimate for this gravity by',
+    lead: 'The typed Z differs from the estimate for this gas by',
     above: 'Check Z and the gravity, or empty Z to have it estimated.',
     scope: 'With a typed Z, and a gravity of 0.55 to 0.9.',
   }),

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { printOutput, type OutputText } from '@/format/outputText';
+import { keepUnitsWhole } from '@/format/unbroken';
 import { useToolResult, type FormAndResult } from '@/state/toolResult';
 import { GAP, NARROW_SCREEN } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import type { TypeStep } from '@/theme/typography';
 import { AppText } from '../AppText';
-import { LiveLine } from './Live';
 import { ResultUnit } from './ResultUnit';
 
 const hasChip = ({ output }: OutputText): boolean => output.units.length > 1;
@@ -31,6 +31,24 @@ function Value({ isTight }: { isTight: boolean }): ReactElement {
   );
 }
 
+function Likely(): ReactElement | null {
+  const { likely, scope } = useToolResult(({ outputs: [main] }) => ({
+    likely: main?.likely,
+    scope: main?.likelyScope,
+  }));
+  if (!likely) return null;
+  return (
+    <AppText testID="result-likely" type="row">
+      {keepUnitsWhole(likely)}
+      {scope && (
+        <AppText type="label" tone="inkQuiet">
+          {scope}
+        </AppText>
+      )}
+    </AppText>
+  );
+}
+
 /** The first output, large, with its likely range. */
 export function Headline(): ReactElement | null {
   const main = useToolResult(
@@ -51,7 +69,7 @@ export function Headline(): ReactElement | null {
         <Value isTight={isNarrow && !!main.chip} />
         {main.chip && <ResultUnit testID="result-unit" {...main.chip} />}
       </View>
-      <LiveLine testID="result-likely" type="row" text={({ outputs }) => outputs[0]?.likely} />
+      <Likely />
     </View>
   );
 }

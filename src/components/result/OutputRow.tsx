@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
+import { likelyLine } from '@/format/outputText';
 import { useToolResult } from '@/state/toolResult';
 import { GAP, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
@@ -93,7 +94,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
         type="label"
         tone="inkQuiet"
         style={[styles.likely, isTall && styles.raised]}
-        text={({ outputs }) => outputs[index]?.likely}
+        text={({ outputs }) => outputs[index] && likelyLine(outputs[index])}
       />
     </View>
   );

@@ -69,7 +69,7 @@ export function HandOffSheet({
         <FlagBanner
           compact
           testID="send-warning"
-          heading="Other tools assume sweet gas"
+          heading="Other tools may misread this gas"
           text={result.handOffWarning}
         />
       )}

@@ -1,14 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton } from '@/components/ActionButton';
 import { ToolInput } from '@/components/inputs/ToolInput';
 import type { FieldFocus } from '@/components/inputs/useFieldFocus';
-import { isAtDefault, markOf } from '@/domain/form';
-import { isInputFlagged } from '@/domain/result';
 import type { InputDef } from '@/domain/toolDef';
-import { guardTaps } from '@/lib/tapGuard';
 import { useToolResult } from '@/state/toolResult';
 import { AnalysisTotal } from './AnalysisTotal';
+import { GasFold, RareFold } from './InputFolds';
 
 /** An analysis comes first. Within it, and within the rest, folded fields come last. */
 export function fieldOrder(inputs: readonly InputDef[]): string[] {
@@ -22,45 +19,21 @@ interface GroupProps {
   focus: FieldFocus;
 }
 
-/** The rare fields, which open by themselves when one of them is in use or at fault. */
-function FoldedInputs({ inputs, focus }: GroupProps): ReactElement {
-  const mustUnfold = useToolResult(({ form, result }) =>
-    inputs.some(
-      (input) =>
-        !isAtDefault(form, input) ||
-        markOf(form, input) ||
-        input.key in result.fieldErrors ||
-        isInputFlagged(result, input.key),
-    ),
-  );
-  // Once open it stays open, so that a field never vanishes while it is being typed in.
-  const [isUnfolded, setIsUnfolded] = useState(mustUnfold);
-  if (mustUnfold && !isUnfolded) setIsUnfolded(true);
-  const toggle = (): void => {
-    guardTaps();
-    setIsUnfolded(!isUnfolded);
-  };
-
-  return (
-    <>
-      {isUnfolded && inputs.map((input) => <ToolInput key={input.key} input={input} focus={focus} />)}
-      {!mustUnfold && (
-        <ActionButton
-          label={isUnfolded ? 'Fewer inputs' : 'More inputs'}
-          icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
-          onPress={toggle}
-        />
-      )}
-    </>
-  );
-}
-
 function InputGroup({ inputs, focus }: GroupProps): ReactElement {
-  const rare = inputs.filter(({ folded }) => folded);
+  const rowOf = (input: InputDef): ReactElement => <ToolInput key={input.key} input={input} focus={focus} />;
+  const [rare, ofGas] = [inputs.filter(({ folded }) => folded), inputs.filter(({ inGasFold }) => inGasFold)];
   return (
     <>
-      {inputs.map((input) => !input.folded && <ToolInput key={input.key} input={input} focus={focus} />)}
-      {rare.length > 0 && <FoldedInputs inputs={rare} focus={focus} />}
+      {inputs.map((input) =>
+        input === ofGas[0] ? (
+          <GasFold key="gas" inputs={ofGas}>
+            {ofGas.map(rowOf)}
+          </GasFold>
+        ) : (
+          !input.folded && !input.inGasFold && rowOf(input)
+        ),
+      )}
+      {rare.length > 0 && <RareFold inputs={rare}>{rare.map(rowOf)}</RareFold>}
     </>
   );
 }
