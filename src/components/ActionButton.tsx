@@ -5,10 +5,9 @@ import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { leaveField } from './inputs/openVisit';
-import { Touch, type Surface, type TouchProps } from './Touch';
+import { Touch, type Surface } from './Touch';
 
-interface Props extends Pick<TouchProps, 'toggles'> {
+interface Props {
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -18,14 +17,10 @@ interface Props extends Pick<TouchProps, 'toggles'> {
 
 const INKS: Partial<Record<Surface, Tone>> = { solid: 'onBrand', danger: 'faultInk' };
 
-export function ActionButton({ label, icon, surface = 'panel', onPress, ...rest }: Props): ReactElement {
-  const press = (): void => {
-    leaveField();
-    onPress();
-  };
+export function ActionButton({ label, icon, surface = 'panel', ...rest }: Props): ReactElement {
   const tone = rest.disabled ? 'inkQuiet' : (INKS[surface] ?? 'brandInk');
   return (
-    <Touch surface={surface} style={styles.button} onPress={press} {...rest}>
+    <Touch surface={surface} style={styles.button} {...rest}>
       {icon && <Icon name={icon} tone={tone} size="medium" />}
       <AppText type="row" tone={tone} style={styles.label}>
         {label}

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineCopy, type OfflineCopy } from '@/lib/offlineCopy';
-import { useKeyboardUp } from '@/lib/useKeyboardUp';
 import { GAP } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from './AppText';
@@ -44,7 +43,6 @@ export function OfflineStatus(): ReactElement | null {
  */
 export function OfflineNotice(): ReactElement | null {
   const copy = useOfflineCopy();
-  const isKeyboardUp = useKeyboardUp();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
@@ -54,7 +52,7 @@ export function OfflineNotice(): ReactElement | null {
     const timer = setTimeout(() => setIsEarly(false), QUICK_DOWNLOAD_MS);
     return () => clearTimeout(timer);
   }, [copy]);
-  if (!copy || copy === 'ready' || (copy === 'saving' && isEarly) || isKeyboardUp)
+  if (!copy || copy === 'ready' || (copy === 'saving' && isEarly))
     return room > 0 ? <View style={{ height: room }} /> : null;
   return (
     <View

@@ -1,44 +1,60 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps } from 'react-native';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, GAP } from '@/theme/metrics';
+import type { GroupId } from '@/domain/toolDef';
+import { WATCHES_TOUCHES } from '@/lib/tapGuard';
+import { leaveField } from '@/state/openField';
+import { COLUMN } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
+import { ReadingsHost } from './inputs/Readings';
+import { Keypad } from './keypad/Keypad';
+import { PageHeader } from './PageHeader';
+import { PageContext, useRoom } from './pageRoom';
 import { TapCover } from './TapCover';
+import { ToastHost } from './ToastHost';
 
-/** A screen, clear of the status bar and the keyboard. */
-export function Page({ children }: { children: ReactNode }): ReactElement {
+interface Props {
+  /** With one, the page has a header and a Back button. */
+  title?: string;
+  group?: GroupId;
+  children: ReactNode;
+}
+
+/** A screen, clear of the status bar and of a search's keyboard, with the keypad at its foot while a field is open. */
+export function Page({ title, group, children }: Props): ReactElement {
+  const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const pageId = useId();
+  const { isKeypadUp, hasHeader, hasFullBar } = useRoom(pageId);
+  // A link can open a page over one with an open field.
+  useEffect(() => leaveField(), []);
+
+  const header = title && <PageHeader title={title} group={hasFullBar ? group : undefined} />;
+  const inBody = hasHeader ? undefined : header;
+  const isOverHeader = hasHeader && !!title;
   return (
     <KeyboardAvoidingView
       testID="page"
       role="main"
       behavior="padding"
-      style={[useStyles().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      {...WATCHES_TOUCHES}
     >
-      {children}
+      <PageContext value={{ pageId, header: inBody }}>
+        <View style={styles.top}>
+          {hasHeader && header}
+          <ReadingsHost isOverHeader={isOverHeader} />
+          <ToastHost isOverHeader={isOverHeader} />
+        </View>
+        {children}
+      </PageContext>
+      {isKeypadUp && <Keypad />}
       <TapCover />
     </KeyboardAvoidingView>
   );
 }
 
-/** A browser counts any scroll as a drag, even the one that brings a focused field into view. */
-const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
-
-export function PageBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={DISMISS_MODE}
-      // From 17 up, Android drops events, and the last of a fling may be among them.
-      scrollEventThrottle={16}
-      contentContainerStyle={[useStyles().body, { paddingBottom: bottom + GAP.gutter }]}
-      {...props}
-    />
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.canvas },
-  body: { ...COLUMN, flexGrow: 1, gap: GAP.tight, paddingHorizontal: GAP.gutter },
+  top: { ...COLUMN, zIndex: 1 },
 }));

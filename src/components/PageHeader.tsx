@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { GROUP_NAMES } from '@/calc/tools';
 import type { GroupId } from '@/domain/toolDef';
 import { goBack } from '@/lib/navigation';
-import { COLUMN, GAP } from '@/theme/metrics';
+import { GAP } from '@/theme/metrics';
 import { RoundButton } from './ActionButton';
 import { AppText } from './AppText';
-import { ReadingsHost } from './inputs/Readings';
 
 interface Props {
   title: string;
@@ -28,14 +27,12 @@ export function PageHeader({ title, group }: Props): ReactElement {
           {title}
         </AppText>
       </View>
-      <ReadingsHost />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    ...COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: GAP.tight,

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { closeOnBack } from '@/lib/sheetHistory';
+import { closeOnBack } from '@/lib/systemBack';
+import { WATCHES_TOUCHES } from '@/lib/tapGuard';
 import { COLUMN, GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { ActionButton, ButtonRow } from './ActionButton';
@@ -21,6 +22,7 @@ interface Props {
 export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // A search may have the system's keyboard up.
   useEffect(() => Keyboard.dismiss(), []);
   const close = useEffectEvent(onClose);
   useEffect(() => closeOnBack(() => close()), []);
@@ -32,7 +34,7 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: top }]}>
+      <View style={[styles.scrim, { paddingTop: top }]} {...WATCHES_TOUCHES}>
         <Pressable role="button" aria-label="Dismiss" style={styles.backdrop} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: bottom + GAP.gutter }]}>
           <ScrollView

@@ -1,20 +1,42 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { guardTaps, useTapsGuarded } from '@/lib/tapGuard';
+import { guardTaps, useGuardedSpot } from '@/lib/tapGuard';
+import { KEEPS_FOCUS } from '@/lib/textInput';
 
-let isFirstScreen = true;
+/** How far a glove may wander between the two halves of a double tap. */
+const REACH = 40;
 
-/**
- * Lies over a screen or a sheet, and takes every tap while taps are guarded. Any screen or sheet that comes or goes
- * guards them, but for the first screen, which no tap brought.
- */
+/** Takes the taps on a guarded spot. A screen or sheet may be slow to come or go, so that starts the guard again. */
 export function TapCover(): ReactElement | null {
   useLayoutEffect(() => {
-    if (!isFirstScreen) guardTaps();
-    isFirstScreen = false;
+    guardTaps();
     return guardTaps;
   }, []);
-  return useTapsGuarded() ? (
-    <View testID="tap-cover" collapsable={false} style={StyleSheet.absoluteFill} />
-  ) : null;
+  const spot = useGuardedSpot();
+  return (
+    spot && (
+      <View style={styles.window}>
+        <View
+          testID="tap-cover"
+          collapsable={false}
+          style={[styles.cover, { left: spot.x, top: spot.y }]}
+          {...KEEPS_FOCUS}
+        />
+      </View>
+    )
+  );
 }
+
+const styles = StyleSheet.create({
+  window: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    zIndex: 2,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  cover: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, margin: -REACH },
+});

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useFirstTap } from '@/lib/tapGuard';
+import { guardTaps } from '@/lib/tapGuard';
+import { KEEPS_FOCUS } from '@/lib/textInput';
+import { leaveField } from '@/state/openField';
 import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
@@ -9,14 +11,15 @@ export type Surface = 'panel' | 'tonal' | 'solid' | 'danger' | 'bare';
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   surface?: Surface;
   style?: StyleProp<ViewStyle>;
-  /** It has two states, so it ignores the second half of a double tap. */
-  toggles?: boolean;
+  /** It stays where it is and counts every tap. Any other control guards the spot that was tapped. */
+  repeats?: boolean;
+  /** It serves the open field. Any other control leaves that field. */
+  servesField?: boolean;
 }
 
 /** The base of every control: a glove-sized, outlined row that changes colour while held. */
 export function Touch(props: TouchProps): ReactElement {
-  const { surface = 'panel', style, disabled, toggles, onPress, ...rest } = props;
-  const isFirstTap = useFirstTap();
+  const { surface = 'panel', style, disabled, repeats, servesField, onPress, ...rest } = props;
   const styles = useStyles();
   const held = surface === 'solid' ? styles.solidHeld : surface === 'danger' ? styles.panel : styles.held;
   return (
@@ -29,7 +32,12 @@ export function Touch(props: TouchProps): ReactElement {
         style,
         pressed && held,
       ]}
-      onPress={toggles ? (event) => isFirstTap() && onPress?.(event) : onPress}
+      onPress={(event) => {
+        if (!repeats) guardTaps();
+        if (!servesField) leaveField();
+        onPress?.(event);
+      }}
+      {...(servesField && KEEPS_FOCUS)}
       {...rest}
     />
   );

@@ -57,8 +57,6 @@ export interface InputField<Key extends string = string> extends Quantity<Key> {
   /** What an empty optional field means. */
   whenEmpty?: string;
   hint?: string;
-  /** Has a ± key. */
-  signed?: boolean;
   /** Sits under "More inputs". */
   folded?: boolean;
   /** Sits in the fold under the gravity. */

@@ -14,8 +14,11 @@ export function markLines({ examples, lastCase }: Marked): string[] {
   return lines.map((line) => `${line}.`);
 }
 
-/** The same for the result bar, which only counts the examples. */
+/** The same for the result bar, which has room for one name. */
 export function marksInBrief({ examples: { length }, lastCase }: Marked): string {
   const counted = length > 0 ? [`${length} example value${length > 1 ? 's' : ''}`] : [];
-  return [...listed(MARK_NAMES.lastCase, lastCase), ...counted].join(' · ');
+  const first = lastCase
+    .slice(0, 1)
+    .map((name) => (lastCase.length > 1 ? `${name} +${lastCase.length - 1}` : name));
+  return [...listed(MARK_NAMES.lastCase, first), ...counted].join(' · ');
 }

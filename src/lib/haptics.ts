@@ -17,3 +17,7 @@ export function feelCopied(): void {
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   );
 }
+
+export function feelKey(): void {
+  feel(Haptics.AndroidHaptics.Virtual_Key, () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light));
+}

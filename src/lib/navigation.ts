@@ -1,6 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { Platform } from 'react-native';
-import { afterSheet } from './sheetHistory';
+import { afterClosing } from './systemBack';
 
 export interface ScreenRoute {
   name: string;
@@ -21,17 +21,20 @@ export function useReplaceStack(): (routes: ScreenRoute[]) => void {
   return (routes) => navigation.dispatch({ type: 'RESET', payload: { index: routes.length - 1, routes } });
 }
 
+export function goTo(path: string): void {
+  afterClosing(() => router.navigate(path));
+}
+
 export function goToTool(toolId: string): void {
-  afterSheet(() => router.navigate(`/tool/${toolId}`));
+  goTo(`/tool/${toolId}`);
 }
 
 /** With a tool, the page prints its ranges in that tool's units. */
 export function goToMethod(methodId: string, toolId?: string): void {
-  afterSheet(() => router.navigate(`/methods/${methodId}${toolId ? `?tool=${toolId}` : ''}`));
+  goTo(`/methods/${methodId}${toolId ? `?tool=${toolId}` : ''}`);
 }
 
 /** In a browser, a screen opened by its address has nothing behind it, and leads Home. */
 export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+  afterClosing(() => (router.canGoBack() ? router.back() : router.replace('/')));
 }

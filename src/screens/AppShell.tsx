@@ -4,9 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { AppState, useColorScheme } from 'react-native';
-import { ToastHost } from '@/components/ToastHost';
 import { keepOfflineCopy } from '@/lib/offlineCopy';
-import { fitAboveKeyboard } from '@/lib/viewport';
 import { saveInputsNow } from '@/state/inputs';
 import { loadSettings, useSettingsStore } from '@/state/settings';
 import { useFontsReady } from '@/theme/fonts';
@@ -47,9 +45,7 @@ export function AppShell(): ReactElement | null {
   }, [isReady, backgroundColor]);
 
   useEffect(() => {
-    if (!isReady) return;
-    fitAboveKeyboard();
-    keepOfflineCopy();
+    if (isReady) keepOfflineCopy();
   }, [isReady]);
 
   if (!isReady) return null;
@@ -61,7 +57,6 @@ export function AppShell(): ReactElement | null {
         screenLayout={gateScreen}
         unstable_screenErrorBoundary={BrokenPage}
       />
-      <ToastHost />
     </ThemeContext>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { findTool } from '@/calc/tools';
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Page, PageBody } from '@/components/Page';
-import { PageHeader } from '@/components/PageHeader';
+import { Page } from '@/components/Page';
+import { PageBody } from '@/components/PageBody';
 import { resetInputs } from '@/state/undoable';
 
 /** Stands in for a screen that threw. Stored inputs could make it throw at every opening, so it offers to reset them. */
@@ -16,8 +16,7 @@ export function BrokenPage({ retry }: ErrorBoundaryProps): ReactElement {
     void retry();
   };
   return (
-    <Page>
-      <PageHeader title="This screen could not be shown" />
+    <Page title="This screen could not be shown">
       <PageBody>
         <AppText>
           {tool

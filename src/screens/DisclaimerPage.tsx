@@ -4,8 +4,8 @@ import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
-import { Page, PageBody } from '@/components/Page';
-import { PageHeader } from '@/components/PageHeader';
+import { Page } from '@/components/Page';
+import { PageBody } from '@/components/PageBody';
 import { Panel, Rule } from '@/components/Panel';
 import { FlagBanner } from '@/components/result/FlagBanner';
 import { DISCLAIMER_POINTS, DISCLAIMER_TITLE, hasAccepted } from '@/domain/disclaimer';
@@ -26,8 +26,7 @@ export function DisclaimerPage(): ReactElement {
     replaceStack(stackFor(usePendingLink.getState().route));
   };
   return (
-    <Page>
-      {isRereading && <PageHeader title="Disclaimer" />}
+    <Page title={isRereading ? 'Disclaimer' : undefined}>
       <PageBody>
         {!isRereading && (
           <View style={styles.mark}>

@@ -2,8 +2,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
-import { Page, PageBody } from '@/components/Page';
-import { PageHeader } from '@/components/PageHeader';
+import { Page } from '@/components/Page';
+import { PageBody } from '@/components/PageBody';
 import { TermSheet } from '@/components/TermSheet';
 import { Tile } from '@/components/Tile';
 import { glossarySearch, type GlossaryTerm } from '@/lookup/glossary';
@@ -60,8 +60,7 @@ function TermFinder({ onOpen }: { onOpen: OnOpen }): ReactElement {
 export function GlossaryPage({ tool }: { tool: ToolDef }): ReactElement {
   const [shown, setShown] = useState<GlossaryTerm | null>(null);
   return (
-    <Page>
-      <PageHeader title={tool.name} group={tool.group} />
+    <Page title={tool.name} group={tool.group}>
       <TermFinder onOpen={setShown} />
       {shown && <TermSheet term={shown} onClose={() => setShown(null)} />}
     </Page>

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
 import { useContext, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { RoundButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { SearchBox } from '@/components/inputs/SearchBox';
 import { OfflineNotice } from '@/components/OfflineNotice';
-import { Page, PageBody } from '@/components/Page';
+import { Page } from '@/components/Page';
+import { PageBody } from '@/components/PageBody';
 import { SectionHeading } from '@/components/SectionHeading';
 import { TermSheet } from '@/components/TermSheet';
 import { Tile } from '@/components/Tile';
@@ -14,7 +14,7 @@ import { GROUP_NAMES, TOOLS } from '@/calc/tools';
 import type { GlossaryTerm } from '@/lookup/glossary';
 import { termNamedBy } from '@/lookup/namedTerm';
 import { toolSearch } from '@/lookup/toolSearch';
-import { goToTool } from '@/lib/navigation';
+import { goTo, goToTool } from '@/lib/navigation';
 import { changeSettings } from '@/state/settings';
 import { GAP } from '@/theme/metrics';
 import { ThemeContext } from '@/theme/theme';
@@ -35,10 +35,9 @@ function HomeHeader(): ReactElement {
         <RoundButton
           label={`Switch to ${other} theme`}
           icon={other === 'dark' ? 'weather-night' : 'white-balance-sunny'}
-          toggles
           onPress={() => changeSettings({ theme: other })}
         />
-        <RoundButton label="Settings" icon="cog-outline" onPress={() => router.navigate('/settings')} />
+        <RoundButton label="Settings" icon="cog-outline" onPress={() => goTo('/settings')} />
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
-import { Page, PageBody } from '@/components/Page';
-import { PageHeader } from '@/components/PageHeader';
+import { Page } from '@/components/Page';
+import { PageBody } from '@/components/PageBody';
 import { Tile } from '@/components/Tile';
 import { METHOD_LIST } from '@/calc/methods';
 import { methodTitle } from '@/format/methodText';
@@ -9,8 +9,7 @@ import { goToMethod } from '@/lib/navigation';
 
 export function MethodListPage(): ReactElement {
   return (
-    <Page>
-      <PageHeader title="Methods" />
+    <Page title="Methods">
       <PageBody>
         <AppText tone="inkQuiet">
           Every number in this app is an estimate from one of these methods. Each page says where the method

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
-import { Page, PageBody } from '@/components/Page';
-import { PageHeader } from '@/components/PageHeader';
+import { Page } from '@/components/Page';
+import { PageBody } from '@/components/PageBody';
 import { Panel, Rule } from '@/components/Panel';
 import { SourceRow } from '@/components/result/SourceRow';
 import { ScaleBar } from '@/components/ScaleBar';
@@ -92,8 +92,7 @@ export function MethodPage({ methodId, toolId }: { methodId: string; toolId?: st
   const likely = explainLikely(method);
   const localised = (lines: readonly string[]): string[] => lines.map((line) => inUserUnits(line, display));
   return (
-    <Page>
-      <PageHeader title={methodTitle(method)} />
+    <Page title={methodTitle(method)}>
       <PageBody>
         <Section title="What it estimates">
           <AppText>{method.estimates}</AppText>

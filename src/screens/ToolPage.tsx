@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { findTool } from '@/calc/tools';
 import { Page } from '@/components/Page';
-import { PageHeader } from '@/components/PageHeader';
 import { ToolProvider } from '@/state/toolResult';
 import { Calculator } from './calculator/Calculator';
 import { Converter } from './converter/Converter';
@@ -13,8 +12,7 @@ export function ToolPage({ toolId }: { toolId: string }): ReactElement {
   if (!tool) return <NotFoundPage />;
   if (tool.id === 'glossary') return <GlossaryPage tool={tool} />;
   return (
-    <Page>
-      <PageHeader title={tool.name} group={tool.group} />
+    <Page title={tool.name} group={tool.group}>
       <ToolProvider key={tool.id} tool={tool}>
         {tool.listsUnits ? <Converter /> : <Calculator />}
       </ToolProvider>

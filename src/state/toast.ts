@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { announce } from '@/lib/announce';
 
 interface Undo {
   text: string;
@@ -15,13 +16,20 @@ interface Toasts {
 
 export const useToastStore = create<Toasts>(() => ({ message: null, undo: null }));
 
-export function showToast(message: Toasts['message']): void {
-  useToastStore.setState({ message });
+const SHOWN_MS = { message: 2500, undo: 10_000 };
+
+const timers: Partial<Record<keyof Toasts, ReturnType<typeof setTimeout>>> = {};
+
+function show<Kind extends keyof Toasts>(kind: Kind, toast: NonNullable<Toasts[Kind]>): void {
+  useToastStore.setState({ [kind]: toast });
+  announce(toast.text);
+  clearTimeout(timers[kind]);
+  timers[kind] = setTimeout(() => useToastStore.setState({ [kind]: null }), SHOWN_MS[kind]);
 }
 
-export function offerUndo(undo: Undo): void {
-  useToastStore.setState({ undo });
-}
+export const showToast = (message: { text: string }): void => show('message', message);
+
+export const offerUndo = (undo: Undo): void => show('undo', undo);
 
 /** With a tool, it ends only that tool's Undo. */
 export function endUndo(toolId?: string): void {

@@ -5,7 +5,6 @@ import { receive, type Delivery } from '@/domain/delivery';
 import { applyEdits, keptOnReset } from '@/domain/edits';
 import { buildForm } from '@/domain/form';
 import type { ToolDef, ToolValues } from '@/domain/toolDef';
-import { guardTaps } from '@/lib/tapGuard';
 import { replaceInputs, valuesOf } from './inputs';
 import { currentSettings } from './settings';
 import { offerUndo, useToastStore } from './toast';
@@ -19,7 +18,6 @@ function changeWithUndo(
   change: (tool: ToolDef) => ToolValues,
 ): void {
   const changes = tools.map((tool) => ({ tool, before: valuesOf(tool), after: change(tool) }));
-  guardTaps();
   // A repeat changes nothing, and must not spoil the first one's Undo.
   const isRepeat =
     useToastStore.getState().undo?.toolId === shownOn.id &&

@@ -28,7 +28,8 @@ export function layoutFaults(page: Page): Promise<string[]> {
 
     for (const element of document.querySelectorAll<HTMLElement>('body *')) {
       const box = element.getBoundingClientRect();
-      if (!element.checkVisibility() || element.closest('svg, [aria-live]')) continue;
+      if (!element.checkVisibility() || element.closest('svg, [aria-live], [data-testid=tap-cover]'))
+        continue;
       const style = getComputedStyle(element);
       const isInput = element.tagName === 'INPUT';
       const isControl = isInput || ['button', 'link', 'radio'].includes(element.role ?? '');
@@ -56,4 +57,11 @@ export function layoutFaults(page: Page): Promise<string[]> {
     }
     return faults;
   });
+}
+
+/** As the browser's own setting does. It holds from the next load. */
+export async function setTextSize(page: Page, percent: number): Promise<void> {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
 }

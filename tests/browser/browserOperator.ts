@@ -1,11 +1,28 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
-import { accepted, RETAP_MS, type Operator, type Wanted } from '@tests/journeys/operator';
+import { accepted, EVERY_TAP_COUNTS, RETAP_MS, type Operator, type Wanted } from '@tests/journeys/operator';
+import { hexColour } from '@tests/support/hexColour';
 
 /** A pattern's spaces also match the no-break space that the screen puts between a number and its unit. */
 const spaced = (text: Wanted): Wanted =>
   typeof text === 'string'
     ? text
     : new RegExp(text.source.replace(/ /g, '\\s'), `${text.flags.replace('s', '')}s`);
+
+/** Taps these points at a steady pace, without waiting for the page to answer, as a finger does not. */
+export async function touchEach(
+  page: Page,
+  points: { x: number; y: number }[],
+  apartMs: number,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const sent: Promise<unknown>[] = [];
+  for (const point of points) {
+    sent.push(session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] }));
+    sent.push(session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }));
+    await new Promise((resolve) => setTimeout(resolve, apartMs));
+  }
+  await Promise.all(sent);
+}
 
 function operate(page: Page, openedLinks: string[]): Operator {
   // Screens further down the stack stay in the document, hidden.
@@ -16,15 +33,15 @@ function operate(page: Page, openedLinks: string[]): Operator {
     await page.goto(path);
     await expect(byId('page')).toBeVisible();
   };
-  const tap = async (control: Locator): Promise<void> => {
+  const rest = async (control: Locator): Promise<void> => {
     const isAgain = await control.evaluate((node) => {
       const wasTapped = node.hasAttribute('data-tapped');
       node.toggleAttribute('data-tapped', true);
       return wasTapped;
     });
     if (isAgain) await page.waitForTimeout(RETAP_MS);
-    await control.tap();
   };
+  const tap = (control: Locator): Promise<void> => rest(control).then(() => control.tap());
 
   return {
     async launch(path, rows = accepted()) {
@@ -43,7 +60,13 @@ function operate(page: Page, openedLinks: string[]): Operator {
           .or(page.getByLabel(name, { exact: true }).filter({ visible: true }))
           .last(),
       ),
-    tapId: (testID) => tap(byId(testID)),
+    tapId: (testID) => (EVERY_TAP_COUNTS.test(testID) ? byId(testID).tap() : tap(byId(testID))),
+    async doubleTap(testID) {
+      await rest(byId(testID));
+      await byId(testID).tap({ trial: true });
+      const { x, y, width, height } = (await byId(testID).boundingBox())!;
+      await touchEach(page, Array(2).fill({ x: x + width / 2, y: y + height / 2 }), 60);
+    },
     fill: (testID, text) => byId(testID).fill(text),
     keys: (text) => page.keyboard.type(text),
     sees: (text) => expect(byText(text).first()).toBeVisible(),
@@ -55,12 +78,14 @@ function operate(page: Page, openedLinks: string[]): Operator {
       byId(/^tile-/).evaluateAll((tiles) =>
         tiles.map(({ dataset }) => dataset.testid?.slice('tile-'.length) ?? ''),
       ),
-    async pageColour() {
-      const rgb = await byId('page').evaluate((element) => getComputedStyle(element).backgroundColor);
-      const channels = rgb.match(/\d+/g) ?? [];
-      return `#${channels.map((channel) => Number(channel).toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+    pageColour: () =>
+      byId('page')
+        .evaluate((element) => getComputedStyle(element).backgroundColor)
+        .then(hexColour),
+    async clipboard() {
+      await expect(byId(/^toast/).filter({ hasText: 'Result copied' })).toBeVisible();
+      return page.evaluate(() => navigator.clipboard.readText());
     },
-    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     openedLinks: () => page.evaluate(() => undefined).then(() => openedLinks),
     storedRows: () => page.evaluate(() => ({ ...localStorage })),
   };

@@ -109,10 +109,11 @@ test('a control with two states takes a double tap as one, and a longer cycle ta
 }) => {
   await app.launch('/tool/hydrate');
   await type(app, { temperature: '40' });
-  await doubleTap(page, page.getByTestId('sign-temperature'));
+  await doubleTap(page, page.getByTestId('key-minus'));
   await app.holds('input-temperature', '-40');
   await doubleTap(page, page.getByTestId('unit-temperature'));
   await app.reads('unit-temperature', /^°C/);
+  await app.tapId('key-done');
   await doubleTap(page, page.getByTestId('unit-pressure'));
   await app.reads('unit-pressure', /^kPag/);
 });
@@ -147,18 +148,38 @@ for (const [keys, name] of [
   });
 }
 
-test('two cells from the clipboard are refused, and a number grouped by a space is not', async ({
-  app,
-  page,
-}) => {
+test('a field low on the screen opens the keypad, and types nothing', async ({ app, page }) => {
+  for (const across of [0.15, 0.6]) {
+    await app.launch('/tool/methanol');
+    const field = page.getByTestId('input-inletTemp');
+    await atBottomEdge(field);
+    await doubleTap(page, field, across);
+    await app.reads('fresh-number', '100');
+  }
+});
+
+test('Done takes the keypad away, and presses nothing that it covered', async ({ app, page }) => {
+  await app.launch('/tool/methanol');
+  await app.tapId('input-pressure');
+  const before = await page.getByTestId(/^unit-/).allTextContents();
+  await doubleTap(page, page.getByTestId('key-done'));
+  await app.lacks('keypad');
+  expect(await page.getByTestId(/^unit-/).allTextContents()).toEqual(before);
+  await expect(page.getByTestId('input-pressure')).toBeInViewport();
+});
+
+test('Density in the scrolled converter picks no other category', async ({ app, page }) => {
+  await app.launch('/tool/converter');
+  const density = page.getByRole('radio', { name: 'Density' });
+  await density.evaluate((node) => node.scrollIntoView({ block: 'start' }));
+  await doubleTap(page, density);
+  await expect(density).toBeChecked();
+});
+
+test('a digit straight after a tap on a field counts', async ({ app, page }) => {
   await app.launch('/tool/hydrate');
-  const paste = async (text: string) => {
-    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
-    await page.getByTestId('input-pressure').selectText();
-    await page.keyboard.press('ControlOrMeta+v');
-  };
-  await paste('1\r\n200\r\n');
-  await app.reads('error-pressure', /line break/);
-  await paste('1 200');
-  await app.lacks('error-pressure');
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await app.tapId('input-pressure');
+  await app.tapId('key-5');
+  await app.holds('input-pressure', '5');
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { accessFaults, layoutFaults } from './audits';
+import { accessFaults, layoutFaults, setTextSize } from './audits';
 import { test } from './browserOperator';
 import { SCENES } from './scenes';
 
@@ -20,14 +20,8 @@ for (const [topic, scenes] of Object.entries(SCENES)) {
   }
 
   for (const textPercent of [100, 200]) {
-    test(`${topic} fit gloves and narrow screens with text at ${textPercent} %`, async ({
-      app,
-      page,
-      context,
-    }) => {
-      const browser = await context.newCDPSession(page);
-      await browser.send('Page.enable');
-      await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * textPercent) / 100 } });
+    test(`${topic} fit gloves and narrow screens with text at ${textPercent} %`, async ({ app, page }) => {
+      await setTextSize(page, textPercent);
       for (const [name, scene] of Object.entries(scenes)) {
         await scene(app);
         expect(await page.evaluate(() => getComputedStyle(document.body).fontSize)).toBe(

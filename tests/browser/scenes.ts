@@ -1,6 +1,6 @@
 import { METHOD_LIST } from '@/calc/methods';
 import { TOOL_LIST } from '@/calc/tools';
-import { accepted, FRESH_INSTALL, type, type Operator } from '@tests/journeys/operator';
+import { accepted, FRESH_INSTALL, keyIn, sendTo, type, type Operator } from '@tests/journeys/operator';
 
 type Scene = (app: Operator) => Promise<void>;
 
@@ -24,7 +24,7 @@ export const SCENES: Record<string, Record<string, Scene>> = {
     noMatch: at('/', (app) => app.fill('search', 'xyzzy')),
     methodList: at('/methods'),
     notFound: at('/tool/nothing'),
-    settings: at('/settings', (app) => type(app, { atmosphere: '1013' })),
+    settings: at('/settings', (app) => keyIn(app, 'atmosphere', '1013')),
   },
   states: {
     published: at('/tool/methanol', (app) => type(app, { depression: '30' })),
@@ -57,6 +57,21 @@ export const SCENES: Record<string, Record<string, Scene>> = {
       await type(app, { length: '1e-40' });
     }),
     huge: at('/tool/converter', (app) => type(app, { pressure: '1e12' })),
+    fresh: at('/tool/hydrate', (app) => app.tapId('input-sg')),
+    described: at('/tool/letdown', async (app) => {
+      await app.tapId('fold-gas');
+      await type(app, { sg: '0.75', n2: '12.25', h2s: '6' });
+    }),
+    lastCase: at('/tool/methanol', async (app) => {
+      await type(app, { flow: '2.2', inletTemp: '90' });
+      await app.relaunch('/tool/hydrate');
+      await type(app, { temperature: '45' });
+      await sendTo(app, 'methanol');
+    }),
+    keep: at('/tool/vessel', async (app) => {
+      await keyIn(app, 'diameter', '48');
+      await app.tapId('unit-diameter');
+    }),
     toast: at('/tool/flare', (app) => app.tap('Reset inputs')),
   },
   sheets: {

@@ -47,7 +47,7 @@ test('a cancelled sheet leaves no step behind, even after Forward', async ({ app
   await app.tap('Cancel');
   await app.lacks('tap-cover');
   await page.goForward();
-  await page.waitForFunction(() => !history.state.isSheet);
+  await page.waitForFunction(() => !history.state.isOverlay);
   await page.goBack();
   await app.sees('Calculators');
 });

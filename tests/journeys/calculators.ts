@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { tapEach, type, type Journeys } from './operator';
+import { keyIn, tapEach, type, type Journeys } from './operator';
 
 export const calculators: Journeys = {
   'a depression of 10 °C gives 19.8 wt%': async (app) => {
@@ -15,8 +15,7 @@ export const calculators: Journeys = {
 
   '−30 is entered by touch alone': async (app) => {
     await app.launch('/tool/letdown');
-    await type(app, { mdmt: '30' });
-    await app.tapId('sign-mdmt');
+    await keyIn(app, 'mdmt', '-30');
     await app.holds('input-mdmt', '-30');
     await app.lacks('error-mdmt');
   },

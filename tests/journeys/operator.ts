@@ -6,6 +6,9 @@ export type Wanted = string | RegExp;
 /** An operator waits this long to tap the same thing again, or the app or a browser would see a double tap. */
 export const RETAP_MS = 450;
 
+/** Any number of taps on these count, however fast. */
+export const EVERY_TAP_COUNTS = /^key-(\d|point|back|clear)$/;
+
 /** What a user can do and see. Each journey is written once against this, and run in Jest and in Chromium. */
 export interface Operator {
   /** Starts the app afresh with these stored rows. By default the disclaimer has been accepted. */
@@ -16,9 +19,11 @@ export interface Operator {
   /** Presses the control with this exact text or accessible name. */
   tap(name: string): Promise<void>;
   tapId(testID: string): Promise<void>;
+  /** Two taps on one spot, as a glove gives. */
+  doubleTap(testID: string): Promise<void>;
   /** Replaces the text of an input. */
   fill(testID: string, text: string): Promise<void>;
-  /** Types key by key into the focused field, over whatever is selected. Tap the field first. */
+  /** Types on a hardware keyboard. Tap the field first. */
   keys(text: string): Promise<void>;
   sees(text: Wanted): Promise<void>;
   seesNo(text: Wanted): Promise<void>;
@@ -74,4 +79,15 @@ export async function sendTo(app: Operator, toolId: string): Promise<void> {
 
 export async function holdsEach(app: Operator, fields: Record<string, string>): Promise<void> {
   for (const [key, text] of Object.entries(fields)) await app.holds(`input-${key}`, text);
+}
+
+const KEY_IDS: Record<string, string> = { '.': 'point', '-': 'minus' };
+
+/** The test id of a digit, `.`, `-`, or a key's name. */
+export const keyId = (key: string): string => `key-${KEY_IDS[key] ?? key}`;
+
+/** Opens a field, and types on the app's keypad. */
+export async function keyIn(app: Operator, field: string, text: string): Promise<void> {
+  await app.tapId(`input-${field}`);
+  for (const key of text) await app.tapId(keyId(key));
 }

@@ -3,13 +3,12 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { AppState, StyleSheet } from 'react-native';
 import { openExternal } from '@/lib/openExternal';
 import { useInputsStore } from '@/state/inputs';
+import { leaveField, useOpenField } from '@/state/openField';
 import { usePendingLink } from '@/state/pendingLink';
 import { useSettingsStore } from '@/state/settings';
 import { useToastStore } from '@/state/toast';
-import { accepted, RETAP_MS, type Operator } from '@tests/journeys/operator';
+import { accepted, EVERY_TAP_COUNTS, RETAP_MS, type Operator } from '@tests/journeys/operator';
 import { memoryStore } from '@tests/support/memoryStore';
-import { pressKey, tapField } from './keypad';
-import { caret } from './nativeField';
 
 /** Lets storage answer and timers run for this long. */
 export async function wait(milliseconds: number = 0): Promise<void> {
@@ -29,7 +28,6 @@ let unmount: (() => void) | undefined;
 async function quit(): Promise<void> {
   if (!unmount) return;
   await sendToBackground();
-  caret.field = undefined;
   unmount();
   unmount = undefined;
   useInputsStore.setState(useInputsStore.getInitialState(), true);
@@ -43,12 +41,26 @@ async function start(initialUrl: string): Promise<void> {
   await wait();
 }
 
+type Target = Parameters<typeof fireEvent.press>[0];
+
 const tapped = new WeakSet<object>();
 
-async function press(element: Parameters<typeof fireEvent.press>[0]): Promise<void> {
-  if (tapped.has(element)) await wait(RETAP_MS);
-  tapped.add(element);
+/** There is no layout here, so every touch lands on one spot. The page hears of it before its target does. */
+export function touch(element: Target): void {
+  const page = screen.getAllByTestId('page', { includeHiddenElements: true }).at(-1);
+  page?.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 100, pageY: 100 } });
+  fireEvent(element, 'touchStart');
   fireEvent.press(element);
+  fireEvent(element, 'touchEnd', {});
+}
+
+async function press(element: Target, again?: () => void): Promise<void> {
+  const isHeld = tapped.has(element) || screen.queryAllByTestId('tap-cover').length > 0;
+  if (isHeld && (again || !EVERY_TAP_COUNTS.test(element.props.testID))) await wait(RETAP_MS);
+  tapped.add(element);
+  touch(element);
+  await wait();
+  again?.();
   await wait();
 }
 
@@ -67,18 +79,23 @@ export const phone: Operator = {
   },
   tap: (name) =>
     press(screen.queryByLabelText(name) ?? screen.queryByRole('radio', { name }) ?? screen.getByText(name)),
-  async tapId(testID) {
-    if (!testID.startsWith('input-')) return press(screen.getByTestId(testID));
-    tapField(testID);
-    await wait();
-  },
+  tapId: (testID) => press(screen.getByTestId(testID)),
+  doubleTap: (testID) =>
+    press(
+      screen.getByTestId(testID),
+      () => screen.queryByTestId('tap-cover') || touch(screen.getByTestId(testID)),
+    ),
+  // A phone reports a hardware key as the text with that key put in.
   async keys(text) {
     for (const key of text) {
-      pressKey(key);
+      const field = screen.getByTestId(`input-${useOpenField.getState().field?.input.key}`);
+      fireEvent.changeText(field, field.props.value + key);
       await wait();
     }
   },
+  // As a screen reader sets a text, with no field open.
   async fill(testID, text) {
+    act(leaveField);
     fireEvent.changeText(screen.getByTestId(testID), text);
     await wait();
   },

@@ -1,25 +1,18 @@
 /**
- * The rule of a visit as its sentences put it, sharing nothing with the app. It keeps every key of the visit, and
- * works the text out from the whole list. A key is `tap`, `±`, `-`, a digit or `.`. Every tap lands after the text.
+ * The rule of typing as its sentences put it, sharing nothing with the app. It keeps every key since the field opened,
+ * and works the text out from the whole list. A key is a digit, `.`, `-`, `back` or `clear`.
  */
-export function textAfter(held: string, keys: readonly string[]): string {
-  const secondTap = keys.findIndex((_, at) => placesCaret(keys, at));
-  const entered = secondTap < 0 ? keys : keys.slice(0, secondTap);
-  const edited = keys.slice(entered.length);
-
-  const digits = digitsIn(entered);
-  const isUntouched = digits === '' && pressesIn(entered) === 0;
-  const isNegative = isUntouched ? held.startsWith('-') : pressesIn(entered) % 2 === 1;
-  const isFlipped = pressesIn(edited) % 2 === 1;
-  return (isNegative !== isFlipped ? '-' : '') + (digits || held.replace('-', '')) + digitsIn(edited);
+export function textAfter(held: string, keys: readonly string[], takesMinus: boolean): string {
+  const live = keys.filter((key) => key !== '-' || takesMinus);
+  if (live.length === 0) return held;
+  const start = live[0] === 'back' ? held : '';
+  let isNegative = start.startsWith('-');
+  let digits = [...start.replace('-', '')];
+  for (const key of live) {
+    if (key === '-') isNegative = !isNegative;
+    else if (key === 'clear' || (key === 'back' && digits.length === 0)) [isNegative, digits] = [false, []];
+    else if (key === 'back') digits.pop();
+    else if (key !== '.' || !digits.includes('.')) digits.push(key);
+  }
+  return (isNegative ? '-' : '') + digits.join('');
 }
-
-export function placesCaret(keys: readonly string[], at: number): boolean {
-  const before = keys.slice(0, at);
-  return keys[at] === 'tap' && before.at(-1) !== '±' && (before.includes('tap') || digitsIn(before) !== '');
-}
-
-const digitsIn = (keys: readonly string[]): string => keys.filter((key) => /^[\d.]$/.test(key)).join('');
-
-const pressesIn = (keys: readonly string[]): number =>
-  keys.filter((key) => key === '±' || key === '-').length;

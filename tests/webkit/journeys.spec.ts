@@ -2,10 +2,9 @@ import { acceptance } from '@tests/journeys/acceptance';
 import { entries } from '@tests/journeys/entries';
 import { handOffs } from '@tests/journeys/handOffs';
 import { type } from '@tests/journeys/operator';
-import { visits } from '@tests/journeys/visits';
 import { test } from './webkitOperator';
 
-for (const [name, journey] of Object.entries({ ...entries, ...visits, ...handOffs, ...acceptance }))
+for (const [name, journey] of Object.entries({ ...entries, ...handOffs, ...acceptance }))
   test(name, ({ app }) => journey(app));
 
 test('once ready offline, a link opens with the server gone, and holds what was typed', async ({ app }) => {

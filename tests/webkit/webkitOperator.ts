@@ -5,7 +5,7 @@ import { DriverService } from 'selenium-webdriver/remote';
 import { findFreePort } from 'selenium-webdriver/net/portprober';
 import escapeRegExp from 'lodash/escapeRegExp';
 import { hexColour } from '@tests/support/hexColour';
-import { accepted, RETAP_MS, type Operator, type Wanted } from '@tests/journeys/operator';
+import { accepted, EVERY_TAP_COUNTS, RETAP_MS, type Operator, type Wanted } from '@tests/journeys/operator';
 import { serveFolder, type FolderServer } from '../../scripts/serveFolder';
 import { aimAt, find, leaveTraces, markTapped, preparePaste, type Found, type Query } from './inPage';
 
@@ -37,9 +37,10 @@ function operate(browser: WebDriver, site: FolderServer): Operator {
     await browser.executeScript(leaveTraces);
     await eventually(() => last('id', 'page'));
   };
-  const tap = async (by: Query['by'], wanted: Wanted): Promise<void> => {
-    const { element } = await eventually(() => last(by, wanted));
-    if (await browser.executeScript(markTapped, element)) await browser.sleep(RETAP_MS);
+  const tap = async (by: Query['by'], wanted: Wanted, times: number = 1): Promise<void> => {
+    const { element, testID } = await eventually(() => last(by, wanted));
+    if (!EVERY_TAP_COUNTS.test(testID) && (await browser.executeScript(markTapped, element)))
+      await browser.sleep(RETAP_MS);
     const point = await eventually(async () => {
       const aim = await browser.executeScript<{ x: number; y: number } | null>(
         aimAt,
@@ -48,13 +49,9 @@ function operate(browser: WebDriver, site: FolderServer): Operator {
       if (!aim) throw new Error(`${wanted} is moving or covered`);
       return aim;
     });
-    await browser
-      .actions({ async: true })
-      .move({ ...point, duration: 0 })
-      .press()
-      .pause(60)
-      .release()
-      .perform();
+    const finger = browser.actions({ async: true }).move({ ...point, duration: 0 });
+    for (let count = 0; count < times; count += 1) finger.press().pause(40).release();
+    await finger.perform();
   };
 
   return {
@@ -74,9 +71,10 @@ function operate(browser: WebDriver, site: FolderServer): Operator {
     },
     tap: (name) => tap('name', name),
     tapId: (testID) => tap('id', testID),
+    doubleTap: (testID) => tap('id', testID, 2),
     async fill(testID, text) {
       await browser.executeScript(preparePaste, (await eventually(() => last('id', testID))).element, text);
-      if (text === '') await browser.actions().sendKeys(Key.BACK_SPACE).perform();
+      if (text === '') await browser.actions().sendKeys(Key.DELETE).perform();
       else await browser.actions().keyDown(Key.CONTROL).sendKeys('cv').keyUp(Key.CONTROL).perform();
     },
     // Not an element's sendKeys, which moves the caret itself.

@@ -4,14 +4,14 @@ import type { InputDef, InputField, OutputDef } from '@/domain/toolDef';
 
 export const LARGEST_INPUT = 1e12;
 
-type Limits = Pick<InputDef, 'min' | 'max' | 'excludesMin' | 'signed'>;
+type Limits = Pick<InputDef, 'min' | 'max' | 'excludesMin'>;
 
 const aboveZero = (max: number): Limits => ({ min: 0, excludesMin: true, max });
 const fromZero = (max: number): Limits => ({ min: 0, max });
 
 const HARD_LIMITS = {
   pressure: aboveZero(15000),
-  temperature: { min: -RANKINE_OFFSET, excludesMin: true, max: 1500, signed: true },
+  temperature: { min: -RANKINE_OFFSET, excludesMin: true, max: 1500 },
   difference: fromZero(300),
   diameter: aboveZero(200 / 12),
   lineLength: aboveZero(LARGEST_INPUT),

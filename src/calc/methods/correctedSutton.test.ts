@@ -1,5 +1,4 @@
 import { DESCRIBED_CASES, degFAt, NOT_DESCRIBED, suttonPpc } from '@tests/support/gasStates';
-import { runMethod } from '@tests/support/runMethod';
 import { solve, testRanges } from '@tests/support/testRanges';
 import { correctedSutton, criticalsOf } from './correctedSutton';
 import { kareemCompressibility } from './kareemZ';

@@ -55,6 +55,7 @@ const INLET_TPR = reducedTemperature('inletTpr', 'Inlet Tpr', 'Inlet temperature
 export const jouleThomson = defineMethod({
   id: 'jouleThomson',
   name: 'Real-gas JT coefficient',
+  shortName: 'JT coefficient',
   estimates: 'The temperature of natural gas after a valve, choke or regulator.',
   equations: [
     'T2 = T1 − mu × (P1 − P2)',

@@ -85,7 +85,6 @@ function inputOf({ id, label, measure, min = -LARGEST_INPUT, example }: Category
     required: true,
     role: 'constant',
     called: id,
-    signed: id !== 'density',
     defaults: { field: example, si: example },
     shownFor: { category: id },
   };

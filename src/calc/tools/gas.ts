@@ -62,7 +62,7 @@ export const gas = defineTool({
     ...MINOR_COMPONENTS.map(({ id, name }) =>
       optional(id, name, 'molePercent', null, { ...SHARE, folded: true }),
     ),
-    input('pressure', 'Pressure', 'pressure', [500, 3500], { signed: true }),
+    input('pressure', 'Pressure', 'pressure', [500, 3500]),
     input('temperature', 'Temperature', 'temperature', [60, 15]),
   ] as const,
   outputs: [

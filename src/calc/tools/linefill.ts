@@ -24,7 +24,7 @@ export const linefill = defineTool({
   inputs: [
     input('id', 'Inside diameter', 'diameter', [4.026, 102]),
     input('length', 'Length', 'lineLength', [1000, 300]),
-    input('pressure', 'Pressure', 'pressure', [500, 3500], { signed: true }),
+    input('pressure', 'Pressure', 'pressure', [500, 3500]),
     input('temperature', 'Temperature', 'temperature', [60, 15]),
     Z_INPUT,
     {

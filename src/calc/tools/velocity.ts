@@ -24,7 +24,7 @@ export const velocity = defineTool({
   inputs: [
     input('flow', 'Gas flow', 'standardFlow', [20, 560]),
     input('id', 'Inside diameter', 'diameter', [6.065, 154]),
-    input('pressure', 'Pressure', 'pressure', [800, 5500], { signed: true }),
+    input('pressure', 'Pressure', 'pressure', [800, 5500]),
     input('temperature', 'Temperature', 'temperature', [80, 27]),
     ...gasInputs(0.65),
     Z_INPUT,

@@ -73,17 +73,7 @@ export function parseNumber(typed: string, commaIsDecimal: boolean): Parsed {
   return Number.isFinite(value) ? { value: value || 0 } : { error: 'This number is too large.' };
 }
 
-const bare = (typed: string): string => typed.replace(INVISIBLE, '').trim();
-
-export function isNegative(typed: string): boolean {
-  return MINUS.test(bare(typed));
-}
-
-/** A minus of any kind, and nothing else. */
-export function isMinus(typed: string): boolean {
-  return bare(typed).length === 1 && isNegative(typed);
-}
-
 export function flipSign(typed: string): string {
-  return (isNegative(typed) ? '' : '-') + bare(typed).replace(SIGN, '');
+  const bare = typed.replace(INVISIBLE, '').trim();
+  return (MINUS.test(bare) ? '' : '-') + bare.replace(SIGN, '');
 }

@@ -53,4 +53,4 @@ export function ChoiceRows(): ReactElement[] {
   ));
 }
 
-const styles = StyleSheet.create({ label: { marginHorizontal: GAP.tight, marginBottom: -GAP.hair } });
+const styles = StyleSheet.create({ label: { marginBottom: -GAP.hair } });

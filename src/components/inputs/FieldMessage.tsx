@@ -6,23 +6,24 @@ import { Icon } from '../Icon';
 
 interface Props {
   text: string;
-  /** A few quiet words at the end of the line. */
+  /** A few quiet words at the end of an error. */
   aside?: string;
   isError?: boolean;
   testID?: string;
 }
 
-/** A hint or an error under a field. */
+/** A hint or an error under a field. An error must fit above the keypad with its field, so it grows less with the text size. */
 export function FieldMessage({ text, aside, isError, testID }: Props): ReactElement {
+  if (!isError)
+    return (
+      <AppText testID={testID} type="label" tone="inkQuiet" style={styles.hint}>
+        {text}
+      </AppText>
+    );
   return (
-    <View style={styles.row}>
-      {isError && <Icon name="alert-circle" tone="faultInk" size="medium" />}
-      <AppText
-        testID={testID}
-        type={isError ? 'strong' : 'label'}
-        tone={isError ? 'faultInk' : 'inkQuiet'}
-        style={styles.text}
-      >
+    <View style={styles.error}>
+      <Icon name="alert-circle" tone="faultInk" size="medium" />
+      <AppText testID={testID} type="compactStrong" tone="faultInk" style={styles.text}>
         {text}
       </AppText>
       {aside && (
@@ -35,7 +36,8 @@ export function FieldMessage({ text, aside, isError, testID }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight, paddingHorizontal: GAP.tight },
+  hint: { marginTop: -GAP.hair },
+  error: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight, marginTop: GAP.hair },
   text: { flex: 1 },
   aside: { maxWidth: '45%' },
 });

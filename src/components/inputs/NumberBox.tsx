@@ -1,105 +1,125 @@
-import type { ReactElement, RefObject } from 'react';
-import { TextInput, useWindowDimensions, View, type TextInputSelectionChangeEvent } from 'react-native';
-import type { Visit } from '@/calc/typing/visit';
-import type { InputDef, Mark } from '@/domain/toolDef';
-import { MARK_NAMES } from '@/format/markText';
-import { useFieldEvents, withPastedBreaks } from '@/lib/textField';
-import { GAP, NARROW_SCREEN, RADIUS, TARGET } from '@/theme/metrics';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { guardTaps } from '@/lib/tapGuard';
+import { useFieldProps } from '@/lib/textInput';
+import { openField, pressKey, replaceText, useOpenField, type NumberField } from '@/state/openField';
+import { GAP, RADIUS, TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles, usePalette } from '@/theme/theme';
 import { inputType, maxScaleOf } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { OutlineNote } from './OutlineNote';
-import type { BoxKeys } from './useVisit';
 
 interface Props {
-  input: InputDef;
+  field: NumberField;
   text: string;
-  unitLabel: string;
-  error?: string;
-  flagged?: boolean;
-  hasDoneKey?: boolean;
-  mark?: Mark;
-  visit: Visit | undefined;
-  keys: BoxKeys;
-  onFocus: () => void;
-  field: RefObject<TextInput | null>;
+  /** For a screen reader. */
+  name: string;
+  /** Given where there is no chip. */
+  unitLabel?: string;
+  state?: 'invalid' | 'flagged';
+  /** The number is not the operator's own. */
+  isFaint: boolean;
+  isOpen: boolean;
 }
 
-/** Narrower than this, at normal text size, the keys beside the box move under it. */
-const LEAST_WIDTH = 118;
-/** The text input reaches up behind the label, so that the whole box takes a tap. */
-const LABEL_OVERLAP = 26;
+/** At normal text size. Where the number would not fit, the chip moves under the box. */
+const DIGIT_WIDTH = 15;
+const DIGITS = { least: 5, most: 9 };
+/** The text input reaches up behind the label, so that it takes a tap too. */
+const LABEL_OVERLAP = 16;
 
-/** A small label over a large number. */
-export function NumberBox(props: Props): ReactElement {
-  const { input, text, unitLabel, error, flagged, hasDoneKey, mark, visit, keys, onFocus, field } = props;
+/** Drawn over the text input, whose own caret and selection it hides. */
+function OpenNumber({
+  text,
+  placeholder,
+  isInvalid,
+}: {
+  text: string;
+  placeholder?: string;
+  isInvalid: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const isFresh = useOpenField((open) => open.isFresh) && text !== '';
+  return (
+    <View aria-hidden style={[styles.open, isInvalid && styles.invalid]}>
+      <AppText
+        testID={isFresh ? 'fresh-number' : undefined}
+        type="entry"
+        tone={isFresh ? 'onBrand' : 'ink'}
+        numberOfLines={1}
+        style={isFresh ? styles.fresh : styles.typed}
+      >
+        {text}
+      </AppText>
+      <AppText type="compact" tone="inkQuiet" style={styles.placeholder}>
+        {text === '' && placeholder}
+      </AppText>
+    </View>
+  );
+}
+
+/** A real text input, for screen readers, pastes and hardware keys, with the system's keyboard off. */
+export function NumberBox({ field, text, name, unitLabel, state, isFaint, isOpen }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const scale = useTextScale();
-  // Beside a ± key on the narrowest phones, six converted figures fit only in smaller type. Larger text gets its own line.
-  const isTight =
-    useWindowDimensions().width < NARROW_SCREEN && scale <= 1 && input.signed && text.length > 6;
-  const isEmpty = text === '';
-  const state = error ? styles.invalid : flagged ? styles.flagged : visit && styles.focused;
-  const name = [input.label, unitLabel, mark && MARK_NAMES[mark].toLowerCase(), error, flagged && 'flagged']
-    .filter(Boolean)
-    .join(', ');
-  const events = useFieldEvents(field, {
+  const { key, whenEmpty } = field.input;
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!isOpen) return;
+    const focused = input.current;
+    focused?.focus();
+    return () => focused?.blur();
+  }, [isOpen]);
+
+  const digits = Math.min(DIGITS.most, Math.max(DIGITS.least, text.length));
+  const flexBasis = 2 * GAP.snug + digits * DIGIT_WIDTH * Math.min(useTextScale(), maxScaleOf('entry'));
+  const onTap = (): void => {
+    guardTaps();
+    openField(field);
+  };
+  const props = useFieldProps({
     text,
-    selected: visit?.selection && text.slice(...visit.selection),
-    onTap: keys.tap,
-    onRetype: () => keys.type(text),
+    isOpen,
+    onTap,
+    press: pressKey,
+    replace: (whole) => replaceText(field, whole),
   });
-  // iOS tells of the selection before the text, and so sends the text with it.
-  const moveCaret = ({ nativeEvent }: TextInputSelectionChangeEvent): void =>
-    keys.moveCaret(
-      ('text' in nativeEvent ? String(nativeEvent.text) : text).length - nativeEvent.selection.end,
-    );
 
   return (
-    <View style={[styles.box, { flexBasis: LEAST_WIDTH * scale }, state && styles.thick, state]}>
-      <View style={styles.column}>
-        <View aria-hidden style={styles.labelRow}>
-          <AppText type="label" tone={flagged && !error ? 'cautionText' : 'inkQuiet'} style={styles.label}>
-            {input.label}
-          </AppText>
-        </View>
+    <View
+      style={[
+        styles.box,
+        { flexBasis },
+        (state || isOpen) && styles.thick,
+        isOpen && styles.focused,
+        state && styles[state],
+      ]}
+    >
+      <View style={styles.number}>
         <TextInput
-          ref={field}
-          testID={`input-${input.key}`}
+          ref={input}
+          testID={`input-${key}`}
           aria-label={name}
           value={text}
-          onChangeText={(typed) => keys.type(withPastedBreaks(typed))}
-          onFocus={() => {
-            keys.focus();
-            onFocus();
-          }}
-          onBlur={keys.blur}
-          onSelectionChange={moveCaret}
-          {...events}
-          keyboardType="decimal-pad"
-          returnKeyType={hasDoneKey ? 'done' : undefined}
+          inputMode="none"
           autoComplete="off"
           autoCorrect={false}
-          placeholder={input.whenEmpty}
-          placeholderTextColor={error ? palette.inkQuiet : palette.inkHint}
-          cursorColor={palette.focus}
+          caretHidden
+          placeholder={whenEmpty}
+          placeholderTextColor={state === 'invalid' ? palette.inkQuiet : palette.inkHint}
           maxFontSizeMultiplier={maxScaleOf('entry')}
-          style={[styles.input, mark && styles.example, isTight && styles.tight, isEmpty && styles.empty]}
+          style={[styles.input, isFaint && styles.faint, text === '' && styles.empty]}
+          onFocus={() => useOpenField.getState().field !== field && onTap()}
+          {...props}
         />
+        {isOpen && <OpenNumber text={text} placeholder={whenEmpty} isInvalid={state === 'invalid'} />}
       </View>
-      {input.units.length === 1 && unitLabel !== '' && (
-        <AppText testID={`unit-${input.key}`} aria-hidden type="row" tone="inkQuiet" style={styles.trailing}>
+      {state === 'flagged' && <Icon name="alert" tone="cautionText" size="small" />}
+      {!!unitLabel && (
+        <AppText testID={`unit-${key}`} aria-hidden type="row" tone="inkQuiet">
           {unitLabel}
         </AppText>
-      )}
-      {mark && <OutlineNote text={MARK_NAMES[mark]} testID={`example-${input.key}`} />}
-      {flagged && (
-        <View style={styles.mark}>
-          <Icon name="alert" tone="cautionText" size="small" />
-        </View>
       )}
     </View>
   );
@@ -111,34 +131,63 @@ const useStyles = themedStyles((palette) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: GAP.hair,
     padding: 1,
+    paddingRight: GAP.snug + 1,
     borderWidth: 1,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.note,
     borderColor: palette.edge,
     backgroundColor: palette.panel,
   },
-  thick: { padding: 0, borderWidth: 2 },
+  thick: { padding: 0, paddingRight: GAP.snug, borderWidth: 2 },
   focused: { borderColor: palette.focus },
   flagged: { borderColor: palette.cautionEdge },
   invalid: { borderColor: palette.faultEdge, backgroundColor: palette.faultFill },
-  column: { flex: 1 },
-  labelRow: { zIndex: 1, paddingTop: 7, paddingHorizontal: GAP.snug, pointerEvents: 'none' },
-  label: { pointerEvents: 'none' },
+  number: { flex: 1 },
   input: {
     ...inputType('entry'),
     width: '100%',
-    minHeight: TARGET.main,
+    height: TARGET.least - 4 + LABEL_OVERLAP,
     marginTop: -LABEL_OVERLAP,
     paddingTop: LABEL_OVERLAP,
-    paddingBottom: GAP.hair,
-    paddingHorizontal: GAP.snug,
+    paddingBottom: 0,
+    paddingLeft: GAP.snug,
+    paddingRight: 0,
     color: palette.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  example: { color: palette.inkQuiet, fontFamily: inputType('body').fontFamily },
-  tight: inputType('row'),
+  faint: { color: palette.inkQuiet, fontFamily: inputType('body').fontFamily },
   empty: inputType('body'),
-  trailing: { paddingRight: GAP.gutter },
-  mark: { position: 'absolute', right: GAP.tight, bottom: GAP.hair, pointerEvents: 'none' },
+  open: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: GAP.tight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    // A number too long for the box loses its start, and keeps the digits being typed in view.
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: palette.panel,
+    pointerEvents: 'none',
+  },
+  fresh: {
+    flexShrink: 0,
+    maxWidth: 1000,
+    paddingHorizontal: GAP.hair,
+    borderRadius: 6,
+    backgroundColor: palette.brand,
+  },
+  typed: {
+    flexShrink: 0,
+    maxWidth: 1000,
+    minHeight: 30,
+    marginLeft: GAP.hair,
+    paddingRight: 2,
+    borderRightWidth: 2,
+    borderColor: palette.focus,
+  },
+  placeholder: { flex: 1, marginLeft: GAP.hair },
 }));

@@ -4,7 +4,6 @@ import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { AppText } from '../AppText';
 import { Touch } from '../Touch';
-import { leaveField } from './openVisit';
 
 export interface OptionGridProps<Id extends string> {
   label: string;
@@ -40,10 +39,7 @@ export function OptionGrid<Id extends string>({
             aria-checked={isSelected}
             surface={isSelected ? 'solid' : 'tonal'}
             style={[styles.option, { flexBasis }]}
-            onPress={() => {
-              leaveField();
-              onSelect(option.id);
-            }}
+            onPress={() => onSelect(option.id)}
           >
             <AppText type="strong" tone={isSelected ? 'onBrand' : 'brandInk'} style={styles.label}>
               {option.label}

@@ -1,88 +1,74 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useContext, useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { withUnit } from '@/format/display';
-import { guardTaps } from '@/lib/tapGuard';
-import { LEAVES_FOCUS } from '@/lib/textField';
-import { GAP, TARGET } from '@/theme/metrics';
-import { themedStyles } from '@/theme/theme';
+import { openField, replaceText, useOpenField, type NumberField } from '@/state/openField';
+import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
+import { OverTitle } from '../OverTitle';
+import { PageContext } from '../pageRoom';
 import { Touch } from '../Touch';
-import { OutlineNote } from './OutlineNote';
 
 /** What the operator may have meant by a field's number. */
-interface Offer {
-  label: string;
+interface PossibleReadings {
+  field: NumberField;
   verb?: string;
   texts: readonly string[];
   unitLabel: string;
-  onPick: (text: string) => void;
 }
 
-/** The open screen's offers, newest last. */
-const useOffers = create<readonly Offer[]>(() => []);
+/** Newest last. */
+const useReadings = create<readonly (PossibleReadings & { pageId: string })[]>(() => []);
 
-/** Makes an offer for as long as it is rendered on the open screen. */
-export function Readings(offer: Offer): null {
-  useFocusEffect(
-    useCallback(() => {
-      useOffers.setState((offers) => [...offers, offer], true);
-      return () => useOffers.setState((offers) => offers.filter((other) => other !== offer), true);
-    }, [offer]),
-  );
+/** Offers them for as long as it is rendered. */
+export function Readings(readings: PossibleReadings): null {
+  const { pageId } = useContext(PageContext);
+  useEffect(() => {
+    const offered = { ...readings, pageId };
+    useReadings.setState((all) => [...all, offered], true);
+    return () => useReadings.setState((all) => all.filter((other) => other !== offered), true);
+  }, [readings, pageId]);
   return null;
 }
 
-/**
- * Shows the newest offer over a page's title. Under its field it would land where the next field was, while here it
- * moves nothing and covers nothing that a finger could be heading for.
- */
-export function ReadingsHost(): ReactElement | undefined {
-  const offer = useOffers((offers) => offers[offers.length - 1]);
-  return offer && <ReadingButtons {...offer} />;
+function pick(field: NumberField, text: string): void {
+  replaceText(field, text);
+  if (useOpenField.getState().field === field) openField(field);
 }
 
-function ReadingButtons({ label, verb = '', texts, unitLabel, onPick }: Offer): ReactElement | null {
-  const styles = useStyles();
-  if (!useIsFocused()) return null;
+/** Shows a page's newest readings over its title. Under their field they would land where the next field was. */
+export function ReadingsHost({ isOverHeader }: { isOverHeader: boolean }): ReactElement | null {
+  const { pageId } = useContext(PageContext);
+  const newest = useReadings((all) => all.filter((readings) => readings.pageId === pageId).pop());
+  if (!newest) return null;
+  const { field, verb = '', texts, unitLabel } = newest;
   return (
-    <View style={styles.cover}>
-      <View role="group" aria-label={label} style={styles.row}>
+    <OverTitle isOverHeader={isOverHeader} takesRoom>
+      <View role="group" aria-label={field.input.label} style={styles.row}>
         {texts.map((text) => (
           <Touch
             key={text}
-            accessibilityHint={label}
+            aria-label={verb + withUnit(text.trim(), unitLabel)}
             surface="solid"
             style={styles.button}
-            onPress={() => {
-              guardTaps();
-              onPick(text);
-            }}
-            {...LEAVES_FOCUS}
+            servesField
+            onPress={() => pick(field, text)}
           >
             <AppText type="compactStrong" tone="onBrand" style={styles.text}>
               {verb + withUnit(text.trim(), unitLabel)}
             </AppText>
+            <AppText type="compact" tone="onBrand" style={styles.text}>
+              {field.input.called}
+            </AppText>
           </Touch>
         ))}
-        <OutlineNote text={label} isCentred />
       </View>
-    </View>
+    </OverTitle>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  cover: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: TARGET.least + GAP.hair,
-    right: GAP.gutter,
-    justifyContent: 'center',
-    backgroundColor: palette.canvas,
-  },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: GAP.tight },
-  button: { flex: 1, paddingHorizontal: GAP.hair },
-  text: { flexShrink: 1, textAlign: 'center' },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: GAP.tight },
+  button: { flex: 1, flexDirection: 'column', gap: 0, paddingHorizontal: GAP.hair },
+  text: { textAlign: 'center' },
+});

@@ -1,17 +1,30 @@
-import type { ReactElement } from 'react';
-import { entryOf, markOf } from '@/domain/form';
+import { useState, type ReactElement } from 'react';
+import { entryIn, entryOf, markOf } from '@/domain/form';
 import { isInputFlagged } from '@/domain/result';
+import type { InputDef, ToolDef } from '@/domain/toolDef';
 import { fieldUnitLabel } from '@/domain/units';
-import { editInputs } from '@/state/inputs';
-import { currentResult, useToolResult, useTool } from '@/state/toolResult';
+import { editInputs, valuesOf } from '@/state/inputs';
+import type { NumberField } from '@/state/openField';
+import { currentSettings } from '@/state/settings';
+import { currentResult, useTool, useToolResult } from '@/state/toolResult';
 import { InputRow, type InputRowProps } from './InputRow';
 
-type Props = Pick<InputRowProps, 'input' | 'focus' | 'picksUnit' | 'hasDoneKey'>;
+function fieldOf(tool: ToolDef, input: InputDef): NumberField {
+  return {
+    input,
+    entry: () => entryIn(valuesOf(tool), input, currentSettings().unitSystem),
+    edit: (entry) => editInputs(tool, { [input.key]: entry }),
+    context: () => currentResult(tool).result.context,
+  };
+}
 
-/** One field of the open tool. A key press in another field leaves it alone. */
+type Props = Pick<InputRowProps, 'place' | 'picksUnit'> & { input: InputDef };
+
+/** One field of the open tool, keyed by its input. A key press in another field leaves it alone. */
 export function ToolInput({ input, ...rest }: Props): ReactElement {
   const tool = useTool();
-  const field = useToolResult(({ form, result }) => {
+  const [field] = useState(() => fieldOf(tool, input));
+  const shown = useToolResult(({ form, result }) => {
     const { value, unit } = entryOf(form, input);
     return {
       value,
@@ -23,13 +36,5 @@ export function ToolInput({ input, ...rest }: Props): ReactElement {
       flagged: isInputFlagged(result, input.key),
     };
   });
-  return (
-    <InputRow
-      input={input}
-      {...field}
-      {...rest}
-      onEdit={(edits) => editInputs(tool, edits)}
-      getContext={() => currentResult(tool).result.context}
-    />
-  );
+  return <InputRow field={field} {...shown} {...rest} />;
 }

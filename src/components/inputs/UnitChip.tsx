@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { feelUnitChange } from '@/lib/haptics';
-import { LEAVES_FOCUS } from '@/lib/textField';
 import { GAP } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touch, type TouchProps } from '../Touch';
 
-interface Props extends Pick<TouchProps, 'surface' | 'style'> {
+interface Props extends Pick<TouchProps, 'surface' | 'style' | 'servesField'> {
   /** What the unit belongs to, for a screen reader. */
   of: string;
   unitLabel: string;
@@ -20,7 +19,17 @@ interface Props extends Pick<TouchProps, 'surface' | 'style'> {
 }
 
 export function UnitChip(props: Props): ReactElement {
-  const { of, unitLabel, onPress, unitCount, opensPicker, testID, surface = 'tonal', style } = props;
+  const {
+    of,
+    unitLabel,
+    onPress,
+    unitCount,
+    opensPicker,
+    testID,
+    surface = 'tonal',
+    style,
+    servesField,
+  } = props;
   const press = (): void => {
     feelUnitChange();
     onPress();
@@ -31,9 +40,10 @@ export function UnitChip(props: Props): ReactElement {
       aria-label={`${unitLabel}: change the unit of ${of}`}
       surface={surface}
       style={[styles.chip, style]}
-      toggles={unitCount === 2 && !opensPicker}
+      // A second tap would undo the first where there are only two units.
+      repeats={unitCount > 2 && !opensPicker}
       onPress={press}
-      {...LEAVES_FOCUS}
+      servesField={servesField}
     >
       <AppText type="row" tone="brandInk" style={styles.label}>
         {unitLabel}

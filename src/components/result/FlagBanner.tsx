@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { GAP, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from '../AppText';
@@ -9,15 +9,16 @@ interface Props {
   heading: string;
   /** One line, or several. */
   text?: string | readonly string[];
-  /** For the result bar, which shares the screen with the keyboard. */
+  /** For the result bar, which shares the screen with the keypad. */
   compact?: boolean;
+  style?: ViewStyle;
   testID?: string;
 }
 
-export function FlagBanner({ heading, text = [], compact, testID }: Props): ReactElement {
+export function FlagBanner({ heading, text = [], compact, style, testID }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View testID={testID} accessible style={[styles.banner, compact && styles.compact]}>
+    <View testID={testID} accessible style={[styles.banner, compact && styles.compact, style]}>
       <View style={styles.headingRow}>
         <Icon name="alert" tone="cautionInk" size={compact ? 'small' : 'medium'} />
         <AppText type={compact ? 'compactStrong' : 'strong'} tone="cautionInk" style={styles.heading}>

@@ -1,54 +1,48 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
 import { readEntry } from '@/calc';
-import { lastGood, runAfter, type Run } from '@/calc/typing/atmosphereSlip';
 import { FieldMessage } from '@/components/inputs/FieldMessage';
 import { InputRow } from '@/components/inputs/InputRow';
 import { ATMOSPHERE_INPUT, atmosphereInKpa } from '@/domain/settings';
-import type { Entry, ToolValues } from '@/domain/toolDef';
+import type { Entry } from '@/domain/toolDef';
 import { fieldUnitLabel, unitContext } from '@/domain/units';
 import { atmosphereEntry, printAtmosphere } from '@/format/statusText';
-import { changeSettings, useSettings } from '@/state/settings';
+import type { NumberField } from '@/state/openField';
+import { changeSettings, currentSettings, useSettings } from '@/state/settings';
 import { showToast } from '@/state/toast';
 
-/** A valid number takes effect as it is typed. */
+/** What the open field shows, and what was typed. A chip changes only the first, so its rounding cannot move the setting. */
+const useDraft = create<{ shown?: Entry; typed?: Entry }>(() => ({}));
+
+const FIELD: NumberField = {
+  input: ATMOSPHERE_INPUT,
+  entry: () => useDraft.getState().shown ?? atmosphereEntry(currentSettings()),
+  edit: (shown) => useDraft.setState({ shown, ...(shown.unit === FIELD.entry().unit && { typed: shown }) }),
+  context: () => unitContext(currentSettings().atmPressureKpa),
+  commit: () => {
+    const { typed } = useDraft.getState();
+    useDraft.setState({}, true);
+    if (!typed) return;
+    const read = readEntry(ATMOSPHERE_INPUT, typed, FIELD.context());
+    if ('value' in read) changeSettings({ atmPressureKpa: atmosphereInKpa(read.value) });
+    else showToast({ text: `Atmosphere not saved. Still ${printAtmosphere(currentSettings())}.` });
+  },
+};
+
+/** A number takes effect when the field is left. */
 export function AtmosphereRow(): ReactElement {
   const settings = useSettings();
   const context = unitContext(settings.atmPressureKpa);
-  const run = useRef<Run>(undefined);
-  const [typed, setTyped] = useState<Entry>();
-
-  const entry = typed ?? atmosphereEntry(settings);
+  const entry = useDraft(({ shown }) => shown) ?? atmosphereEntry(settings);
   const read = readEntry(ATMOSPHERE_INPUT, entry, context);
-
-  const leave = useEffectEvent(() => {
-    if ('error' in read) showToast({ text: `Atmosphere not saved. Still ${printAtmosphere(settings)}.` });
-  });
-  useEffect(() => () => leave(), []);
-
-  const edit = ({ atmosphere: next = entry }: ToolValues): void => {
-    setTyped(next);
-    // A chip only restates a valid number, and its rounding must not move the setting.
-    if (next.unit !== entry.unit && 'value' in read) return;
-    const nextRead = readEntry(ATMOSPHERE_INPUT, next, context);
-    const inForce = settings.atmPressureKpa;
-    run.current = runAfter(run.current, entry.value, next.value, inForce);
-    changeSettings({
-      atmPressureKpa:
-        'error' in nextRead ? lastGood(next, run.current, inForce) : atmosphereInKpa(nextRead.value),
-    });
-  };
-
   return (
     <>
       <InputRow
-        input={ATMOSPHERE_INPUT}
+        field={FIELD}
         value={entry.value}
         unit={entry.unit}
         unitLabel={fieldUnitLabel('pressure', entry.unit, context)}
-        getContext={() => context}
-        hasDoneKey
         error={'error' in read ? read.error : undefined}
-        onEdit={edit}
       />
       <FieldMessage text={`In use: ${printAtmosphere(settings)}. Every gauge pressure counts from it.`} />
     </>

@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OptionGrid, type OptionGridProps } from '@/components/inputs/OptionGrid';
 import { OfflineStatus } from '@/components/OfflineNotice';
-import { Page, PageBody } from '@/components/Page';
-import { PageHeader } from '@/components/PageHeader';
+import { Page } from '@/components/Page';
+import { PageBody } from '@/components/PageBody';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Tile } from '@/components/Tile';
 import { STD_CONDITIONS } from '@/domain/settings';
 import { STANDARD_BASES } from '@/domain/units';
+import { goTo } from '@/lib/navigation';
 import { changeSettings, chooseUnitSystem, useSettings } from '@/state/settings';
 import { AtmosphereRow } from './AtmosphereRow';
 import { ClearInputsTile } from './ClearInputsTile';
@@ -37,8 +37,7 @@ function Preference<Id extends string>(props: OptionGridProps<Id>): ReactElement
 export function SettingsPage(): ReactElement {
   const settings = useSettings();
   return (
-    <Page>
-      <PageHeader title="Settings" />
+    <Page title="Settings">
       <PageBody>
         <AtmosphereRow />
         <Preference
@@ -61,16 +60,8 @@ export function SettingsPage(): ReactElement {
         />
         <SectionHeading>This app</SectionHeading>
         <ClearInputsTile />
-        <Tile
-          title="Re-read disclaimer"
-          icon="shield-alert-outline"
-          onPress={() => router.navigate('/disclaimer')}
-        />
-        <Tile
-          title="About and method list"
-          icon="function-variant"
-          onPress={() => router.navigate('/methods')}
-        />
+        <Tile title="Re-read disclaimer" icon="shield-alert-outline" onPress={() => goTo('/disclaimer')} />
+        <Tile title="About and method list" icon="function-variant" onPress={() => goTo('/methods')} />
         <OfflineStatus />
       </PageBody>
     </Page>

@@ -1,5 +1,0 @@
-import { useViewport } from './viewport.web';
-
-export function useKeyboardUp(): boolean {
-  return useViewport(({ isKeyboardUp }) => isKeyboardUp);
-}
