@@ -1,8 +1,8 @@
 import type { WithError } from './likelyFit';
 import type { MethodDef, RangeKind, ValidityRange } from './methodDef';
+import type { PlantLimit } from './plantLimit';
 import type { ToolResult } from './result';
 import type { Placing } from './studies';
-import type { PlantLimit } from './toolDef';
 
 /** Why a field cannot be used: a sentence, or a hard limit in engine units. */
 export type FieldFault =

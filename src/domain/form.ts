@@ -61,10 +61,14 @@ export function entryOf({ values, settings }: FormFields, input: InputDef): Entr
   return entryIn(values, input, settings.unitSystem);
 }
 
-/** An empty field has none. */
+export function isUnused(form: FormFields, { replacedBy }: InputDef): boolean {
+  return replacedBy !== undefined && isFilled(form, replacedBy);
+}
+
+/** An empty or unused field has none. */
 export function markOf(form: FormFields, input: InputDef): Mark | undefined {
   const { value, origin } = entryOf(form, input);
-  if (value.trim() === '') return undefined;
+  if (value.trim() === '' || isUnused(form, input)) return undefined;
   return origin === 'default' ? (input.role ? undefined : 'example') : origin;
 }
 

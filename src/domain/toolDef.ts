@@ -2,6 +2,7 @@ import type { IconName } from './icons';
 import type { Interval, WithError } from './likelyFit';
 import type { Quantity } from './measures';
 import type { MethodDef, MethodWork } from './methodDef';
+import type { PlantLimit, Remedy, Values } from './plantLimit';
 import type { Placing } from './studies';
 import type { UnitContext } from './units';
 
@@ -24,9 +25,6 @@ export type ToolValues = Readonly<Record<string, Entry>>;
 
 /** The chosen option of each choice. */
 export type Chosen = Readonly<Record<string, string>>;
-
-/** Options and numbers in engine units, by key. Null is an input left empty, or an output that does not apply. */
-export type Values = Readonly<Record<string, string | number | null>>;
 
 /** A rule against an earlier input, or against `atmosphere`. */
 export interface InputRule<Key extends string = string> {
@@ -69,7 +67,7 @@ export interface InputField<Key extends string = string> extends Quantity<Key> {
 export interface InputLinks<Key extends string = string, Options = Chosen> {
   /** Shown only while these options are chosen. */
   shownFor?: Options;
-  /** Not needed while this other input is filled in: a fault in it then counts as empty. */
+  /** Not used while this other input is filled in. */
   replacedBy?: Key;
   rules?: readonly InputRule<Key>[];
 }
@@ -105,8 +103,12 @@ export interface OutputDef<Input extends string = string, Options = Chosen> exte
   onlyWithout?: readonly Input[];
   /** It has no row. A limit or a hand-off uses it. */
   unlisted?: boolean;
-  /** Its row shows only while it is more than zero. */
+  /** Its row shows only while it has a value, other than zero. */
   hiddenAtZero?: boolean;
+  /** It is a setting to make. It shows the end of its likely range on this side, rounded the same way. */
+  safeSide?: 'low' | 'high';
+  /** Its row is part of the working, which is folded away. */
+  isWorking?: boolean;
   /** An estimate has three significant figures. An exact value has six, or these decimals in each unit. */
   digits?: 'whole' | 'six' | Readonly<Record<string, number>>;
   /** It can be negative. A temperature need not say so. */
@@ -117,34 +119,6 @@ export interface OutputDef<Input extends string = string, Options = Chosen> exte
   restsOn?: readonly Input[];
   /** Shown in the result bar too, where the first output is not the whole answer. */
   inBar?: boolean;
-}
-
-/** A limit of the plant, not of the method: the estimate stands, and crosses it. */
-export interface PlantLimit<Input extends string = string, Key extends string = string, Case = Values> {
-  id: string;
-  subject: Quantity<Key>;
-  /** One of the tool's values, which is not checked while it is null, or a fixed figure in engine units. */
-  against: {
-    label: string;
-    /** The words before its figure, in place of "<label> of". */
-    lead?: string;
-  } & ({ key: Key | 'atmosphere' } | { value: number });
-  /** It is checked only in these cases. */
-  appliesTo?(values: Case): boolean;
-  flagsWhen: 'below' | 'atOrBelow' | 'above';
-  heading: string;
-  /** What crossing it means. */
-  consequence: string | ((value: number, limit: number) => string);
-  /** Stands in for the figures, where they would say nothing. */
-  finding?: string;
-  /** It is close when its estimate, or its likely range, clears the limit by no more than this, in the subject's engine unit. */
-  near?: { heading: string; ofEstimate?: number; ofRange: number };
-  /** The input to mark. */
-  input: Input;
-  /** A word or two that puts it on the scale under the headline. */
-  mark?: string;
-  /** What reads "not checked" while that input is empty. */
-  name?: string;
 }
 
 /** One of the sender's inputs or outputs, or one of the receiver's options. */
@@ -224,5 +198,6 @@ export interface ToolDef
   inputs: readonly InputDef[];
   outputs: readonly OutputDef[];
   limits?: readonly PlantLimit[];
+  remedy?: Remedy;
   handOffs?: readonly HandOff[];
 }

@@ -2,7 +2,7 @@ import { entryOf, type FormFields } from '@/domain/form';
 import { AMOUNT_PATTERN, MEASURES, type Measure, type MeasureId, type Quantity } from '@/domain/measures';
 import { resultUnit } from '@/domain/resultUnits';
 import { fromEngine, unitDef, type Dimension, type UnitContext } from '@/domain/units';
-import { ESTIMATE_FIGURES, upToFigures } from './number';
+import { ESTIMATE_FIGURES, roundToFigures, toDecimals, toFigures, withoutTrailingZeros } from './number';
 
 /** Everything that decides the units in which a tool's numbers are printed. */
 export interface Display extends FormFields {
@@ -15,6 +15,8 @@ export interface Display extends FormFields {
 export interface Shown {
   value: number;
   label: string;
+  /** Degrees, worked out and not typed, are printed no finer than a tenth. */
+  inTenths?: boolean;
 }
 
 export function withUnit(number: string, label: string): string {
@@ -25,12 +27,31 @@ export function showIn(value: number, dimension: Dimension, unit: string, contex
   return { value: fromEngine(value, dimension, unit, context), label: unitDef(dimension, unit).label };
 }
 
-export function printShown({ value, label }: Shown, figures: number): string {
-  return withUnit(upToFigures(value, figures), label);
+export function showEstimate(value: number, dimension: Dimension, unit: string, context: UnitContext): Shown {
+  return { ...showIn(value, dimension, unit, context), inTenths: /temperature/i.test(dimension) };
+}
+
+const stopsAtTenths = ({ value, inTenths }: Shown, figures: number): boolean =>
+  !!inTenths && Math.abs(value) < 10 ** (figures - 2);
+
+export function roundShown(shown: Shown, figures: number): number {
+  const { value } = shown;
+  return stopsAtTenths(shown, figures) ? Number(value.toFixed(1)) : roundToFigures(value, figures);
+}
+
+/** With trailing zeros. */
+export function shownDigits(shown: Shown, figures: number): string {
+  return stopsAtTenths(shown, figures)
+    ? toDecimals(roundShown(shown, figures), 1)
+    : toFigures(shown.value, figures);
+}
+
+export function printShown(shown: Shown, figures: number): string {
+  return withUnit(withoutTrailingZeros(shownDigits(shown, figures)), shown.label);
 }
 
 function showResult(value: number, measure: Measure, display: Display): Shown {
-  return showIn(
+  return showEstimate(
     value,
     measure.dimension,
     resultUnit(measure, display.values, display.settings),
@@ -45,7 +66,7 @@ export function showQuantity(value: number, of: Quantity, display: Display): Sho
     ({ dimension, defaultUnit }) => dimension === of.dimension && defaultUnit === of.defaultUnit,
   );
   return input && !isShownAsResult
-    ? showIn(value, of.dimension, entryOf(display, input).unit, display.context)
+    ? showEstimate(value, of.dimension, entryOf(display, input).unit, display.context)
     : showResult(value, of, display);
 }
 

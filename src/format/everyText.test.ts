@@ -61,3 +61,18 @@ test.each(TOOL_LIST.filter(({ inputs }) => inputs.length > 0))(
     );
   },
 );
+
+test.each([
+  ['letdown', 't1'],
+  ['expander', 't1'],
+  ['hydrate', 'temperature'],
+  ['methanol', 'temperature'],
+])('%s prints no temperature finer than a tenth, and ranges in whole degrees', (tool, key) => {
+  fc.assert(
+    fc.property(fc.integer({ min: -400, max: 1200 }), anySettings, (tenths, settings) => {
+      const text = textsOf({ ...formOf(tool, { [key]: tenths / 10 }), settings });
+      expect(text).not.toMatch(/\.\d\d+ °[FC](?!\/)|Likely (\S+\.\d to \S+|\S+ to \S+\.\d) °/);
+    }),
+    { numRuns: 200 },
+  );
+});

@@ -1,8 +1,16 @@
 import { isFilled } from '@/domain/form';
 import type { Quantity } from '@/domain/measures';
 import type { RangeCondition, RangeKind } from '@/domain/methodDef';
-import { printShown, showQuantity, withUnit, type Display, type Shown } from './display';
-import { ESTIMATE_FIGURES, EXACT_FIGURES, roundToFigures, toFigures } from './number';
+import {
+  printShown,
+  roundShown,
+  showQuantity,
+  shownDigits,
+  withUnit,
+  type Display,
+  type Shown,
+} from './display';
+import { ESTIMATE_FIGURES, EXACT_FIGURES } from './number';
 
 export const RANGE_HEADINGS: Record<RangeKind, string> = {
   published: 'Outside published range',
@@ -28,11 +36,14 @@ export function originOf(key: string, display: Display): Compared['origin'] {
 
 function printSide(shown: Shown, origin: Compared['origin'], figures: number): string {
   return origin === 'estimate'
-    ? withUnit(toFigures(shown.value, figures), shown.label)
+    ? withUnit(shownDigits(shown, figures), shown.label)
     : printShown(shown, figures);
 }
 
-/** Prints a value and its limit, adding digits until the printed pair compares as the real pair does. */
+/**
+ * Prints a value and its limit, adding digits until the printed pair compares as the real pair does. Where tenths of a
+ * degree cannot tell them apart, the estimate is rounded away from the other.
+ */
 export function printPair(
   of: Quantity,
   [value, limit]: readonly [Compared, Compared],
@@ -40,13 +51,17 @@ export function printPair(
 ): string[] {
   const a = showQuantity(value.value, of, display);
   const b = showQuantity(limit.value, of, display);
+  const order = Math.sign(a.value - b.value);
   for (let least = ESTIMATE_FIGURES; ; least += 1) {
     const aFigures = Math.max(least, FIGURES[value.origin]);
     const bFigures = Math.max(least, FIGURES[limit.origin]);
-    const gap = roundToFigures(a.value, aFigures) - roundToFigures(b.value, bFigures);
-    if (Math.sign(gap) === Math.sign(a.value - b.value) || least === MOST_FIGURES) {
-      return [printSide(a, value.origin, aFigures), printSide(b, limit.origin, bFigures)];
+    const isTied = Math.sign(roundShown(a, aFigures) - roundShown(b, bFigures)) !== order;
+    if (isTied && least < (a.inTenths ? EXACT_FIGURES : MOST_FIGURES)) continue;
+    if (isTied && a.inTenths) {
+      if (limit.origin === 'estimate') b.value -= order / 10;
+      else a.value += order / 10;
     }
+    return [printSide(a, value.origin, aFigures), printSide(b, limit.origin, bFigures)];
   }
 }
 

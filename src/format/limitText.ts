@@ -5,6 +5,9 @@ import { originOf, printPair } from './flagText';
 
 type Case = Pick<Assessment, 'rows' | 'likely' | 'asides'>;
 
+/** A gap under this share of the value does not show in its three figures. */
+const SLIGHT = 1e-3;
+
 const limitKeyOf = ({ rule: { against } }: LimitFinding): string | undefined =>
   'key' in against ? against.key : undefined;
 
@@ -28,11 +31,12 @@ function findingOf(found: LimitFinding, headline: string | undefined, display: D
 
   const shown = showQuantity(value, subject, display);
   const gap = Math.abs(shown.value - showQuantity(limit, subject, display).value);
-  const distance =
-    gap === 0 ? 'Right at' : `${printShown({ ...shown, value: gap }, gap < 100 ? 2 : 3)} ${side}`;
+  const isSlight = gap < (shown.inTenths ? 0.05 : SLIGHT * Math.abs(shown.value));
+  const size = isSlight ? 'Just' : printShown({ ...shown, value: gap }, gap < 100 ? 2 : 3);
+  const distance = gap === 0 ? 'Right at' : `${size} ${side}`;
   return subject.key === headline
     ? `${distance} ${theLimit}.`
-    : `${subject.label} is ${distance.replace(/^R/, 'r')} it.`;
+    : `${subject.label} is ${distance.replace(/^[A-Z]/, (initial) => initial.toLowerCase())} it.`;
 }
 
 /** It speaks of the likely range only where the scale draws the tick inside the band. */
@@ -48,7 +52,9 @@ export function limitFlag(found: LimitFinding, assessed: Case, display: Display)
   const { rule, isNear, value, limit } = found;
   const { consequence } = rule;
   const finding = rule.finding ?? findingOf(found, assessed.rows[0]?.key, display);
-  const doubt = assessed.asides.find(({ outputKey }) => outputKey === limitKeyOf(found));
+  const doubt = assessed.asides.find(
+    ({ outputKey }) => outputKey === limitKeyOf(found) || outputKey === rule.subject.key,
+  );
   const sentences = [
     isNear
       ? whyClose(found, assessed)

@@ -1,7 +1,14 @@
 import type { ToolResult } from '@/domain/result';
 import type { Mark } from '@/domain/toolDef';
 
-export const MARK_NAMES: Record<Mark, string> = { example: 'Example', lastCase: 'Last case' };
+/** What stands beside a field's label. */
+export type Tag = Mark | 'unused';
+
+export const MARK_NAMES: Record<Tag, string> = {
+  example: 'Example',
+  lastCase: 'Last case',
+  unused: 'Not used',
+};
 
 type Marked = Pick<ToolResult, 'examples' | 'lastCase'>;
 

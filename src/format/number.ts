@@ -34,7 +34,10 @@ export function toFigures(value: number, figures: number): string {
 
 /** At most this many significant figures, without trailing zeros. */
 export function upToFigures(value: number, figures: number): string {
-  const text = toFigures(value, figures);
+  return withoutTrailingZeros(toFigures(value, figures));
+}
+
+export function withoutTrailingZeros(text: string): string {
   return text.replace(/\.0*(?=e|$)|(\.\d*[1-9])0+(?=e|$)/, '$1');
 }
 

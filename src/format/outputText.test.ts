@@ -15,12 +15,15 @@ test.each([
   [30, 's'],
   [100, 'min'],
   [10000, 'h'],
-])('the times of %d ft³, their likely range and the copied text are all in %s', (volume, unit) => {
-  const { times, log } = blowdown({ volume });
-  expect(times.map(({ unitLabel }) => unitLabel)).toEqual([unit, unit, unit]);
-  expect(times[0].likely).toMatch(new RegExp(` ${unit}$`));
-  expect(log).toContain(`Time to target: ${printOutput(times[0])}. ${times[0].likely}`);
-});
+])(
+  'the times of %d ft³, their likely range and the copied text are in %s, and the guideline’s in minutes',
+  (volume, unit) => {
+    const { times, log } = blowdown({ volume });
+    expect(times.map(({ unitLabel }) => unitLabel)).toEqual([unit, unit, 'min']);
+    expect(times[0].likely).toMatch(new RegExp(` ${unit}$`));
+    expect(log).toContain(`Time to target: ${printOutput(times[0])}. ${times[0].likely}`);
+  },
+);
 
 test.each([30, 10000])('a picked unit holds for %d ft³', (volume) => {
   const form = formOf('blowdown', { volume });

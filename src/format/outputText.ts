@@ -2,10 +2,10 @@ import { type ToolForm } from '@/domain/form';
 import type { ToolResult } from '@/domain/result';
 import { resultUnit, unitLeader } from '@/domain/resultUnits';
 import type { OutputDef } from '@/domain/toolDef';
-import { fromEngine, unitDef } from '@/domain/units';
-import { withUnit } from './display';
-import { printLikely } from './likelyText';
-import { ESTIMATE_FIGURES, EXACT_FIGURES, NO_VALUE, toDecimals, toFigures, upToFigures } from './number';
+import { unitDef } from '@/domain/units';
+import { showEstimate, shownDigits, withUnit, type Shown } from './display';
+import { printLikely, roundToward } from './likelyText';
+import { ESTIMATE_FIGURES, EXACT_FIGURES, NO_VALUE, toDecimals, upToFigures } from './number';
 
 export interface OutputText {
   output: OutputDef;
@@ -22,8 +22,10 @@ export interface OutputText {
   flagged: boolean;
 }
 
-function digitsOf(value: number, { digits }: OutputDef, unit: string): string {
-  if (digits === undefined) return toFigures(value, ESTIMATE_FIGURES);
+function digitsOf(shown: Shown, { digits, safeSide }: OutputDef, unit: string): string {
+  const { value } = shown;
+  if (safeSide) return roundToward(safeSide, shown, ESTIMATE_FIGURES).text;
+  if (digits === undefined) return shownDigits(shown, ESTIMATE_FIGURES);
   if (digits === 'six') return upToFigures(value, EXACT_FIGURES);
   if (digits === 'whole') return upToFigures(value, 15);
   return toDecimals(value, digits[unit] ?? 0);
@@ -32,20 +34,20 @@ function digitsOf(value: number, { digits }: OutputDef, unit: string): string {
 export function describeOutputs(form: ToolForm, result: ToolResult): OutputText[] {
   const firstEstimate = result.rows.find(({ key }) => key in result.likely);
   return result.rows.map((output) => {
-    const { key, label, dimension } = output;
-    const value = result.outputs[key] ?? null;
+    const { key, label, dimension, safeSide } = output;
+    const value = (safeSide && result.nearestLikely[key]?.[safeSide]) ?? result.outputs[key] ?? null;
     const range = result.likely[key];
     const size = result.outputs[unitLeader(output, result.rows).key] ?? undefined;
     const unit = resultUnit(output, form.values, form.settings, size);
     const { label: unitLabel, base } = unitDef(dimension, unit);
-    const shown = (inEngineUnits: number): number =>
-      fromEngine(inEngineUnits, dimension, unit, result.context);
+    const shown = (inEngineUnits: number): Shown =>
+      showEstimate(inEngineUnits, dimension, unit, result.context);
     return {
       output,
       label: base ? `${label}, at ${base}` : label,
       text: value === null ? NO_VALUE : digitsOf(shown(value), output, unit),
       hasValue: value !== null,
-      likely: range && printLikely({ low: shown(range.low), high: shown(range.high) }, unitLabel),
+      likely: range && printLikely(shown(range.low), shown(range.high)),
       likelyScope: result.isForSweetGas && output === firstEstimate ? ' for a typical sweet gas' : undefined,
       unit,
       unitLabel,

@@ -13,7 +13,7 @@ export function rangeFlag(found: RangeFinding, inputs: Assessment['inputs'], dis
   const shown = {
     ...plain,
     key: field?.key ?? range.key,
-    label: field?.label.replace(/ \(.*/, '') ?? plain.label,
+    label: field?.label.replace(/(,| \().*/, '') ?? plain.label,
   };
   const [valueText, limitText] = printPair(
     shown,

@@ -46,7 +46,10 @@ export function inWords(
     outOfRange: rangeFlags.map(({ key }) => key),
     constraints: assessment.constraints.map(localised),
     notes: [
-      ...asides.slice(0, 1).map((found) => asideNote(found, rows, display)),
+      ...asides
+        .filter(({ outputKey }) => rows.some(({ key }) => key === outputKey))
+        .slice(0, 1)
+        .map((found) => asideNote(found, rows, display)),
       ...assessment.notes.map(localised),
     ],
   };

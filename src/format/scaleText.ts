@@ -1,7 +1,7 @@
 import type { Standing } from '@/domain/findings';
 import type { Quantity } from '@/domain/measures';
 import type { ToolResult } from '@/domain/result';
-import { printShown, showIn, type Display } from './display';
+import { printShown, showEstimate, type Display } from './display';
 import { printLimit, RANGE_KINDS } from './flagText';
 import { groupsOf } from './groups';
 import { ESTIMATE_FIGURES } from './number';
@@ -52,7 +52,7 @@ export function describeScale(result: ToolResult, headline: OutputText | undefin
 
   const limits = marks.map(({ label, value: limit, flagged }) => ({
     name: label,
-    reading: printShown(showIn(limit, dimension, headline.unit, context), ESTIMATE_FIGURES),
+    reading: printShown(showEstimate(limit, dimension, headline.unit, context), ESTIMATE_FIGURES),
     at: place(limit),
     flagged,
   }));

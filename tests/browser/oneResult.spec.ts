@@ -81,7 +81,7 @@ for (const [way, path] of Object.entries({ 'from Home': '/', 'by a link': '/tool
     await page.addInitScript(watch);
     await app.launch(path, { ...accepted(), 'lastInputs:letdown': row });
     if (path === '/') await app.tapId('tile-letdown');
-    await app.reads('result-value', /^−(29|3[0-2])\.\d$/);
+    await app.reads('result-value', '−29.8');
     expect(await statesSeen(page)).toEqual([expect.stringMatching(/^Typed 900 40 60 .*Below your MDMT/s)]);
   });
 }

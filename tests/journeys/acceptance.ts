@@ -42,8 +42,9 @@ export const acceptance: Journeys = {
     await app.tap('Known rate');
     await type(app, { depression: '30', water: '5' });
     await app.reads('flag-published', /Outside published range.*Needs 29.1 wt%; published up to 25 wt%/);
+    await app.reads('result-value', '160');
+    await app.tapId('fold-working');
     await app.reads('output-rate', '109 gal/d');
-    await app.reads('result-value', /^\d{3}$/);
   },
 
   'check 4: the hydrate result carries the sweet-gas constraint': async (app) => {

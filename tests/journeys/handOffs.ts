@@ -23,6 +23,7 @@ export const handOffs: Journeys = {
     await type(app, { flow: '10', inletTemp: '90' });
     // At 900 psia this case needs 82.26 gal/d, and 392.5 lb/d of water condenses.
     await app.reads('result-value', '82.3');
+    await app.tapId('fold-working');
     await app.reads('output-condensed', /^39[23]$/);
     await app.tapId('result-unit');
     await app.reads('result-value', '3.43');
@@ -44,7 +45,7 @@ export const handOffs: Journeys = {
     await type(app, { p1: '800', t1: '60', p2: '400', sg: '0.65' });
     await app.tap('Use in…');
     // The outlet is at 31.3 °F.
-    await app.reads('send-values', /Outlet temperature: 2\d °F\s*The cold end of its likely range/);
+    await app.reads('send-values', /Outlet temperature: 26 °F\s*The cold end of its likely range/);
     await app.reads('send-values', /emptied\s*Replaces your 3 °F/);
     await app.tap('Cancel');
     for (const toolId of ['methanol', 'glycol']) {
@@ -52,8 +53,9 @@ export const handOffs: Journeys = {
       await holdsEach(app, { depression: '', pressure: '400', inletPressure: '800', inletTemp: '60' });
       await app.reads('error-flow', /Enter the gas flow/);
       await type(app, { flow: '10' });
-      // Hydrates form below 50.4 °F, and the margin is 5 °F.
-      await app.reads('output-depression', /^(2[6-9]|3[0-5])\.4/);
+      // Hydrates form below 50.4 °F, the outlet is sent as 26 °F, and the margin is 5 °F.
+      await app.tapId('fold-working');
+      await app.reads('output-depression', '29.4 °F');
       await app.tap('Back');
     }
   },
@@ -65,12 +67,14 @@ export const handOffs: Journeys = {
     await type(app, { t1: '85', hydrateTemp: '65' });
     await sendTo(app, 'methanol');
     await app.reads('output-hydrateTemp', '65.0');
-    await app.reads('output-depression', /^(1[6-9]|2\d)\.\d °F/);
+    await app.holds('input-temperature', '47');
+    await app.tapId('fold-working');
+    await app.reads('output-depression', '23.0 °F');
     await app.tap('Back');
     await type(app, { p1: '1950', p2: '160', t1: '135', sg: '0.67', hydrateTemp: '' });
     await app.reads('flag-limit', /hydrate/i);
     await sendTo(app, 'methanol');
-    await app.reads('result-value', /^[1-9]\d\.\d$/);
+    await app.reads('result-value', '42.8');
   },
 
   'a second case keeps nothing of the first': async (app) => {

@@ -9,6 +9,7 @@ import { referenceTools } from './referenceTools';
 import { resultCard } from './resultCard';
 import { searching } from './searching';
 import { secondCases } from './secondCases';
+import { settingsToMake } from './settingsToMake';
 
 export const JOURNEYS: Journeys = {
   ...acceptance,
@@ -19,6 +20,7 @@ export const JOURNEYS: Journeys = {
   ...handOffs,
   ...secondCases,
   ...ownGas,
+  ...settingsToMake,
   ...referenceTools,
   ...searching,
 };

@@ -1,3 +1,4 @@
+import type { PlantLimit, Remedy } from '@/domain/plantLimit';
 import type {
   ChoiceDef,
   HandOff,
@@ -5,7 +6,6 @@ import type {
   InputField,
   InputLinks,
   OutputDef,
-  PlantLimit,
   ToolFacts,
   ToolLogic,
   ToolWork,
@@ -49,13 +49,13 @@ type Linked<Options, Input extends InputDef, Output extends OutputDef> = ToolLog
 > & {
   inputs: readonly (InputField & InputLinks<Input['key'], Partial<Options>>)[];
   outputs: readonly OutputDef<Input['key'], Partial<Options>>[];
-  limits?: readonly PlantLimit<
-    Input['key'],
-    Input['key'] | Output['key'],
-    Record<Input['key'] | Output['key'], number | null> & Options
-  >[];
-  handOffs?: readonly HandOff<Input['key'] | Output['key']>[];
-};
+} & Watched<Input['key'], Input['key'] | Output['key'], Options>;
+
+interface Watched<Input extends string, Key extends string, Options> {
+  limits?: readonly PlantLimit<Input, Key, Record<Key, number | null> & Options>[];
+  remedy?: Remedy<Input, Key, Record<Key, number | null> & Options>;
+  handOffs?: readonly HandOff<Key>[];
+}
 
 type Tool<Id, Choice extends ChoiceDef, Input extends InputDef, Output extends OutputDef> = ToolFacts & {
   id: Id;

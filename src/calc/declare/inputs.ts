@@ -85,6 +85,9 @@ export function heatRatioInput(k: number): Declared<'k', true, Limits> {
 
 export const ESTIMATED = { role: 'estimate', whenEmpty: 'Estimated' } as const;
 
+/** The output of a tool's remedy. */
+export const SETTING = { hiddenAtZero: true, inBar: true } as const;
+
 export const Z_INPUT = optional('z', 'Z factor', 'unitless', null, {
   ...inclusive(0.2, 3),
   ...ESTIMATED,

@@ -1,14 +1,16 @@
 import type { Assessment } from '@/domain/findings';
 import { isFilled, type ToolForm } from '@/domain/form';
 import type { MethodDef } from '@/domain/methodDef';
+import type { Values } from '@/domain/plantLimit';
 import { ATMOSPHERE_KPA } from '@/domain/settings';
 import { hasDescribedTwin } from '@/domain/studies';
-import type { Values } from '@/domain/toolDef';
 import { checkLimits } from './checkLimits';
 import { distinct } from './checkRanges';
+import { findRemedy } from './findRemedy';
 import { readForm, totalsOneHundred, type FormReading } from './readForm';
-import { likelyRanges, shownRows, soundOutputs } from './settleOutputs';
-import { blankWorksheet, hasAnswer, workOn, type Worksheet } from './worksheet';
+import { shownRows } from './settleOutputs';
+import { workOut } from './workOut';
+import { blankWorksheet, hasAnswer, type Worksheet } from './worksheet';
 
 /** Why the formula must not run, other than a field at fault. */
 function obstacle({ settings }: ToolForm, reading: FormReading): string | undefined {
@@ -42,9 +44,16 @@ export function assess(form: ToolForm): Assessment {
   const sheet = blankWorksheet(reading.faults, obstacle(form, reading));
 
   const given = givenTo(form, reading);
-  const work = workOn(sheet, (key) => form.inputs.some((input) => input.key === key));
-  const outputs = soundOutputs(form, hasAnswer(sheet) ? tool.compute(given, work) : {}, sheet);
+  const worked = workOut(form, given, sheet);
+  const { outputs, values, nearest } = worked;
   const isAnswered = hasAnswer(sheet);
+
+  const setting = tool.remedy && findRemedy(form, tool.remedy, given, worked);
+  if (tool.remedy && setting !== undefined) {
+    outputs[tool.remedy.output] = setting;
+    const note = tool.remedy.note(values, setting !== null);
+    if (note) sheet.notes.push(note);
+  }
 
   const filled = (key: string): boolean => isFilled(form, key);
   const methods = namedMethods(tool.methods(chosen, filled), sheet);
@@ -54,21 +63,24 @@ export function assess(form: ToolForm): Assessment {
   ];
   const findings = methods.flatMap((method) => sheet.outside.filter((found) => found.method === method));
   const rows = shownRows(form, outputs, sheet);
-  const unchecked = (tool.limits ?? []).filter(({ name, input }) => name && !filled(input));
 
   const outside = distinct(findings.filter(({ outputKey }) => !outputKey));
   const asides = isAnswered ? distinct([...outside, ...findings]).slice(outside.length) : [];
-  // Outside a range there is no likely range to show, but the nearest one still widens "close to".
-  const nearest = likelyRanges(sheet.spreads, outputs);
+  const showsRange = (key: string): boolean => rows.some((row) => row.key === key && !row.safeSide);
   const shown = Object.entries(nearest).filter(
-    ([key]) => outside.length === 0 && !asides.some(({ outputKey }) => outputKey === key),
+    ([key]) => outside.length === 0 && showsRange(key) && !asides.some(({ outputKey }) => outputKey === key),
   );
 
   const rules = isAnswered ? (tool.limits ?? []) : [];
+  const { limits, marks } = checkLimits(rules, values, nearest, rows[0]?.key);
+  const unchecked = rules.filter(
+    ({ name, input }) => name && !filled(input) && !limits.some(({ rule }) => rule.input === input),
+  );
   const notes = isAnswered ? [...sheet.notes, ...unchecked.map(({ name }) => `${name}: not checked.`)] : [];
 
   return {
-    ...checkLimits(rules, { ...given, ...outputs }, nearest, rows[0]?.key),
+    limits,
+    marks,
     outputs,
     rows,
     likely: Object.fromEntries(shown),

@@ -3,8 +3,8 @@ import { entryOf, markOf, systemUnit, type ToolForm } from '@/domain/form';
 import { hasFieldError, type ToolResult } from '@/domain/result';
 import { resultUnit } from '@/domain/resultUnits';
 import type { Entry, HandOff, InputDef, OutputDef, Sent } from '@/domain/toolDef';
-import { fromEngine } from '@/domain/units';
-import { roundedOutward } from '@/format/likelyText';
+import { roundShown, showEstimate, type Shown } from '@/format/display';
+import { roundToward } from '@/format/likelyText';
 import { ESTIMATE_FIGURES, toFieldText, TYPED_FIGURES } from '@/format/number';
 import { readEntry } from './evaluate';
 import { TOOL_LIST } from '../tools';
@@ -29,27 +29,22 @@ function fromOutput(
   const estimate = result.outputs[key] ?? null;
   if (estimate === null) return null;
   const unit = resultUnit(output, form.values, form.settings, estimate);
-  const shown = (value: number): number => fromEngine(value, dimension, unit, result.context);
+  const shown = (value: number): Shown => showEstimate(value, dimension, unit, result.context);
   const mark = markFrom(
     form.inputs.filter((input) => restsOn?.includes(input.key) ?? true),
     form,
   );
 
   const range = coldEnd ? result.nearestLikely[key] : undefined;
-  if (!range)
-    return {
-      label,
-      entry: {
-        value: toFieldText(shown(estimate), digits ? TYPED_FIGURES : ESTIMATE_FIGURES),
-        unit,
-        ...mark,
-      },
-    };
-  const { low } = roundedOutward({ low: shown(range.low), high: shown(range.high) });
+  const { value } = range
+    ? roundToward('low', shown(range.low), ESTIMATE_FIGURES)
+    : digits
+      ? shown(estimate)
+      : { value: roundShown(shown(estimate), ESTIMATE_FIGURES) };
   return {
     label,
-    entry: { value: toFieldText(low.value, TYPED_FIGURES), unit, ...mark },
-    remark: `The cold end of ${key in result.likely ? 'its' : 'the nearest'} likely range.`,
+    entry: { value: toFieldText(value, TYPED_FIGURES), unit, ...mark },
+    ...(range && { remark: `The cold end of ${key in result.likely ? 'its' : 'the nearest'} likely range.` }),
   };
 }
 

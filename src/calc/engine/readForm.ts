@@ -1,4 +1,4 @@
-import { chosenOption, entryOf, isFilled, type ToolForm } from '@/domain/form';
+import { chosenOption, entryOf, isFilled, isUnused, type ToolForm } from '@/domain/form';
 import type { Assessment } from '@/domain/findings';
 import type { InputDef, InputRule } from '@/domain/toolDef';
 import { unitContext } from '@/domain/units';
@@ -42,13 +42,13 @@ export function readForm(form: ToolForm): FormReading {
   for (const input of form.inputs) {
     if (input.share) reading.total ??= 0;
     if (input.withinSpan) Object.assign(context, form.tool.frame?.(form.chosen, reading.inputs));
-    if (!input.required && !isFilled(form, input.key)) continue;
+    if (isUnused(form, input) || (!input.required && !isFilled(form, input.key))) continue;
 
     const read = readInput(input, form, reading);
     if ('value' in read) {
       reading.inputs[input.key] = read.value;
       if (input.share) reading.total = (reading.total ?? 0) + read.value;
-    } else if (!input.replacedBy || !isFilled(form, input.replacedBy)) reading.faults[input.key] = read;
+    } else reading.faults[input.key] = read;
   }
   return reading;
 }

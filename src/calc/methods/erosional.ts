@@ -21,6 +21,8 @@ interface PipeFlow extends ZInUse, GasFields {
 /** Used only to tell how near the gas is to the speed of sound. */
 const USUAL_K = 1.28;
 
+export const MOST_MACH = 0.5;
+
 export const erosional = defineMethod({
   id: 'erosional',
   name: 'API RP 14E erosional velocity',
@@ -43,12 +45,13 @@ export const erosional = defineMethod({
     const density = (pressure * molarMassOf(sg)) / (z * R_VOLUME * rankine(temperature));
     const limit = c / Math.sqrt(density);
     const velocity = flow * perFlow;
-    const mach = velocity / speedOfSound(USUAL_K, z, temperature, sg);
+    const sound = speedOfSound(USUAL_K, z, temperature, sg);
     return {
       velocity,
       erosional: limit,
       maxFlow: limit / perFlow,
-      mach,
+      mach: velocity / sound,
+      machAtLimit: limit / sound,
       ...testTypedZ(typedZ, given, pressure, temperature),
     };
   },
@@ -59,7 +62,7 @@ export const erosional = defineMethod({
     }),
     NO_LIGHTER_THAN_METHANE,
     checked(quantity('mach', 'Mach number', 'unitless'), {
-      max: 0.5,
+      max: MOST_MACH,
       lead: 'The gas would move at Mach',
       above:
         'A line cannot carry this flow at this pressure for long. Check the pressure, flow and diameter.',

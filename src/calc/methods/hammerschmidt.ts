@@ -38,8 +38,8 @@ type Particulars<Id> = Pick<MethodDef, 'constraints' | 'notes' | 'accuracy'> & {
   molarMass: number;
   maxWtPct: number;
   aboveMax: string;
-  /** Added to `aboveMax` while there is a total. */
-  inTheTotal?: string;
+  /** In place of `aboveMax` while there is a total. */
+  inTheTotal?: Pick<ValidityRange, 'lead' | 'above'>;
   leanRanges: readonly ValidityRange<'lean', 'mayBeCold'>[];
   /** kg/m³ at 68 °F, at each of `STRENGTHS`. */
   densities: readonly number[];
@@ -134,9 +134,7 @@ function hammerschmidt<Id extends string>({
     },
     validity: [
       // Of two equal limits, the first raises the flag.
-      ...(inTheTotal
-        ? [{ ...strongest, only: 'hasTotal' as const, above: `${aboveMax} ${inTheTotal}` }]
-        : []),
+      ...(inTheTotal ? [{ ...strongest, only: 'hasTotal' as const, ...inTheTotal }] : []),
       strongest,
       LEAN_MARGIN,
       ...leanRanges,
@@ -156,7 +154,10 @@ export const hammerschmidtMethanol = hammerschmidt({
   variant: 'methanol',
   ...METHANOL,
   aboveMax: 'Above that it under-doses.',
-  inTheTotal: 'The total allows for this, by Nielsen–Bucklin’s strength.',
+  inTheTotal: {
+    lead: 'The total is already corrected for this. Needs',
+    above: 'Above that Hammerschmidt reads low, so the total holds Nielsen–Bucklin’s strength.',
+  },
   leanRanges: [],
   densities: [998.2, 966.6, 934.7, 915.6, 894.4, 871.5, 846.8, 820.4, 791.7],
   constraints: [

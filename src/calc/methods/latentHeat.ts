@@ -2,6 +2,7 @@ import { PA_PER_PSI } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineMethod } from '../declare/defineMethod';
 import { checked } from '../declare/ranges';
+import { crossingOf } from '../numeric/crossingOf';
 import { rankine } from '../physics';
 
 /** Lemmon, McLinden and Wagner (2009): each series is a sum of coefficient × x^power. */
@@ -32,6 +33,19 @@ function lemmonSaturation(degF: number): { psia: number; latent: number } {
   const vapour = CRITICAL.kgPerM3 * Math.exp(sum(VAPOUR, x));
   const joulesPerKg = -pascals * (logRatio + sum(PRESSURE_SLOPE, x)) * (1 / vapour - 1 / liquid);
   return { psia: pascals / PA_PER_PSI, latent: joulesPerKg / J_PER_KG_IN_BTU_PER_LB };
+}
+
+export const vapourPressure = (degF: number): number => lemmonSaturation(degF).psia;
+
+/** °F at which propane boils at this psia. */
+export function boilingPoint(psia: number): number {
+  return crossingOf((degF) => Math.log(vapourPressure(degF) / psia), {
+    from: 0,
+    low: -110,
+    high: 205,
+    slope: 0.02,
+    tolerance: 1e-12,
+  });
 }
 
 /** Btu/lb of saturated liquid: this app's fit to CoolProp. */
@@ -81,9 +95,13 @@ export const latentHeat = defineMethod({
       above: 'Most of the liquid may flash across the valve, so a small error changes the circulation a lot.',
     }),
   ],
-  constraints: ['Pure propane, one letdown, and saturated vapour leaving the chiller.'],
+  constraints: [
+    'One letdown, and saturated vapour leaving the chiller.',
+    'Pure propane. Ethane in it makes the chiller colder at the same pressure.',
+  ],
   notes: [
     'Some liquid flashes across the valve and cools nothing, so more must circulate than boils.',
+    'Given the chiller’s pressure, Te is the temperature at which P equals it.',
     'The liquid enthalpy h is this app’s own fit to CoolProp. The latent heat follows from Clapeyron’s equation.',
   ],
   accuracy: { kind: 'measured', studies: ['propane'] },

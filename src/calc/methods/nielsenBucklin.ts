@@ -23,7 +23,7 @@ export const nielsenBucklin = defineMethod({
   validity: [
     checked(quantity('strength', 'Strength in the water', 'weightPercent'), {
       max: 50,
-      lead: 'Needs',
+      lead: 'Nielsen–Bucklin’s strength is',
       above: 'Above that the dose can be off either way.',
     }),
     LEAN_MARGIN,

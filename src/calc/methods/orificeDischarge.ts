@@ -161,7 +161,7 @@ export const orificeDischarge = defineMethod({
   ],
   constraints: [
     'The time and its likely range are for a bare orifice; a valve or stack takes longer.',
-    'Gas only, inflow shut off, no fire. Cold metal is not checked.',
+    'Gas only, inflow shut off, no fire. The vessel itself cools too, which is not worked out.',
   ],
   notes: [
     'Isothermal means the steel keeps the gas warm; adiabatic means the gas gets no heat. Isothermal is the default because it tends to read long.',

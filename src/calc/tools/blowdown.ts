@@ -9,17 +9,22 @@ import { lineFriction } from '../methods/lineFriction';
 import { orificeDischarge } from '../methods/orificeDischarge';
 import { typedZBlame } from '../z/typedZ';
 import { circleArea, scfPerCubicFoot } from '../physics';
+import { letDown } from './chooseLetdown';
+import { BRITTLE, MDMT_INPUT, steelLimits } from './steelLimits';
 
 const VESSEL = { shownFor: { system: 'vessel' } } as const;
 const PIPELINE = { shownFor: { system: 'pipeline' } } as const;
 
 const Z_AT_THE_START = { ...Z_INPUT, label: 'Z factor at the start', folded: true };
 
+const FIRST_GAS = quantity('firstGas', 'The first gas out', 'temperature');
+const STEEL = steelLimits(FIRST_GAS, `${BRITTLE} The vessel or line itself cools too.`);
+
 const GUIDELINE = 'API 521 guideline, not a pass mark: about 15 min to half of design pressure.';
+const BRIEF_GUIDELINE = 'API 521 guideline: 15 min to half of design.';
 
 /** Why the blowdown has no time to half of design pressure, or null if it has one. Pressures are in psia. */
 function noGuidelineTime(halfDesign: number, start: number, back: number): string | null {
-  if (Number.isNaN(halfDesign)) return 'Enter the design pressure under More inputs.';
   if (start <= halfDesign) return 'The start is already at or under half of design.';
   return back > halfDesign ? 'The back pressure is above half of design, so it never gets there.' : null;
 }
@@ -93,14 +98,16 @@ export const blowdown = defineTool({
       hint: '0.85 suits a bare orifice. A valve and stack pass less, so a lower Cd is right for them.',
     }),
     Z_AT_THE_START,
-    optional('design', 'Design pressure', 'pressure', null, { folded: true }),
+    optional('design', 'Design pressure', 'pressure', null, { ...VESSEL, folded: true }),
+    { ...MDMT_INPUT, folded: true },
   ],
   outputs: [
     output('time', 'Time to target', 'time'),
     output('otherTime', 'By the other model', 'time', VESSEL),
-    output('guidelineTime', 'To half of design pressure', 'time', { ...VESSEL, onlyWith: ['design'] }),
+    output('guidelineTime', 'To half of design pressure', 'minutes', { ...VESSEL, onlyWith: ['design'] }),
     output('vented', 'Gas vented', 'standardVolume'),
     output('peakFlow', 'Peak rate', 'standardFlow'),
+    { ...FIRST_GAS, unlisted: true },
   ],
   limits: [
     {
@@ -112,6 +119,9 @@ export const blowdown = defineTool({
       consequence: 'Check both numbers: the system should never hold that much.',
       input: 'design',
     },
+    STEEL.own,
+    // Marking the empty MDMT would open its fold under the operator's finger.
+    { ...STEEL.ordinary, input: 't1' },
   ],
   methods: ({ system }, isFilled) => [
     ...(system === 'pipeline' ? [lineFriction] : []),
@@ -120,7 +130,7 @@ export const blowdown = defineTool({
   ],
   constraints: ({ system }) => (system === 'vessel' ? ['For a long line, choose Pipeline.'] : []),
   compute: (given, work) => {
-    const { p1, t1, target, back, design, atmosphere } = given;
+    const { p1, t1, target, back, atmosphere } = given;
     const gas = gasOf(given, work);
     const zAt = (pressure: number): number =>
       given.z ??
@@ -136,6 +146,13 @@ export const blowdown = defineTool({
       volume * Math.max(0, scfPerCubicFoot(p1, t1, z) - scfPerCubicFoot(target, t1, zAt(target)));
     const { peakFlow, timeTo } = discharge;
     const fall = target / p1;
+    const outlet = letDown(gas, { p1, t1, p2: back }, work.aside('firstGas'), {
+      output: 'firstGas',
+      p2: 'back',
+    });
+    const firstGas = Number.isNaN(outlet) ? null : outlet;
+    if (firstGas === null)
+      work.note('Cold steel is not checked: the first gas out cannot be estimated here.');
 
     if (given.system === 'pipeline') {
       const { correction, frictionNumber } = work.apply(lineFriction, given, {
@@ -145,21 +162,22 @@ export const blowdown = defineTool({
       });
       work.relabel('time', 'Time to target, at the far end');
       work.likely('time', placingFor(gas, 'pipeline', { frictionNumber, fall, z }));
-      return { time: correction * timeTo(target, false), vented, peakFlow };
+      return { time: correction * timeTo(target, false), vented, peakFlow, firstGas };
     }
 
     const adiabatic = given.mode === 'adiabatic';
     work.relabel('otherTime', adiabatic ? 'If isothermal' : 'If adiabatic');
     work.likely('time', placingFor(gas, adiabatic ? 'blowdownAdiabatic' : 'blowdownIsothermal', { fall, z }));
-    const halfDesign = ((design ?? NaN) + atmosphere) / 2;
-    const whyNot = noGuidelineTime(halfDesign, p1, back);
-    work.note(whyNot ? `${GUIDELINE} ${whyNot}` : GUIDELINE);
+    const halfDesign = given.design === null ? null : (given.design + atmosphere) / 2;
+    const whyNot = halfDesign === null ? null : noGuidelineTime(halfDesign, p1, back);
+    work.note(halfDesign === null ? BRIEF_GUIDELINE : whyNot ? `${GUIDELINE} ${whyNot}` : GUIDELINE);
     return {
       time: timeTo(target, adiabatic),
       otherTime: timeTo(target, !adiabatic),
-      guidelineTime: whyNot ? null : timeTo(halfDesign, adiabatic),
+      guidelineTime: halfDesign === null || whyNot ? null : timeTo(halfDesign, adiabatic),
       vented,
       peakFlow,
+      firstGas,
     };
   },
 });

@@ -18,17 +18,21 @@ type Valve = Record<'p1' | 't1' | 'p2', number>;
  */
 const asLiquid = (packing: number): number => 25 * (Math.max(0, packing - 0.14) / 0.08) ** 2;
 
-/** The outlet in °F, as the output `t2`. The flash always runs and places the likely range, and `specLeads` picks the headline. */
-export function letDown(
+/**
+ * The outlet in °F. The flash always runs and places the likely range, and `specLeads` picks the figure. `keys` are the
+ * tool's own for that output, and for the field of the outlet pressure.
+ */
+export function letDown<Field extends string, Output extends string>(
   gas: GasFields,
   { p1, t1, p2 }: Valve,
-  work: Pick<ToolWork<GasKey | keyof Valve, 't2'>, 'apply' | 'lead' | 'refuse' | 'likely'>,
+  work: Pick<ToolWork<GasKey | 'p1' | 't1' | Field, Output>, 'apply' | 'lead' | 'refuse' | 'likely'>,
+  keys: NoInfer<{ output: Output; p2: Field }>,
 ): number {
   const flash = flashFor(gas);
   const outlet = work.apply(
     flash,
     { ...gas, p1, t1, through: { kind: 'valve', p2 } },
-    { ...GAS_BLAME, t2: 'p2' },
+    { ...GAS_BLAME, p1: 'p1', t1: 't1', p2: keys.p2, t2: keys.p2 },
   );
   const flashed = outlet.t2;
   work.lead(flash);
@@ -43,11 +47,17 @@ export function letDown(
   const coldest = tried && tried.t2 < flashed ? Math.max(tried.t2, flashed - NEAR_THE_FLASH) : flashed;
   const reach = tried ? coldest - (CLOSE.ofEstimate - CLOSE.ofRange) : flashed;
   const at = { drop: t1 - flashed, liquid: Math.max(outlet.liquid, asLiquid(outlet.packing)), p1 };
-  work.likely('t2', placingFor(gas, 'letdown', at), (error, end) =>
+  work.likely(keys.output, placingFor(gas, 'letdown', at), (error, end) =>
     end === 'low' ? Math.min(flashed + error, reach) : flashed + error,
   );
 
   if (!tried || !specLeads(tried, flashed, NEAR_THE_FLASH)) return flashed;
   work.lead(jouleThomson);
-  return work.apply(jouleThomson, throttling, { inletTpr: 't1', outletTpr: 'p2' }).t2;
+  return work.apply(jouleThomson, throttling, {
+    sg: 'sg',
+    p1: 'p1',
+    t1: 't1',
+    inletTpr: 't1',
+    outletTpr: keys.p2,
+  }).t2;
 }

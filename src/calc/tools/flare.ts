@@ -33,7 +33,7 @@ export const flare = defineTool({
     MACH,
     output('velocity', 'Tip velocity', 'speed'),
     output('massRate', 'Mass rate', 'hourlyMass'),
-    output('maxFlow', 'Flow at the limit', 'standardFlow'),
+    output('maxFlow', 'Flow at the limit', 'standardFlow', { safeSide: 'low' }),
   ],
   limits: [
     {

@@ -1,17 +1,18 @@
 /** What the tools that watch for hydrates and ice share. */
 import { FREEZING } from '@/domain/constants';
-import type { PlantLimit } from '@/domain/toolDef';
+import type { PlantLimit } from '@/domain/plantLimit';
 
 /** A temperature is close to a limit within 5 °F of its estimate, or 2 °F of its likely range. */
 export const CLOSE = { ofEstimate: 5, ofRange: 2 };
 
 export const closeTo = (what: string): PlantLimit['near'] => ({ heading: `Close to ${what}`, ...CLOSE });
 
-type Wording = Pick<PlantLimit, 'id' | 'flagsWhen' | 'heading' | 'consequence' | 'near'>;
+type Wording = Pick<PlantLimit, 'id' | 'hazard' | 'flagsWhen' | 'heading' | 'consequence' | 'near'>;
 
 /** `part` is what can plug. */
 export const hydratesIn = (part: string): Wording => ({
   id: 'hydrateTemp',
+  hazard: 'plug',
   flagsWhen: 'below',
   heading: 'Hydrates can form',
   consequence: (degF, formsAt) =>
@@ -23,16 +24,13 @@ export const iceIn = (
   part: string,
 ): Wording & { against: { label: string; lead: string; value: number } } => ({
   id: 'freezing',
+  hazard: 'plug',
   against: { value: FREEZING, label: 'freezing', lead: 'freezing at' },
   flagsWhen: 'below',
   heading: 'Water can freeze',
   consequence: `With free water, ice can plug ${part}.`,
   near: closeTo('freezing'),
 });
-
-/** Of hydrates and ice, only the one that forms first is checked. */
-export const isIceFirst = (hydrateTemp: number | null): boolean =>
-  hydrateTemp !== null && hydrateTemp < FREEZING;
 
 export const THE_ESTIMATE = { key: 'hydrateEstimate', label: 'the estimate', lead: 'the estimated' } as const;
 

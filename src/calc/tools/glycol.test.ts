@@ -1,5 +1,7 @@
+import { expectNear } from '@tests/support/expectNear';
 import { run } from '@tests/support/run';
 import { testFieldErrors, testSlips, testTrends } from '@tests/support/testTool';
+import { glycol } from './glycol';
 
 const BARREL = { waterFrom: 'rate', water: 1 };
 
@@ -66,3 +68,11 @@ testTrends('glycol', [
   ['lean', 50, 100, 'falls'],
   ['rich', 36, 75, 'rises'],
 ]);
+
+test('the rich strength is in view, since holding it can take several times the minimum', () => {
+  expect(glycol.inputs.find(({ key }) => key === 'rich').folded).toBeFalsy();
+  // From 80 wt%, a pound of water takes w / (80 − w) pounds of glycol.
+  const least = run('glycol');
+  const { wtPct } = least.outputs;
+  expectNear(run('glycol', { rich: 72 }).value / least.value, 72 / 8 / (wtPct / (80 - wtPct)), 1e-9);
+});

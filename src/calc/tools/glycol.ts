@@ -13,6 +13,7 @@ import {
   RARE_LINE_INPUTS,
   WATER_FROM,
   WATER_INPUTS,
+  WORKING,
 } from './inhibitorForm';
 
 export const glycol = defineTool({
@@ -32,7 +33,6 @@ export const glycol = defineTool({
     ...WATER_INPUTS,
     input('lean', 'Lean glycol strength', 'weightPercent', 80),
     optional('rich', 'Rich strength to hold', 'weightPercent', null, {
-      folded: true,
       rules: [{ is: 'below', other: 'lean', message: 'Rich strength must be below the lean strength.' }],
     }),
     ...RARE_LINE_INPUTS,
@@ -41,7 +41,7 @@ export const glycol = defineTool({
     output('rate', 'Minimum rate', 'pumpRate'),
     output('wtPct', 'Strength needed in the water', 'weightPercent', { standsAlone: true, inBar: true }),
     ...DEMAND_OUTPUTS,
-    output('massRate', 'Mass rate', 'dailyMass'),
+    output('massRate', 'Mass rate', 'dailyMass', WORKING),
   ],
   limits: [
     ...DEMAND_LIMITS,

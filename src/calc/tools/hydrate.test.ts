@@ -21,7 +21,7 @@ test('with no line temperature the risk reads "not checked"', () => {
   });
   expect(run('hydrate', { temperature: 70 })).toMatchObject({
     notes: [],
-    marks: [{ label: 'Line', value: 70, flagged: false }],
+    marks: [{ label: 'Line vs hydrates', value: 70, flagged: false }],
   });
 });
 
@@ -100,3 +100,15 @@ testTrends('hydrate', [
   ['pressure', 200, 900, 'rises'],
   ['sg', 0.6, 0.75, 'rises'],
 ]);
+
+test('near freezing both hydrates and ice are checked, and the scale says which is nearer', () => {
+  const nearer = (fields) => {
+    const { flags, marks } = run('hydrate', { sg: 0.7, ...fields });
+    return [...flags.map(({ heading }) => heading), ...marks.map(({ label }) => label)];
+  };
+  expect(nearer({ pressure: 83, temperature: 37.2 })).toEqual([
+    'Close to hydrate temperature',
+    'Line vs hydrates',
+  ]);
+  expect(nearer({ pressure: 50, temperature: 36 })).toEqual(['Close to freezing', 'Line vs ice', 'Ice']);
+});

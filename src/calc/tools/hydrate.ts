@@ -1,11 +1,12 @@
+import { FREEZING } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
 import { defineTool } from '../declare/defineTool';
-import { input, optional, output } from '../declare/inputs';
+import { input, optional, output, SETTING } from '../declare/inputs';
 import { sendCase } from '../declare/sendTo';
 import { estimateHydrates, hydrateMethods } from '../gas/chooseHydrates';
 import { gasInputs, gasOf, THE_GAS } from '../gas/inputs';
 import { placingFor } from '../gas/placing';
-import { hydratesIn, iceIn, isIceFirst } from './freezing';
+import { CLOSE, hydratesIn, iceIn } from './freezing';
 import { glycol } from './glycol';
 import { methanol } from './methanol';
 
@@ -18,8 +19,22 @@ const THE_LINE = {
 const COLDEST_POINT = {
   subject: quantity('temperature', 'The line', 'temperature'),
   input: 'temperature',
-  mark: 'Line',
 } as const;
+
+const HYDRATES = {
+  ...hydratesIn('the line'),
+  ...COLDEST_POINT,
+  against: { key: 'hydrateTemp', label: 'the hydrate temperature' },
+  flagsWhen: 'atOrBelow',
+  mark: 'Line vs hydrates',
+  name: 'Hydrate risk',
+} as const;
+
+const ICE = { ...iceIn('the line'), ...COLDEST_POINT, mark: 'Line vs ice' };
+
+const BLEED_BOTH_SIDES =
+  'Bleed a plug down from both sides. Pressure left on one side can drive it down the line.';
+const TOO_COLD = 'No pressure clears a line this cold, since ice can plug it too.';
 
 export const hydrate = defineTool({
   id: 'hydrate',
@@ -45,18 +60,19 @@ export const hydrate = defineTool({
       onlyWith: ['temperature'],
       anySign: true,
     }),
+    output('clearBelow', 'Clear of hydrates below', 'pressure', { ...SETTING, safeSide: 'low' }),
   ],
-  limits: [
-    {
-      ...hydratesIn('the line'),
-      ...COLDEST_POINT,
-      against: { key: 'hydrateTemp', label: 'the hydrate temperature' },
-      appliesTo: ({ hydrateTemp }) => !isIceFirst(hydrateTemp),
-      flagsWhen: 'atOrBelow',
-      name: 'Hydrate risk',
-    },
-    { ...iceIn('the line'), ...COLDEST_POINT, appliesTo: ({ hydrateTemp }) => isIceFirst(hydrateTemp) },
-  ],
+  limits: [HYDRATES, { ...ICE, against: { ...ICE.against, mark: 'Ice' } }],
+  remedy: {
+    input: 'pressure',
+    output: 'clearBelow',
+    clears: [HYDRATES],
+    span: { low: 15, high: 15000 },
+    isLogarithmic: true,
+    slope: -14,
+    note: ({ temperature }, isFound) =>
+      isFound ? BLEED_BOTH_SIDES : Number(temperature) <= FREEZING + CLOSE.ofEstimate && TOO_COLD,
+  },
   handOffs: [sendCase(methanol, THE_LINE), sendCase(glycol, THE_LINE)],
   methods: (_, isFilled) => hydrateMethods(isFilled),
   compute: (given, work) => {
@@ -64,6 +80,6 @@ export const hydrate = defineTool({
     const gas = gasOf(given, work);
     const hydrateTemp = estimateHydrates(work, gas, pressure, 'pressure');
     work.likely('hydrateTemp', placingFor(gas, 'hydrate', { pressure }));
-    return { hydrateTemp, margin: temperature === null ? null : temperature - hydrateTemp };
+    return { hydrateTemp, clearBelow: null, margin: temperature === null ? null : temperature - hydrateTemp };
   },
 });

@@ -1,8 +1,8 @@
 import { quantity } from '@/domain/measures';
-import type { PlantLimit } from '@/domain/toolDef';
+import type { PlantLimit } from '@/domain/plantLimit';
 import { ESTIMATED, input, optional, output } from '../declare/inputs';
 import { gasInputs } from '../gas/inputs';
-import { hydratesIn, iceIn, isIceFirst, isStale, STALE_HYDRATE_TEMP } from './freezing';
+import { hydratesIn, iceIn, isStale, STALE_HYDRATE_TEMP } from './freezing';
 
 /** The fields, rows and limits that the methanol and glycol tools share. */
 // prettier-ignore
@@ -41,7 +41,7 @@ export const LINE_INPUTS = [
 export const FLOW_INPUT = optional('flow', 'Gas flow', 'standardFlow', [5, 140], SOMETIMES_NEEDED);
 
 export const WATER_INPUTS = [
-  input('inletTemp', 'Saturation temperature', 'temperature', [100, 38], FROM_GAS),
+  input('inletTemp', 'Saturation temperature, at separator or wellhead', 'temperature', [100, 38], FROM_GAS),
   optional('inletPressure', 'Saturation pressure', 'pressure', null, {
     ...FROM_GAS,
     ...ESTIMATED,
@@ -68,14 +68,19 @@ export const RARE_LINE_INPUTS = [
   }),
 ] as const;
 
+export const WORKING = { isWorking: true } as const;
+
 export const DEMAND_OUTPUTS = [
   output('hydrateTemp', 'Hydrate temperature used', 'temperature', { onlyWith: ['temperature'] }),
   output('hydrateEstimate', 'Hydrate estimate', 'temperature', {
     onlyWith: ['hydrateTemp', 'pressure', 'temperature'],
   }),
-  output('depression', 'Depression, with margin', 'difference', { onlyWithout: ['depression'] }),
-  output('needed', 'Depression the line needs', 'difference', { onlyWith: ['depression', 'temperature'] }),
-  output('condensed', 'Water that condenses', 'dailyMass', { onlyWith: ['inletTemp'] }),
+  output('depression', 'Depression, with margin', 'difference', { ...WORKING, onlyWithout: ['depression'] }),
+  output('needed', 'Depression the line needs', 'difference', {
+    ...WORKING,
+    onlyWith: ['depression', 'temperature'],
+  }),
+  output('condensed', 'Water that condenses', 'dailyMass', { ...WORKING, onlyWith: ['inletTemp'] }),
 ] as const;
 
 type Key = (typeof DEMAND_OUTPUTS)[number]['key'] | 'temperature' | 'freeWater';
@@ -116,12 +121,12 @@ export const DEMAND_LIMITS: readonly PlantLimit<
     ...hydratesIn('the line'),
     ...THE_LINE,
     against: { key: 'hydrateTemp', label: 'the hydrate temperature' },
-    appliesTo: (values) => isUndosed(values) && !isIceFirst(values.hydrateTemp),
+    appliesTo: isUndosed,
   },
   {
     ...iceIn('the line'),
     ...THE_LINE,
-    appliesTo: (values) => isUndosed(values) && isIceFirst(values.hydrateTemp),
+    appliesTo: isUndosed,
   },
   {
     id: 'noWater',

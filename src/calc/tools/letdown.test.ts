@@ -133,3 +133,10 @@ testTrends('letdown', [
   ['p2', 0, 790, 'rises'],
   ['sg', 0.56, 0.75, 'falls'],
 ]);
+
+test('it says that it is for gas only, and dry gas has no hydrate row or method', () => {
+  const { constraints, rows, methodIds } = run('letdown', { water: 'dry' });
+  expect(constraints).toContain('Gas only: not NGL, propane or a dump valve.');
+  expect(rows.map(({ key }) => key)).toEqual(['t2', 'drop', 'mu']);
+  expect(methodIds).not.toContain('towlerMokhatab');
+});

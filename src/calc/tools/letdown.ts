@@ -1,17 +1,20 @@
 import { amount, quantity } from '@/domain/measures';
 import { letDown } from './chooseLetdown';
 import { defineTool } from '../declare/defineTool';
-import { BELOW_INLET, ESTIMATED, input, optional, output } from '../declare/inputs';
+import { BELOW_INLET, ESTIMATED, input, optional, output, SETTING } from '../declare/inputs';
 import { sendCase } from '../declare/sendTo';
 import { estimateHydrates, hydrateMethods } from '../gas/chooseHydrates';
 import { gasInputs, gasOf, THE_GAS } from '../gas/inputs';
 import { placingFor } from '../gas/placing';
 import { jouleThomson } from '../methods/jouleThomson';
 import { glycol } from './glycol';
-import { LETDOWN_LIMITS } from './letdownLimits';
+import { HEAT_THE_INLET, LETDOWN_LIMITS } from './letdownLimits';
 import { methanol } from './methanol';
+import { MDMT_INPUT } from './steelLimits';
 
 const OUTLET = quantity('t2', 'Outlet temperature', 'temperature');
+
+const WET = { shownFor: { water: 'wet' } } as const;
 
 const AT_THE_OUTLET = {
   waterFrom: { option: 'gas' },
@@ -57,29 +60,32 @@ export const letdown = defineTool({
     input('t1', 'Inlet temperature', 'temperature', [100, 38]),
     input('p2', 'Outlet pressure', 'pressure', [300, 2000], { rules: [BELOW_INLET] }),
     ...gasInputs(0.65),
-    optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null, {
-      ...ESTIMATED,
-      shownFor: { water: 'wet' },
-    }),
-    optional('mdmt', 'MDMT (coldest metal rating)', 'temperature', null),
+    optional('hydrateTemp', 'Hydrate temperature at outlet', 'temperature', null, { ...ESTIMATED, ...WET }),
+    MDMT_INPUT,
   ],
   outputs: [
     OUTLET,
+    output('inletNeeded', 'Heat the inlet to', 'temperature', { ...SETTING, safeSide: 'high' }),
     output('drop', 'Temperature drop', 'difference', { anySign: true }),
-    output('hydrateEstimate', 'Hydrate estimate', 'temperature'),
+    output('hydrateEstimate', 'Hydrate estimate', 'temperature', WET),
     output('mu', 'Mean JT coefficient', 'jtCoefficient', { anySign: true }),
   ],
   limits: LETDOWN_LIMITS,
+  remedy: HEAT_THE_INLET,
   handOffs: [sendCase(methanol, AT_THE_OUTLET), sendCase(glycol, AT_THE_OUTLET)],
-  methods: (_, isFilled) => [jouleThomson, ...hydrateMethods(isFilled)],
+  methods: ({ water }, isFilled) => [jouleThomson, ...(water === 'wet' ? hydrateMethods(isFilled) : [])],
+  constraints: () => ['Gas only: not NGL, propane or a dump valve.'],
   compute: (given, work) => {
     const { p1, t1, p2 } = given;
     const gas = gasOf(given, work);
-    const t2 = letDown(gas, given, work);
+    const t2 = letDown(gas, given, work, { output: 't2', p2: 'p2' });
+    const outlet = { t2, inletNeeded: null, drop: t1 - t2, mu: (t1 - t2) / (p1 - p2) };
+    if (given.water === 'dry') {
+      work.note((likely) => dewPointNote(likely.t2?.low ?? t2));
+      return outlet;
+    }
     const estimate = estimateHydrates(work.aside('hydrateEstimate'), gas, p2, 'p2');
-    const hydrateEstimate = Number.isNaN(estimate) ? null : estimate;
     work.likely('hydrateEstimate', placingFor(gas, 'hydrate', { pressure: p2 }));
-    if (given.water === 'dry') work.note((likely) => dewPointNote(likely.t2?.low ?? t2));
-    return { t2, drop: t1 - t2, hydrateEstimate, mu: (t1 - t2) / (p1 - p2) };
+    return { ...outlet, hydrateEstimate: Number.isNaN(estimate) ? null : estimate };
   },
 });

@@ -1,59 +1,32 @@
+import { FREEZING } from '@/domain/constants';
 import { quantity } from '@/domain/measures';
-import type { PlantLimit } from '@/domain/toolDef';
-import {
-  closeTo,
-  hydratesIn,
-  iceIn,
-  isIceFirst,
-  isStale,
-  STALE_HYDRATE_TEMP,
-  THE_ESTIMATE,
-} from './freezing';
+import type { PlantLimit, Remedy } from '@/domain/plantLimit';
+import { closeTo, hydratesIn, iceIn, isStale, STALE_HYDRATE_TEMP, THE_ESTIMATE } from './freezing';
+import { BRITTLE, steelLimits } from './steelLimits';
 
 type Key = 't2' | 'mdmt' | 'hydrateTemp' | 'hydrateEstimate';
-type Limit = PlantLimit<
-  't1' | 'mdmt' | 'hydrateTemp',
-  Key,
-  Record<Key, number | null> & { water: 'wet' | 'dry' }
->;
+type Input = 't1' | 'mdmt' | 'hydrateTemp';
+type Case = Record<Key, number | null> & { water: 'wet' | 'dry' };
+type Limit = PlantLimit<Input, Key, Case>;
 
 const subject = quantity('t2', 'The outlet', 'temperature');
 const VALVE = 'the valve or line';
 
-/** °F: ordinary carbon steel is often rated down to this. */
-const ORDINARY_MDMT = -20;
+const { own, ordinary } = steelLimits(subject, BRITTLE);
 
 const STEEL: Limit[] = [
-  {
-    subject,
-    id: 'mdmt',
-    mark: 'MDMT',
-    against: { key: 'mdmt', label: 'your MDMT' },
-    flagsWhen: 'below',
-    heading: 'Below your MDMT',
-    consequence: 'Steel this cold can turn brittle.',
-    near: closeTo('your MDMT'),
-    input: 'mdmt',
-    name: 'Your MDMT',
-  },
-  {
-    subject,
-    id: 'coldSteel',
-    mark: 'Steel',
-    against: { value: ORDINARY_MDMT, label: 'a usual rating' },
-    appliesTo: ({ mdmt }) => mdmt === null,
-    flagsWhen: 'below',
-    heading: 'Colder than ordinary steel’s rating',
-    consequence: 'Steel this cold can turn brittle. Enter your MDMT.',
-    near: closeTo('ordinary steel’s rating'),
-    input: 'mdmt',
-  },
+  { ...own, mark: 'MDMT', name: 'Your MDMT' },
+  { ...ordinary, mark: 'Steel' },
 ];
+
+const ICE: Limit = { ...iceIn(VALVE), subject, mark: 'Ice', input: 't1' };
 
 const WATER: Limit[] = [
   {
     ...hydratesIn(VALVE),
     subject,
+    // The operator's own figure is flagged even beside ice.
+    hazard: undefined,
     mark: 'Hydrates',
     against: { key: 'hydrateTemp', label: 'your hydrate temperature' },
     heading: 'Below your hydrate temperature',
@@ -66,17 +39,11 @@ const WATER: Limit[] = [
     id: 'hydrateEstimate',
     mark: 'Hydrates',
     against: THE_ESTIMATE,
-    appliesTo: ({ hydrateTemp, hydrateEstimate }) => hydrateTemp === null && !isIceFirst(hydrateEstimate),
+    appliesTo: ({ hydrateTemp }) => hydrateTemp === null,
     input: 't1',
   },
   { ...STALE_HYDRATE_TEMP, subject, mark: 'Estimate', appliesTo: isStale },
-  {
-    ...iceIn(VALVE),
-    subject,
-    mark: 'Ice',
-    appliesTo: ({ hydrateTemp, hydrateEstimate }) => isIceFirst(hydrateTemp ?? hydrateEstimate),
-    input: 't1',
-  },
+  { ...ICE, appliesTo: ({ hydrateTemp }) => hydrateTemp === null || hydrateTemp < FREEZING },
 ];
 
 export const LETDOWN_LIMITS: readonly Limit[] = [
@@ -86,3 +53,14 @@ export const LETDOWN_LIMITS: readonly Limit[] = [
     appliesTo: (values) => values.water === 'wet' && limit.appliesTo?.(values) !== false,
   })),
 ];
+
+export const HEAT_THE_INLET: Remedy<Input, Key | 'inletNeeded', Case> = {
+  input: 't1',
+  output: 'inletNeeded',
+  // Dry gas raises no flag for ice, but it frosts the pipe and freezes the ground.
+  clears: [...LETDOWN_LIMITS, ICE],
+  span: { low: -100, high: 250 },
+  slope: 1.2,
+  note: ({ water }, isFound) =>
+    isFound && water === 'dry' && 'The inlet shown keeps the outlet above freezing.',
+};

@@ -15,6 +15,7 @@ import {
   RARE_LINE_INPUTS,
   WATER_FROM,
   WATER_INPUTS,
+  WORKING,
 } from './inhibitorForm';
 import { condensateMass, DEEP, makeUp, neediestPoint } from './methanolAlongLine';
 
@@ -43,14 +44,14 @@ export const methanol = defineTool({
   ],
   outputs: [
     output('total', 'Total methanol rate', 'pumpRate', { onlyWith: LINE_AND_FLOW }),
-    output('rate', 'Rate for the water phase', 'pumpRate'),
-    output('extra', 'Extra to reach the strength', 'pumpRate', { hiddenAtZero: true }),
-    output('vapourLoss', 'Lost to the gas', 'pumpRate', { onlyWith: LINE_AND_FLOW }),
-    output('condensateLoss', 'Lost to condensate', 'pumpRate', { onlyWith: ['condensate'] }),
+    output('rate', 'Rate for the water phase', 'pumpRate', WORKING),
+    output('extra', 'Extra to reach the strength', 'pumpRate', { ...WORKING, hiddenAtZero: true }),
+    output('vapourLoss', 'Lost to the gas', 'pumpRate', { ...WORKING, onlyWith: LINE_AND_FLOW }),
+    output('condensateLoss', 'Lost to condensate', 'pumpRate', { ...WORKING, onlyWith: ['condensate'] }),
     output('strength', 'Strength to hold', 'weightPercent', { hiddenAtZero: true, inBar: true }),
     output('wtPct', 'Strength in the water', 'weightPercent', { standsAlone: true, inBar: true }),
     ...DEMAND_OUTPUTS,
-    output('massRate', 'Mass into the water', 'dailyMass'),
+    output('massRate', 'Mass into the water', 'dailyMass', WORKING),
   ],
   limits: DEMAND_LIMITS,
   methods: (chosen, isFilled) => [

@@ -72,3 +72,24 @@ testTrends('propane', [
   ['evaporator', -40, 40, 'rises'],
   ['liquid', 0, 140, 'rises', 'circulation'],
 ]);
+
+test('a gauge of 8 psig is an evaporator at −25.2 °F, whatever that field holds', () => {
+  const { outputs, rows, examples, inputs, constraints } = run('propane', { suction: 8, evaporator: 'x' });
+  expect(outputs.evaporator).toBeCloseTo(-25.2, 1);
+  expectNear(outputs.circulation, run('propane', { evaporator: -25.2 }).outputs.circulation, 1e-3);
+  expect(rows.map(({ key }) => key)).toEqual(['boiloff', 'circulation', 'duty', 'evaporator']);
+  expect(inputs).not.toHaveProperty('evaporator');
+  expect(examples).not.toContain('evaporator temperature');
+  expect(constraints.join()).toMatch('Ethane in it makes the chiller colder');
+});
+
+test('the gauge is held to the same rules as the temperature', () => {
+  expect(run('propane', { suction: -3 }).flags).toMatchObject([
+    { heading: 'Chiller under vacuum', inputKey: 'suction' },
+  ]);
+  expect(run('propane', { ...GAS, suction: 8, gasOut: -30 }).fieldErrors).toEqual({
+    gasOut: 'The gas cannot leave colder than the evaporator, which is at −25.2 °F.',
+  });
+  expect(Object.keys(run('propane', { suction: 600 }).fieldErrors)).toEqual(['suction']);
+  for (const suction of [-11.8, 555]) expect(run('propane', { suction, liquid: 200 }).error).toBeNull();
+});

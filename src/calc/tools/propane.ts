@@ -1,20 +1,30 @@
-import { quantity } from '@/domain/measures';
+import { amount, quantity } from '@/domain/measures';
 import type { ToolWork } from '@/domain/toolDef';
 import { defineTool } from '../declare/defineTool';
-import { input, output } from '../declare/inputs';
+import { input, optional, output } from '../declare/inputs';
 import { flashFor, flashMethods } from '../gas/chooseFlash';
 import type { GasFields } from '../gas/description';
 import { gasInputs, gasOf } from '../gas/inputs';
 import { placingFor } from '../gas/placing';
 import { GAS_BLAME } from '../gas/ranges';
-import { latentHeat } from '../methods/latentHeat';
+import { boilingPoint, latentHeat, vapourPressure } from '../methods/latentHeat';
 import { NO_STATE } from '../methods/soaveFlash';
+import { fallsShort, sameButForRounding } from '../numeric/tolerance';
 import { lbmolPerHour } from '../physics';
 
 const FROM_GAS = { shownFor: { mode: 'gas' } } as const;
 const LIQUID_PROPANE = { min: -100, excludesMin: false, max: 200 };
 
 const CHILLER_PRESSURE = quantity('chillerPressure', 'Pressure in the chiller', 'pressure');
+
+const VACUUM = {
+  id: 'atmosphere',
+  subject: CHILLER_PRESSURE,
+  against: { key: 'atmosphere', label: 'the atmosphere' },
+  flagsWhen: 'below',
+  heading: 'Chiller under vacuum',
+  consequence: 'Air can leak into the propane.',
+} as const;
 
 type GasFlow = Record<'flow' | 'pressure' | 'gasIn' | 'gasOut', number> & Required<GasFields>;
 const BY_THE_DUTY = ['duty', 'boiloff', 'circulation'] as const;
@@ -58,13 +68,17 @@ export const propane = defineTool({
     },
   ],
   inputs: [
-    input('evaporator', 'Evaporator temperature', 'temperature', [-20, -30], LIQUID_PROPANE),
-    input('liquid', 'Liquid ahead of the valve', 'temperature', [100, 38], {
+    input('evaporator', 'Evaporator temperature', 'temperature', [-20, -30], {
       ...LIQUID_PROPANE,
-      rules: [
-        { is: 'atLeast', other: 'evaporator', message: 'The liquid cannot be colder than the evaporator.' },
-      ],
+      replacedBy: 'suction',
     }),
+    optional('suction', 'Or the chiller’s pressure', 'pressure', null, {
+      min: vapourPressure(LIQUID_PROPANE.min),
+      excludesMin: false,
+      max: vapourPressure(LIQUID_PROPANE.max),
+      called: 'chiller’s pressure',
+    }),
+    input('liquid', 'Liquid ahead of the valve', 'temperature', [100, 38], LIQUID_PROPANE),
     input('duty', 'Chiller duty', 'duty', [1, 300], { shownFor: { mode: 'duty' } }),
     input('flow', 'Gas flow', 'standardFlow', [10, 280], FROM_GAS),
     input('pressure', 'Gas pressure', 'pressure', [800, 5500], FROM_GAS),
@@ -72,38 +86,37 @@ export const propane = defineTool({
     input('gasIn', 'Gas inlet temperature', 'temperature', [60, 15], FROM_GAS),
     input('gasOut', 'Gas outlet temperature', 'temperature', [0, -18], {
       ...FROM_GAS,
-      rules: [
-        { is: 'below', other: 'gasIn', message: 'The gas must leave colder than it enters.' },
-        { is: 'atLeast', other: 'evaporator', message: 'The gas cannot leave colder than the evaporator.' },
-      ],
+      rules: [{ is: 'below', other: 'gasIn', message: 'The gas must leave colder than it enters.' }],
     }),
   ],
   outputs: [
     output('boiloff', 'Propane boiled in the chiller', 'hourlyMass'),
     output('circulation', 'Circulated, with flash', 'hourlyMass', { inBar: true }),
     output('duty', 'Duty', 'duty'),
-    CHILLER_PRESSURE,
+    { ...CHILLER_PRESSURE, onlyWithout: ['suction'] },
+    output('evaporator', 'Evaporator temperature', 'temperature', { onlyWith: ['suction'] }),
   ],
   limits: [
-    {
-      id: 'atmosphere',
-      subject: CHILLER_PRESSURE,
-      against: { key: 'atmosphere', label: 'the atmosphere' },
-      flagsWhen: 'below',
-      heading: 'Chiller under vacuum',
-      consequence: 'Air can leak into the propane.',
-      input: 'evaporator',
-    },
+    { ...VACUUM, input: 'evaporator', appliesTo: ({ suction }) => suction === null },
+    { ...VACUUM, input: 'suction', appliesTo: ({ suction }) => suction !== null },
   ],
   methods: ({ mode }, isFilled) => [latentHeat, ...(mode === 'gas' ? flashMethods(isFilled) : [])],
   constraints: ({ mode }) =>
     mode === 'gas' ? ['Duty covers the gas and what condenses from it, but not water or glycol.'] : [],
   compute: (given, work) => {
     const { apply, reject } = work;
+    const evaporator = given.evaporator ?? boilingPoint(given.suction ?? NaN);
+    const isColder = (degF: number): boolean =>
+      fallsShort(degF, evaporator) && !sameButForRounding(degF, evaporator);
+    const thanIt = `than the evaporator${given.suction === null ? '' : `, which is at ${amount(evaporator, 'temperature')}`}.`;
+    if (isColder(given.liquid)) reject('liquid', `The liquid cannot be colder ${thanIt}`);
+    if (given.mode === 'gas' && isColder(given.gasOut))
+      reject('gasOut', `The gas cannot leave colder ${thanIt}`);
+
     const duty = given.mode === 'duty' ? given.duty : chillerDuty(given, work);
-    const { netCooling, ...rates } = apply(latentHeat, { ...given, duty }, {});
+    const { netCooling, ...rates } = apply(latentHeat, { ...given, evaporator, duty }, {});
     if (netCooling <= 0)
       reject('liquid', 'Too warm: all of it would flash across the valve and cool nothing.');
-    return { ...rates, duty };
+    return { ...rates, duty, evaporator: given.suction === null ? null : evaporator };
   },
 });

@@ -1,3 +1,4 @@
+import { expectNear } from '@tests/support/expectNear';
 import { run } from '@tests/support/run';
 import { atmosphereIn, expectOutputs, fieldsIn, shareOf } from '@tests/support/tableRows';
 import { testLimits, testMarks, testNamedMethods, testSlips, testTrends } from '@tests/support/testTool';
@@ -95,3 +96,14 @@ testTrends('velocity', [
   ['pressure', 200, 2000, 'falls'],
   ['id', 4, 48, 'falls'],
 ]);
+
+test('8 MMSCFD in 6.065 in at 30 psig is past the guide for noise', () => {
+  const note = 'Past RP 14E’s guide of 60 ft/s for noise. Pressure drop is not checked.';
+  expect(run('velocity', { flow: 8, pressure: 30 }).notes).toEqual([note]);
+  expect(run('velocity', { flow: 3, pressure: 30 }).notes).toEqual([]);
+});
+
+test('a flow in Nm³/h is at 0 °C', () => {
+  // 1,000 Nm³/h is 44.615 kmol/h, and a million scf is 1,195.3 kmol.
+  expectNear(run('velocity', { flow: [1000, 'Nm3/h'] }).inputs.flow, (44.615 * 24) / 1195.3, 1e-4);
+});

@@ -1,13 +1,16 @@
-import { quantity } from '@/domain/measures';
+import { amount, quantity } from '@/domain/measures';
 import { zFromGravity, zMethods } from '../z/chooseZ';
 import { defineTool } from '../declare/defineTool';
 import { input, output, Z_INPUT } from '../declare/inputs';
 import { gasInputs, gasOf } from '../gas/inputs';
 import { placingFor } from '../gas/placing';
-import { erosional } from '../methods/erosional';
+import { erosional, MOST_MACH } from '../methods/erosional';
 import { typedZBlame } from '../z/typedZ';
 
 const VELOCITY = quantity('velocity', 'Gas velocity', 'speed');
+
+/** ft/s: RP 14E's guide for a line of gas alone. */
+const NOISY = 60;
 
 export const velocity = defineTool({
   id: 'velocity',
@@ -36,7 +39,7 @@ export const velocity = defineTool({
   outputs: [
     VELOCITY,
     output('erosional', 'Erosional limit', 'speed'),
-    output('maxFlow', 'Flow at the limit', 'standardFlow'),
+    output('maxFlow', 'Flow at the limit', 'standardFlow', { safeSide: 'low' }),
     output('z', 'Z used', 'unitless'),
   ],
   limits: [
@@ -56,17 +59,20 @@ export const velocity = defineTool({
   compute: (given, work) => {
     const gas = gasOf(given, work);
     const z = given.z ?? zFromGravity(work, gas, given, { pressure: 'pressure', temperature: 'temperature' });
-    if (given.z === null)
-      for (const key of ['velocity', 'z'] as const) work.likely(key, placingFor(gas, 'zGravity', { z }));
     // Near atmospheric, a flow that is too fast more likely comes from the pressure than from the flow.
     const mach = given.pressure < 2 * given.atmosphere ? 'pressure' : 'flow';
-    return {
-      ...work.apply(
-        erosional,
-        { ...given, z, typedZ: given.z },
-        { ...typedZBlame('pressure', 'temperature'), mach },
-      ),
-      z,
-    };
+    const flowing = work.apply(
+      erosional,
+      { ...given, z, typedZ: given.z },
+      { ...typedZBlame('pressure', 'temperature'), mach },
+    );
+    if (given.z === null) {
+      const placing = placingFor(gas, 'zGravity', { z });
+      for (const key of ['velocity', 'z'] as const) work.likely(key, placing);
+      work.likely('maxFlow', placing, (error) => flowing.maxFlow / error);
+    }
+    if (flowing.velocity > NOISY)
+      work.note(`Past RP 14E’s guide of ${amount(NOISY, 'speed')} for noise. Pressure drop is not checked.`);
+    return { ...flowing, maxFlow: flowing.machAtLimit > MOST_MACH ? null : flowing.maxFlow, z };
   },
 });

@@ -2,6 +2,7 @@ import { handedTo } from '@tests/support/handOver';
 import { run } from '@tests/support/run';
 import { expectOutputs, fieldsIn } from '@tests/support/tableRows';
 import { testFieldErrors, testSlips, testTrends } from '@tests/support/testTool';
+import { vessel } from './vessel';
 import { readTable } from '../../../reference/table';
 
 const SPANNED = {
@@ -98,3 +99,10 @@ testSlips('vessel', [
     { length: 0 },
   ],
 ]);
+
+test('every height names its datum', () => {
+  const heights = vessel.inputs.filter(({ withinSpan }) => withinSpan);
+  expect(heights.map(({ label }) => label)).toEqual(
+    Array(3).fill(expect.stringMatching('above lowest inside point')),
+  );
+});

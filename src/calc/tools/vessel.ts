@@ -48,17 +48,17 @@ export const vessel = defineTool({
     input('diameter', 'Inside diameter', 'vesselSize', [6, 1.8]),
     input('length', 'Length, tangent to tangent', 'vesselSize', [20, 6], { excludesMin: false }),
     // The span is read ahead of the level, whose percent depends on it.
-    optional('spanLow', 'Height of the transmitter’s 0 %', 'vesselSize', null, {
+    optional('spanLow', 'Transmitter’s 0 %, above lowest inside point', 'vesselSize', null, {
       ...SPAN_END,
       excludesMin: false,
     }),
-    optional('spanHigh', 'Height of the transmitter’s 100 %', 'vesselSize', null, {
+    optional('spanHigh', 'Transmitter’s 100 %, above lowest inside point', 'vesselSize', null, {
       ...SPAN_END,
       rules: [{ is: 'above', other: 'spanLow', message: 'The 100 % height must be above the 0 % height.' }],
     }),
-    input('level', 'Liquid level', 'level', [3, 0.9], {
+    input('level', 'Liquid level, above lowest inside point', 'level', [3, 0.9], {
       withinSpan: true,
-      hint: 'From the lowest inside point. For a transmitter’s %, enter its span under More inputs.',
+      hint: 'Not from the tangent. For a transmitter’s %, enter its span under More inputs.',
     }),
   ],
   outputs: [

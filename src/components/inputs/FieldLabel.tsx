@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { InputDef, Mark } from '@/domain/toolDef';
-import { MARK_NAMES } from '@/format/markText';
+import type { InputDef } from '@/domain/toolDef';
+import { MARK_NAMES, type Tag } from '@/format/markText';
 import { GAP } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 import { themedStyles } from '@/theme/theme';
@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 
 interface Props {
   input: InputDef;
-  mark?: Mark;
+  mark?: Tag;
   flagged?: boolean;
 }
 
@@ -34,7 +34,7 @@ export function FieldLabel({ input, mark, flagged }: Props): ReactElement {
       </AppText>
       {mark && (
         <AppText
-          testID={`example-${input.key}`}
+          testID={`${mark === 'unused' ? mark : 'example'}-${input.key}`}
           type="compact"
           tone="inkQuiet"
           style={[styles.mark, !isStacked && styles.atEnd]}

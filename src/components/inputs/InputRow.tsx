@@ -1,8 +1,8 @@
 import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { awaitsDigits } from '@/calc/typing/visit';
-import type { Entry, Mark } from '@/domain/toolDef';
-import { MARK_NAMES } from '@/format/markText';
+import type { Entry } from '@/domain/toolDef';
+import { MARK_NAMES, type Tag } from '@/format/markText';
 import { drawField, useOpenField, type NumberField } from '@/state/openField';
 import { GAP } from '@/theme/metrics';
 import { PageContext } from '../pageRoom';
@@ -21,7 +21,7 @@ export interface InputRowProps extends Pick<Entry, 'value' | 'unit'> {
   error?: string;
   alternatives?: readonly string[];
   flagged?: boolean;
-  mark?: Mark;
+  mark?: Tag;
   picksUnit?: boolean;
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { entryIn, entryOf, markOf } from '@/domain/form';
+import { entryIn, entryOf, isUnused, markOf } from '@/domain/form';
 import { isInputFlagged } from '@/domain/result';
 import type { InputDef, ToolDef } from '@/domain/toolDef';
 import { fieldUnitLabel } from '@/domain/units';
@@ -32,7 +32,7 @@ export function ToolInput({ input, ...rest }: Props): ReactElement {
       unitLabel: fieldUnitLabel(input.dimension, unit, result.context),
       error: result.fieldErrors[input.key],
       alternatives: result.alternatives[input.key],
-      mark: markOf(form, input),
+      mark: isUnused(form, input) ? ('unused' as const) : markOf(form, input),
       flagged: isInputFlagged(result, input.key),
     };
   });

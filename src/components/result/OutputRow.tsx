@@ -10,7 +10,6 @@ import { AppText } from '../AppText';
 import { Live, LiveLine } from './Live';
 import { ResultUnit } from './ResultUnit';
 
-const ROW_HEIGHT = 36;
 const LONG_NUMBER = 10;
 const LETTER_WIDTH = 8;
 
@@ -25,12 +24,10 @@ interface Props {
   index: number;
   /** The same on every row, which puts the numbers in one column. */
   unitWidth: number;
-  /** Every row is as tall as a chip. Otherwise a chip reaches into the rows beside it. */
-  isRoomy: boolean;
 }
 
-/** An output after the first: its name, number and unit, and its likely range under them. */
-export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | null {
+/** An output after the first: its name over its likely range, and its number and unit. Every row is as tall as a chip. */
+export function OutputRow({ index, unitWidth }: Props): ReactElement | null {
   const scale = useTextScale();
   const row = useToolResult(({ outputs, result }) => {
     const shown = outputs[index];
@@ -48,21 +45,27 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
 
   const { key, label } = row.unit.output;
   const isStacked = scale > LARGE_TEXT_SCALE;
-  const isTall = isRoomy && !isStacked;
   const unitCell = isStacked ? undefined : { minWidth: unitWidth * scale };
   return (
-    <View style={[isStacked ? styles.stack : styles.row, row.hasChip && styles.overNeighbours]}>
+    <View style={isStacked ? styles.stack : styles.row}>
       <AppText
         type="label"
         tone="inkQuiet"
         style={!isStacked && [styles.name, { flexBasis: leastWidth(label) * scale }]}
       >
         {label}
+        <Live text={({ outputs }) => outputs[index]?.likely && '\n'} />
+        <LiveLine
+          testID={row.isFirstEstimate ? 'result-likely' : `likely-${key}`}
+          type="label"
+          tone="inkQuiet"
+          text={({ outputs }) => outputs[index] && likelyLine(outputs[index])}
+        />
       </AppText>
       <View
         testID={row.hasChip ? undefined : `output-${key}`}
         accessible={!row.hasChip}
-        style={[styles.reading, isTall && styles.tallReading]}
+        style={styles.reading}
       >
         <AppText
           testID={row.hasChip ? `output-${key}` : undefined}
@@ -77,7 +80,7 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
             testID={`result-unit-${key}`}
             {...row.unit}
             surface="bare"
-            style={[styles.chip, !isTall && !isStacked && styles.reaching, unitCell]}
+            style={[styles.chip, unitCell]}
           />
         ) : (
           <AppText tone="inkQuiet" style={unitCell}>
@@ -89,13 +92,6 @@ export function OutputRow({ index, unitWidth, isRoomy }: Props): ReactElement | 
           </AppText>
         )}
       </View>
-      <LiveLine
-        testID={row.isFirstEstimate ? 'result-likely' : `likely-${key}`}
-        type="label"
-        tone="inkQuiet"
-        style={[styles.likely, isTall && styles.raised]}
-        text={({ outputs }) => outputs[index] && likelyLine(outputs[index])}
-      />
     </View>
   );
 }
@@ -108,11 +104,10 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: GAP.tight,
   },
-  overNeighbours: { zIndex: 1 },
   stack: { marginBottom: GAP.tight },
   name: { flexGrow: 1, flexShrink: 1 },
   reading: {
-    minHeight: ROW_HEIGHT,
+    minHeight: TARGET.least,
     alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -120,10 +115,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: GAP.hair,
   },
-  tallReading: { minHeight: TARGET.least },
   number: { flexShrink: 1, maxWidth: '100%' },
   chip: { minWidth: TARGET.least, justifyContent: 'flex-start', paddingLeft: GAP.hair, paddingRight: 0 },
-  reaching: { marginVertical: (ROW_HEIGHT - TARGET.least) / 2 },
-  likely: { width: '100%', marginBottom: GAP.hair, pointerEvents: 'none' },
-  raised: { marginTop: -GAP.snug },
 });

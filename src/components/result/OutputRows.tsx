@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ownsUnitChip } from '@/domain/resultUnits';
 import { useToolResult, type FormAndResult } from '@/state/toolResult';
 import { TARGET } from '@/theme/metrics';
+import { FoldRow } from '../FoldRow';
 import { OutputRow } from './OutputRow';
 
 /** Generous widths at normal text size, so that the column needs no measuring. */
@@ -19,24 +20,30 @@ function widthOfUnits({ outputs, result }: FormAndResult): number {
   return Math.max(TARGET.least, ...widths);
 }
 
-function hasChipsTogether({ result: { rows } }: FormAndResult): boolean {
-  const chips = rows.slice(1).map((row) => ownsUnitChip(row, rows));
-  return chips.some((hasChip, at) => hasChip && chips[at + 1]);
-}
-
-/** Every output but the first. */
+/** Every output but the first. The working is drawn only once its fold is open. */
 export function OutputRows(): ReactElement | null {
-  const { keys, ...layout } = useToolResult((open) => ({
-    keys: open.result.rows.slice(1).map(({ key }) => key),
+  const { rows, unitWidth } = useToolResult((open) => ({
+    rows: open.result.rows.map(({ key, isWorking }, index) => ({ key, index, isWorking })).slice(1),
     unitWidth: widthOfUnits(open),
-    isRoomy: hasChipsTogether(open),
   }));
-  if (keys.length === 0) return null;
+  const [isOpen, setIsOpen] = useState(false);
+  if (rows.length === 0) return null;
+  const drawn = (isWorking: boolean): ReactElement[] =>
+    rows
+      .filter((row) => !!row.isWorking === isWorking)
+      .map(({ key, index }) => <OutputRow key={key} index={index} unitWidth={unitWidth} />);
   return (
     <View>
-      {keys.map((key, at) => (
-        <OutputRow key={key} index={at + 1} {...layout} />
-      ))}
+      {drawn(false)}
+      {rows.some(({ isWorking }) => isWorking) && (
+        <FoldRow
+          testID="fold-working"
+          label="The working"
+          isOpen={isOpen}
+          onToggle={() => setIsOpen(!isOpen)}
+        />
+      )}
+      {isOpen && drawn(true)}
     </View>
   );
 }
