@@ -76,9 +76,9 @@ export function jobShares(): JobShare[] {
   return SHIFT_JOBS.map((job) => {
     const [name, tool, { sg, ...spans }] = job;
     const share = shareOf(casesOf(job, CASES), (fields) => {
-      const { outOfRange, likely, nearestLikely } = run(tool, fields);
-      const [ranged = ''] = Object.keys(nearestLikely);
-      return outOfRange.length === 0 && ranged in likely;
+      const { outOfRange, likely, nearestLikely, rows } = run(tool, fields);
+      const ranged = rows.find(({ key }) => key in nearestLikely);
+      return outOfRange.length === 0 && !!ranged && ranged.key in likely;
     });
     const conditions = Object.entries(spans)
       .map(([key, span], at) => (at === 0 ? '' : (JOINERS[key] ?? ', down to ')) + printed(span))

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { ICON_GLYPHS, type IconName } from '@/domain/icons';
-import type { FONT_FILES } from '@/theme/fonts';
+import type { FontName } from '@/theme/fonts';
 import type { Tone } from '@/theme/palettes';
 import { useTextTones } from '@/theme/theme';
 
 const sized = (fontSize: number): { fontFamily: string; fontSize: number } => ({
-  fontFamily: 'MaterialDesignIcons' satisfies keyof typeof FONT_FILES,
+  fontFamily: 'MaterialDesignIcons' satisfies FontName,
   fontSize,
 });
 

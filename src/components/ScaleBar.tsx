@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Scale, ScaleLimit } from '@/format/scaleText';
+import { labelLines, type Scale, type ScaleLimit } from '@/format/scaleText';
 import { GAP } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { AppText } from './AppText';
@@ -9,10 +9,9 @@ const [HEIGHT, DOT, TICK] = [30, 10, 3];
 /** The band's border lies outside the ends of the range. */
 const BAND_EDGE = 2;
 
-/** Each label takes a share of the spare room before it, so it sits near its tick and can never meet another. */
+/** Each label takes a share of the spare room before it, so it sits under its tick and can never meet another. */
 function LimitLabels({ limits }: { limits: readonly ScaleLimit[] }): ReactElement {
   const styles = useStyles();
-  const joint = limits.length > 2 ? '\n' : ' ';
   return (
     <View style={styles.labels}>
       {limits.map(({ name, reading, at, flagged }, index) => (
@@ -22,7 +21,7 @@ function LimitLabels({ limits }: { limits: readonly ScaleLimit[] }): ReactElemen
           tone={flagged ? 'cautionText' : 'inkQuiet'}
           style={[styles.label, { flexGrow: at - (limits[index - 1]?.at ?? 0) }]}
         >
-          {name + joint + reading}
+          {`${name} ${reading}`}
         </AppText>
       ))}
       <View style={[styles.rest, { flexGrow: 100 - (limits[limits.length - 1]?.at ?? 0) }]} />
@@ -49,7 +48,9 @@ export function ScaleBar({
         ))}
         <View style={[styles.dot, { left: `${estimateAt}%` }]} />
       </View>
-      <LimitLabels limits={limits} />
+      {labelLines(limits).map((line, index) => (
+        <LimitLabels key={index} limits={line} />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { withDefaultsPinned } from './edits';
+import { asLastCase, withDefaultsPinned } from './edits';
 import type { UnitSystem } from './settings';
-import type { Entry, HandOff, InputDef, ToolDef, ToolValues } from './toolDef';
+import type { Entry, HandOff, ToolDef, ToolValues } from './toolDef';
 
 /** One value that a hand-off sends. */
 export interface Parcel {
@@ -26,12 +26,6 @@ export function parcelsFor({ inputs, choices = [] }: ToolDef, { parcels }: Deliv
   return parcels.filter(({ key }) => [...inputs, ...choices].some((field) => field.key === key));
 }
 
-/** What a new case makes of a field that it does not fill. */
-function leftBehind({ role }: InputDef, entry: Entry): Entry {
-  if (role === 'constant' || entry.value.trim() === '') return entry;
-  return role === 'estimate' ? { value: '', unit: entry.unit } : { origin: 'lastCase', ...entry };
-}
-
 /** A tool's values after a hand-off. This is the one place where either kind is applied. */
 export function receive(
   tool: ToolDef,
@@ -42,10 +36,14 @@ export function receive(
   const sent = Object.fromEntries(parcelsFor(tool, delivery).map(({ key, entry }) => [key, entry]));
   // The gas is the same in either unit system, so it leaves the other fields free to follow that.
   const pins = tool.inputs.some(({ key, defaultUnit, siUnit }) => key in sent && defaultUnit !== siUnit);
-  const next: Record<string, Entry> = { ...(pins ? withDefaultsPinned(tool, values, system) : values) };
-  for (const input of delivery.kind === 'case' ? tool.inputs : []) {
-    const entry = next[input.key];
-    if (entry) next[input.key] = leftBehind(input, entry);
+  const held = pins ? withDefaultsPinned(tool, values, system) : values;
+  if (delivery.kind === 'value') return { ...held, ...sent };
+
+  // A figure that stood in for one of the last case's estimates would be wrong for this one.
+  const next: Record<string, Entry> = { ...asLastCase(tool, held) };
+  for (const { key, role } of tool.inputs) {
+    const entry = next[key];
+    if (entry?.value.trim() && role === 'estimate') next[key] = { value: '', unit: entry.unit };
   }
   return { ...next, ...sent };
 }

@@ -58,3 +58,14 @@ export function mergeEdits(synced: ToolValues, here: ToolValues, stored: ToolVal
   }
   return merged;
 }
+
+/** Marks every number of the operator's own that describes a case. */
+export function asLastCase({ inputs }: ToolDef, values: ToolValues): ToolValues {
+  const marked: Record<string, Entry> = { ...values };
+  for (const { key, role } of inputs) {
+    const entry = values[key];
+    if (entry && role !== 'constant' && entry.value.trim() !== '')
+      marked[key] = { origin: 'lastCase', ...entry };
+  }
+  return marked;
+}

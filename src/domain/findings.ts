@@ -1,5 +1,5 @@
 import type { WithError } from './likelyFit';
-import type { MethodDef, RangeKind, ValidityRange } from './methodDef';
+import type { MethodDef, ValidityRange } from './methodDef';
 import type { PlantLimit } from './plantLimit';
 import type { ToolResult } from './result';
 import type { Placing } from './studies';
@@ -37,7 +37,7 @@ export interface MethodRun {
 /** One case's value of a quantity, and the ends of the ranges that bear on it. */
 export interface Standing {
   value: number;
-  ends: { kind: RangeKind; limit: number; isCrossed: boolean }[];
+  ends: { range: ValidityRange; limit: number; isCrossed: boolean }[];
 }
 
 /** A value that crosses or nears one of the plant's limits. */

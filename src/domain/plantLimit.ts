@@ -12,7 +12,7 @@ export interface PlantLimit<Input extends string = string, Key extends string = 
     label: string;
     /** The words before its figure, in place of "<label> of". */
     lead?: string;
-    /** Puts it on the scale too, where neither side is the headline. */
+    /** Names it on the scale while it is flagged, where the subject's own mark would not say which limit that is. */
     mark?: string;
   } & ({ key: Key | 'atmosphere' } | { value: number });
   /** It is checked only in these cases. */

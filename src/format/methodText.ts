@@ -33,7 +33,6 @@ export function rangesByQuantity({ validity }: MethodDef): Ranges[] {
 }
 
 interface QuantityText {
-  label: string;
   /** "Published from 0.55 to 1" */
   limits: string[];
   /** What goes wrong beyond each end. */
@@ -43,17 +42,19 @@ interface QuantityText {
 /** Ranges of one kind that hold in the same cases are one span, between their tightest ends. */
 function describeSpan(ranges: Ranges, display: Display): string {
   const [first] = ranges;
-  const [min, max] = [
-    Math.max(...ranges.map((range) => range.min ?? -Infinity)),
-    Math.min(...ranges.map((range) => range.max ?? Infinity)),
-  ].map((limit) => Number.isFinite(limit) && printLimit(limit, first, display));
+  const printEnd = (end: 'min' | 'max', pick: (...limits: number[]) => number): string | undefined => {
+    const limit = pick(...ranges.flatMap((range) => range[end] ?? []));
+    const owner = ranges.find((range) => range[end] === limit);
+    return owner && printLimit(limit, owner, display);
+  };
+  const [min, max] = [printEnd('min', Math.max), printEnd('max', Math.min)];
   const span = min && max ? `from ${min} to ${max}` : min ? `down to ${min}` : `up to ${max}`;
   const scope = first.scope ? `. ${inUserUnits(first.scope, display)}` : '';
   return `${RANGE_KINDS[first.kind]} ${span}${conditionText(first.when ?? [], display)}${scope}`;
 }
 
 /** Each consequence once, after all the ends that have it: "Under 50 psia or over 5,000 psia: …". */
-function describeBeyond(ranges: Ranges, display: Display): string[] {
+function describeBeyond(ranges: readonly ValidityRange[], display: Display): string[] {
   const endsOn = (
     side: string,
     end: 'min' | 'max',
@@ -67,18 +68,19 @@ function describeBeyond(ranges: Ranges, display: Display): string[] {
     });
   const ends = [...endsOn('under', 'min', 'below'), ...endsOn('over', 'max', 'above')];
   const lines = groupsOf(ends, ({ meaning }) => meaning).map((same) => {
-    const places = [...new Set(same.map(({ where }) => where))].join(' or ');
+    const wheres = [...new Set(same.map(({ where }) => where))];
+    const isOneEachWay = new Set(wheres.map((where) => where.split(' ')[0])).size === wheres.length;
+    const places = isOneEachWay ? wheres.join(' or ') : 'beyond these';
     return `${places.charAt(0).toUpperCase()}${places.slice(1)}: ${inUserUnits(same[0].meaning, display)}`;
   });
   return lines.filter((line, at) => lines.findIndex((other) => other.startsWith(line)) === at);
 }
 
-export function describeQuantity(ranges: Ranges, display: Display): QuantityText {
+export function describeQuantity(ranges: readonly ValidityRange[], display: Display): QuantityText {
   const spans = groupsOf(ranges, ({ kind, when, scope }) =>
     [kind, conditionText(when ?? [], display), scope].join(),
   );
   return {
-    label: ranges[0].label,
     limits: spans.map((same) => describeSpan(same, display)),
     details: describeBeyond(ranges, display),
   };

@@ -1,5 +1,5 @@
 import { quantity } from '@/domain/measures';
-import { describeScale } from './scaleText';
+import { describeScale, labelLines } from './scaleText';
 
 function scaleOf(measure, unit, value, marks, likely) {
   const output = quantity('main', 'Estimate', measure);
@@ -49,4 +49,15 @@ test('a speed is drawn from zero', () => {
 test('there is no scale without a value or without a limit', () => {
   expect(scaleOf('speed', 'ft/s', null, { Limit: 60 })).toBeNull();
   expect(scaleOf('speed', 'ft/s', 15, {})).toBeNull();
+});
+
+test('labels that could push each other from under their ticks take a line each', () => {
+  const linesAt = (...places) =>
+    labelLines(places.map((at) => ({ at }))).map((line) => line.map(({ at }) => at));
+  expect(linesAt(0, 100)).toEqual([[0, 100]]);
+  expect(linesAt(60, 100)).toEqual([[60], [100]]);
+  expect(linesAt(0, 1, 78, 100)).toEqual([
+    [0, 78],
+    [1, 100],
+  ]);
 });

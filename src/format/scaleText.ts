@@ -87,13 +87,24 @@ export function describeStanding(
         ? undefined
         : Math.abs(limitValues[0] ?? 1);
   const place = ruler([value, ...limitValues], leastSpan);
-  const limits = marks.map(({ kind, limit, isCrossed }) => ({
-    name: RANGE_KINDS[kind],
-    reading: printLimit(limit, of, display),
+  const limits = marks.map(({ range, limit, isCrossed }) => ({
+    name: RANGE_KINDS[range.kind],
+    reading: printLimit(limit, range, display),
     at: place(limit),
     flagged: isCrossed,
   }));
   const reading = `This case: ${printLimit(value, of, display)}`;
   const sides = limits.map((limit, index) => sideOf(value, limitValues[index] ?? NaN, limit));
   return { reading, estimateAt: place(value), limits, description: `${[reading, ...sides].join('. ')}.` };
+}
+
+/** Two labels share a line only from opposite halves of the scale. Each then stands under its own tick. */
+export function labelLines(limits: readonly ScaleLimit[]): ScaleLimit[][] {
+  const lines: ScaleLimit[][] = [];
+  for (const limit of limits) {
+    const shared = limit.at > 50 && lines.find((line) => line.every(({ at }) => at < 50));
+    if (shared) shared.push(limit);
+    else lines.push([limit]);
+  }
+  return lines;
 }

@@ -9,6 +9,9 @@ const terms = (query) => glossarySearch.find(query).map(({ term }) => term);
 
 test.each([
   ['MeOH', 'methanol'],
+  ['gpm to bpd', 'converter'],
+  ['how much propane is in the tank', 'vessel'],
+  ['how much methanol is in the tank', 'vessel'],
   ['meg', 'glycol'],
   ['EG', 'glycol'],
   ['JT', 'letdown'],

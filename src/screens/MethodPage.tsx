@@ -6,7 +6,7 @@ import { Panel, Rule } from '@/components/Panel';
 import { SourceRow } from '@/components/result/SourceRow';
 import { ScaleBar } from '@/components/ScaleBar';
 import { SectionHeading } from '@/components/SectionHeading';
-import { standingIn } from '@/calc/engine/checkRanges';
+import { standingIn } from '@/calc/engine/standing';
 import { findMethod } from '@/calc/methods';
 import type { Readings } from '@/domain/findings';
 import { inUserUnits, type Display } from '@/format/display';
@@ -56,13 +56,15 @@ interface QuantityProps {
   display: Display;
 }
 
-function QuantityRanges({ ranges, runs, display }: QuantityProps): ReactElement {
-  const { label, limits, details } = describeQuantity(ranges, display);
-  const standing = standingIn(ranges, runs);
+function QuantityRanges({ ranges, runs, display }: QuantityProps): ReactElement | null {
+  const { bearing, elsewhere, standing } = standingIn(ranges, runs);
+  if (bearing.length + elsewhere.length === 0) return null;
+  const { limits, details } = describeQuantity(bearing, display);
+  const others = describeQuantity(elsewhere, display).limits;
   const scale = standing && describeStanding(standing, ranges[0], display);
   return (
     <>
-      <AppText type="strong">{label}</AppText>
+      <AppText type="strong">{ranges[0].label}</AppText>
       <Lines lines={limits} tone="brandInk" />
       {scale && (
         <>
@@ -76,6 +78,7 @@ function QuantityRanges({ ranges, runs, display }: QuantityProps): ReactElement 
         </>
       )}
       <Lines lines={details} type="label" tone="inkQuiet" />
+      {others.length > 0 && <Lines lines={['Not in this case:', ...others]} type="label" tone="inkQuiet" />}
       <Rule />
     </>
   );

@@ -2,7 +2,7 @@
 import isEqual from 'fast-deep-equal';
 import { scaledAnalysis } from '@/calc';
 import { receive, type Delivery } from '@/domain/delivery';
-import { applyEdits, keptOnReset } from '@/domain/edits';
+import { applyEdits, keptOnReset, mergeEdits } from '@/domain/edits';
 import { buildForm } from '@/domain/form';
 import type { ToolDef, ToolValues } from '@/domain/toolDef';
 import { replaceInputs, valuesOf } from './inputs';
@@ -27,7 +27,11 @@ function changeWithUndo(
   offerUndo({
     text,
     toolId: shownOn.id,
-    restore: () => changes.forEach(({ tool, before }) => replaceInputs(tool, before)),
+    // A result's unit may have been picked since.
+    restore: () =>
+      changes.forEach(({ tool, before, after }) =>
+        replaceInputs(tool, mergeEdits(after, valuesOf(tool), before)),
+      ),
   });
 }
 

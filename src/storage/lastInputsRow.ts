@@ -39,11 +39,15 @@ function soundEntry(stored: unknown): Entry | undefined {
   return { value, unit, ...(system && { system }), ...(is(origin, ORIGIN) && { origin }) };
 }
 
-/** An entry of the wrong shape, or that the tool does not know, is dropped, and the rest are kept. Null for a row that a newer release wrote. */
-export async function readLastInputs(tool: ToolDef, system: UnitSystem): Promise<ToolValues | null> {
+/** Why a row gives no values, and must be left as it is: a newer release wrote it, or the read failed. */
+export type Hold = 'newer' | 'unread';
+
+/** An entry of the wrong shape, or that the tool does not know, is dropped, and the rest are kept. */
+export async function readLastInputs(tool: ToolDef, system: UnitSystem): Promise<ToolValues | Hold> {
   const row = await readRow(PREFIX + tool.id, union([NEWER, KNOWN]));
   if (!row) return {};
-  if (is(row, NEWER)) return null;
+  if (row === 'unread') return row;
+  if (is(row, NEWER)) return 'newer';
   const values: Record<string, Entry> = {};
   for (const [key, stored] of Object.entries(row.values)) {
     const entry = soundEntry(stored);

@@ -31,13 +31,16 @@ export function removeRowsUnder(prefix: string): Promise<boolean> {
   });
 }
 
-/** Null if the row is missing or cannot be read. One that is corrupt, or of the wrong shape, is also deleted. */
-export async function readRow<Row, Schema>(key: string, shape: Struct<Row, Schema>): Promise<Row | null> {
+/** Null if the row is missing. One that is corrupt, or of the wrong shape, is deleted. An unread one must not be written over. */
+export async function readRow<Row, Schema>(
+  key: string,
+  shape: Struct<Row, Schema>,
+): Promise<Row | null | 'unread'> {
   let text: string | null;
   try {
     text = await deviceStore.getItem(key);
   } catch {
-    return null;
+    return 'unread';
   }
   if (text === null) return null;
   try {

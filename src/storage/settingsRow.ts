@@ -18,9 +18,10 @@ const SHAPE = type({
   disclaimerAcceptedAt: nullable(pattern(string(), /^\d{4}-\d\d-\d\dT\d\d:\d\d/)),
 });
 
-export async function readSettings(): Promise<Settings> {
+export async function readSettings(): Promise<Settings | 'unread'> {
   const row = await readRow(KEY, SHAPE);
   if (!row) return INITIAL_SETTINGS;
+  if (row === 'unread') return row;
 
   /** An unknown preference costs only itself. */
   const preference = <Key extends keyof Settings, Schema>(

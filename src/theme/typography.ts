@@ -1,8 +1,8 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import type { FONT_FILES } from './fonts';
+import type { FontName } from './fonts';
 import { UNAPPLIED_TEXT_SCALE } from './textScale';
 
-type Step = readonly [family: keyof typeof FONT_FILES, size: number, lineHeight: number, maxScale: number];
+type Step = readonly [family: FontName, size: number, lineHeight: number, maxScale: number];
 
 /** Text that is already large, or that must leave room for the keyboard, grows less with the user's text size. */
 const STEPS = {

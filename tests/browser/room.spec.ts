@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { TOOL_LIST } from '@/calc/tools';
 import { keyIn } from '@tests/journeys/operator';
 import { setTextSize } from './audits';
@@ -129,4 +129,31 @@ test('a toast hides the whole title, even one of three lines', async ({ app, pag
   expect(cover!.x <= title!.x && cover!.y <= title!.y).toBe(true);
   expect(cover!.y + cover!.height).toBeGreaterThanOrEqual(title!.y + title!.height);
   await expect(page.getByTestId('toast').locator('..')).toHaveCSS('background-color', 'rgb(234, 240, 248)');
+});
+
+test('Vessel’s three heads share a row or take one each, and every card spaces its rows alike', async ({
+  app,
+  page,
+}) => {
+  const boxesOf = (parts: Locator) =>
+    parts.evaluateAll((all) => all.map((part) => part.getBoundingClientRect().toJSON()));
+  await app.launch('/tool/vessel');
+  for (const [width, rows] of [
+    [390, 1],
+    [360, 1],
+    [320, 3],
+  ] as const) {
+    await page.setViewportSize({ width, height: 844 });
+    const heads = page.getByRole('radiogroup', { name: 'Heads' }).getByRole('radio');
+    await expect.poll(async () => new Set((await boxesOf(heads)).map(({ top }) => top)).size).toBe(rows);
+  }
+  await page.setViewportSize({ width: 390, height: 844 });
+  for (const id of ['vessel', 'letdown', 'velocity', 'gas']) {
+    await app.launch(`/tool/${id}`);
+    await app.reads('result-panel', /Estimate only/);
+    const middles = (await boxesOf(page.getByTestId(/^output-/))).map(({ top, height }) => top + height / 2);
+    expect(new Set(middles.slice(1).map((middle, at) => Math.round(middle - middles[at]!)))).toEqual(
+      new Set([56]),
+    );
+  }
 });

@@ -155,9 +155,11 @@ export const calculators: Journeys = {
     await app.tapId('methods');
     await app.tapId('method-isentropic');
     await app.sees(/^Checked from .* to 1,415\spsia$/);
-    await app.sees(/^Checked down to .* when inlet pressure is over 700\spsia/);
+    await app.sees(
+      /^Checked down to 1\.25 when inlet pressure is over 700\spsia and hydrocarbon gravity is over 0\.72$/,
+    );
     await app.sees('No published range.');
-    await app.sees(/\d points/);
+    await app.sees(/^Expander outlet, by the ideal-gas formula, against CoolProp.*: 1500 points/);
     await app.relaunch('/settings');
     await tapEach(app, 'SI', 'About and method list');
     await app.tapId('method-towlerMokhatab');

@@ -19,6 +19,16 @@ export const resultCard: Journeys = {
     await app.reads('methods', /Hammerschmidt.*Moshfeghian/);
   },
 
+  'a result’s unit chip leaves Undo on offer, and its pick stays': async (app) => {
+    await app.launch('/tool/hydrate');
+    await type(app, { pressure: '610' });
+    await app.tap('Reset inputs');
+    await app.tapId('result-unit');
+    await app.tap('Undo');
+    await app.holds('input-pressure', '610');
+    await app.reads('result-unit', /^°C/);
+  },
+
   'a letdown warns of hydrates without being asked': async (app) => {
     await app.launch('/tool/letdown');
     await app.lacks('flag-limit');
@@ -109,7 +119,7 @@ export const resultCard: Journeys = {
     await type(app, { sg: '0.95', pressure: '750' });
     await app.tapId('methods');
     await app.reads('case-sg', 'This case: 0.95');
-    await app.reads('scale-sg', /^Published\s0\.55.*Checked\s0\.9\s*Published\s1$/);
+    await app.reads('scale-sg', /^Published\s0\.55Checked\s0\.9Checked\s0\.555Published\s1$/);
     await app.reads('case-pressure', 'This case: 750 psig');
     await app.lacks('case-h2s');
     await app.relaunch('/methods/towlerMokhatab');

@@ -161,3 +161,50 @@ test.each([{ fields: [] }, { values: REMEMBERED }])(
     expect(await phone.storedRows()).toEqual(rows);
   },
 );
+
+function failReads(ofKey, times) {
+  let left = times;
+  memoryStore.before = (call, key) => {
+    if (call === 'getItem' && key === ofKey && left-- > 0) throw new Error('Disk busy');
+  };
+}
+
+describe('a row that could not be read', () => {
+  const LETDOWN = 'lastInputs:letdown';
+  const rows = {
+    ...accepted(),
+    [LETDOWN]: JSON.stringify({ format: 4, values: { mdmt: { value: '-45', unit: 'degF' } } }),
+  };
+
+  test('is read again before an edit is saved, and both are kept', async () => {
+    failReads(LETDOWN, 1);
+    await phone.launch('/tool/letdown', rows);
+    await type(phone, { p1: '950' });
+    await wait(500);
+    await phone.reads('example-mdmt', 'Last case');
+    await phone.relaunch('/tool/letdown');
+    await phone.holds('input-p1', '950');
+    await phone.holds('input-mdmt', '-45');
+  });
+
+  test('is left as it is while the reads fail, and the screen says so', async () => {
+    failReads(LETDOWN, Infinity);
+    await phone.launch('/tool/letdown', rows);
+    await type(phone, { p1: '950' });
+    await phone.tap('Reset inputs');
+    await wait(500);
+    await phone.sees('Not saved: the stored inputs could not be read.');
+    expect(await phone.storedRows()).toEqual(rows);
+  });
+
+  test.each([1, Infinity])('keeps SI and the atmosphere through %d failed reads', async (times) => {
+    failReads('settings', times);
+    await phone.launch('/', accepted({ unitSystem: 'si', atmPressureKpa: 93 }));
+    await phone.tap('I understand');
+    expect(JSON.parse((await phone.storedRows()).settings)).toMatchObject({
+      unitSystem: 'si',
+      atmPressureKpa: 93,
+    });
+    if (times > 1) await phone.sees('Not saved: the stored settings could not be read.');
+  });
+});

@@ -59,7 +59,7 @@ function marksOf(checked: LimitCheck, headline: string | undefined): ScaleMark[]
   const { rule, value, limit } = checked;
   const ticks = [
     { label: rule.mark, value: rule.subject.key === headline ? limit : value },
-    { label: rule.against.mark, value: limit },
+    { label: isFlagged(checked) && rule.against.mark, value: limit },
   ];
   return ticks.flatMap(({ label, value }) => (label ? { label, value, flagged: isFlagged(checked) } : []));
 }

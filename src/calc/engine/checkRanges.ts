@@ -1,4 +1,4 @@
-import type { RangeFinding, Readings, Standing } from '@/domain/findings';
+import type { RangeFinding, Readings } from '@/domain/findings';
 import type { MethodDef, RangeCondition, ValidityRange } from '@/domain/methodDef';
 import { fahrenheit } from '../physics';
 import { exceeds, fallsShort } from '../numeric/tolerance';
@@ -16,7 +16,7 @@ function restated(reduced: number, { plain }: ValidityRange, readings: Readings)
 }
 
 /** Whether a range bears on this case. */
-function applies({ key, when = [], only }: ValidityRange, readings: Readings): boolean {
+export function applies({ key, when = [], only }: ValidityRange, readings: Readings): boolean {
   return (
     Number.isFinite(readings[key]) &&
     (!only || !!readings[only]) &&
@@ -55,24 +55,4 @@ export function distinct(findings: readonly RangeFinding[]): RangeFinding[] {
     return [range.kind, side, dimension, dimension === 'unitless' ? range.key : (inputKey ?? label)].join();
   });
   return findings.filter((_, at) => causes.indexOf(causes[at] ?? '') === at);
-}
-
-/** Where a case stands against the ranges of one quantity. Of a method's runs it takes one outside them, if there is one. */
-export function standingIn(ranges: readonly ValidityRange[], runs: readonly Readings[]): Standing | null {
-  const readings = runs.find((run) => ranges.some((range) => checkRange(range, run))) ?? runs[0] ?? {};
-  const bearing = ranges.filter((range) => applies(range, readings));
-  const [first] = bearing;
-  if (!first) return null;
-  const ends = bearing.flatMap((range) => {
-    const crossed = checkRange(range, readings)?.side;
-    return (
-      [
-        ['below', range.min],
-        ['above', range.max],
-      ] as const
-    ).flatMap(([side, limit]) =>
-      limit === undefined ? [] : { kind: range.kind, limit, isCrossed: side === crossed },
-    );
-  });
-  return { value: Number(readings[first.key]), ends };
 }

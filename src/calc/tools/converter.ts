@@ -112,7 +112,7 @@ export const converter = defineTool({
     'convert', 'conversion', 'units', 'metric', 'gauge', 'absolute', 'psi', 'kPa', 'bar', 'inH2O', 'Celsius',
     'Fahrenheit', 'MMSCFD', 'e3m3', 'barrels', 'density', 'change units', 'imperial', 'SI', 'inches',
     'inches of water', 'water column', 'mercury', 'mbar', 'vacuum', 'degrees', 'deg', 'centigrade', 'kelvin',
-    'Rankine', 'F to C', 'C to F', 'scf', 'Sm3', 'Mscf', 'Nm3',
+    'Rankine', 'F to C', 'C to F', 'scf', 'Sm3', 'Mscf', 'Nm3', 'gpm to', 'gph', 'bpd', 'bph', 'lpm', 'lph', 'to gpm',
   ],
   hasSeparateCases: true,
   listsUnits: true,

@@ -21,7 +21,7 @@ test('with no line temperature the risk reads "not checked"', () => {
   });
   expect(run('hydrate', { temperature: 70 })).toMatchObject({
     notes: [],
-    marks: [{ label: 'Line vs hydrates', value: 70, flagged: false }],
+    marks: [{ label: 'Line', value: 70, flagged: false }],
   });
 });
 
@@ -108,7 +108,8 @@ test('near freezing both hydrates and ice are checked, and the scale says which 
   };
   expect(nearer({ pressure: 83, temperature: 37.2 })).toEqual([
     'Close to hydrate temperature',
-    'Line vs hydrates',
+    'Line',
+    'Hydrates',
   ]);
-  expect(nearer({ pressure: 50, temperature: 36 })).toEqual(['Close to freezing', 'Line vs ice', 'Ice']);
+  expect(nearer({ pressure: 50, temperature: 36 })).toEqual(['Close to freezing', 'Line', 'Ice']);
 });

@@ -19,18 +19,18 @@ const THE_LINE = {
 const COLDEST_POINT = {
   subject: quantity('temperature', 'The line', 'temperature'),
   input: 'temperature',
+  mark: 'Line',
 } as const;
 
 const HYDRATES = {
   ...hydratesIn('the line'),
   ...COLDEST_POINT,
-  against: { key: 'hydrateTemp', label: 'the hydrate temperature' },
+  against: { key: 'hydrateTemp', label: 'the hydrate temperature', mark: 'Hydrates' },
   flagsWhen: 'atOrBelow',
-  mark: 'Line vs hydrates',
   name: 'Hydrate risk',
 } as const;
 
-const ICE = { ...iceIn('the line'), ...COLDEST_POINT, mark: 'Line vs ice' };
+const ICE = { ...iceIn('the line'), ...COLDEST_POINT };
 
 const BLEED_BOTH_SIDES =
   'Bleed a plug down from both sides. Pressure left on one side can drive it down the line.';

@@ -20,7 +20,8 @@ export const vessel = defineTool({
     'tank gauge', 'tank level', 'tank volume', 'gauging', 'strapping', 'dip', 'sight glass',
     'level transmitter', 'span', 'slug catcher', 'surge drum', 'flash tank', 'tower', 'storage', 'ullage',
     'outage', 'innage', 'percent full', 'liquid inventory', 'capacity', 'drum', 'pot', 'sump', 'tank chart',
-    'level gauge', 'how full', 'contactor', 'treater', 'dished', 'liquid height',
+    'level gauge', 'how full', 'contactor', 'treater', 'dished', 'liquid height', 'propane tank', 'NGL tank',
+    'condensate tank', 'methanol tank', 'glycol tank',
   ],
   diagram: 'vessel',
   choices: [
