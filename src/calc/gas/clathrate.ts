@@ -76,6 +76,8 @@ function stability(analysis: Analysis, psia: number, kelvin: number): number {
 
 /** The kelvin below which hydrates form over liquid water, or NaN where the model has none. */
 export function hydrateKelvin(analysis: Analysis, psia: number): number {
-  const hunt = { from: 285, low: 200, high: 330, slope: -0.017, tolerance: 1e-7 };
+  // The first guess is a usual gas's curve, and the tolerance is about 0.01 °F.
+  const from = Math.max(200, 288 + 7 * Math.log(Math.min(psia, 2000) / 600));
+  const hunt = { from, low: 200, high: 330, slope: -0.017, tolerance: 1e-4 };
   return crossingOf((kelvin) => stability(analysis, psia, kelvin), hunt);
 }

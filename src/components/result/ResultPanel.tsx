@@ -60,12 +60,14 @@ interface Props {
   headline: ReactNode;
   /** Reports the part from the headline down to the last flag. */
   onSummaryLayout?: (event: LayoutChangeEvent) => void;
+  /** For a first frame, in which the rest is out of view. */
+  isSummaryOnly?: boolean;
   /** The other outputs. */
   children?: ReactNode;
 }
 
 /** What stands around every result: its flags, notes, methods, constraints, estimate line and source. */
-export function ResultPanel({ headline, onSummaryLayout, children }: Props): ReactElement {
+export function ResultPanel({ headline, onSummaryLayout, isSummaryOnly, children }: Props): ReactElement {
   return (
     <Frame>
       <View style={styles.summary} onLayout={onSummaryLayout}>
@@ -74,18 +76,22 @@ export function ResultPanel({ headline, onSummaryLayout, children }: Props): Rea
         <LiveLine testID="result-examples" type="label" text={({ result }) => markLines(result).join('\n')} />
         <Flags />
       </View>
-      {children && <RuleUnlessFlagged />}
-      {children}
-      <Notes />
-      <Rule />
-      <MethodsRow />
-      <ConstraintNote />
-      <AppText>
-        <AppText type="strong">{`${ESTIMATE_ONLY}.`}</AppText>
-        {` ${ESTIMATE_ADVICE}`}
-      </AppText>
-      <Rule />
-      <Source />
+      {!isSummaryOnly && (
+        <>
+          {children && <RuleUnlessFlagged />}
+          {children}
+          <Notes />
+          <Rule />
+          <MethodsRow />
+          <ConstraintNote />
+          <AppText>
+            <AppText type="strong">{`${ESTIMATE_ONLY}.`}</AppText>
+            {` ${ESTIMATE_ADVICE}`}
+          </AppText>
+          <Rule />
+          <Source />
+        </>
+      )}
     </Frame>
   );
 }

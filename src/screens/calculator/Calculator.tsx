@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PipeDiagram } from '@/components/diagrams/PipeDiagram';
 import { VesselDiagram } from '@/components/diagrams/VesselDiagram';
@@ -10,8 +10,9 @@ import { OutputRows } from '@/components/result/OutputRows';
 import { ResultActions } from '@/components/result/ResultActions';
 import { ResultBar } from '@/components/result/ResultBar';
 import { ResultPanel } from '@/components/result/ResultPanel';
-import { useTool } from '@/state/toolResult';
+import { currentResult, useTool } from '@/state/toolResult';
 import { GAP } from '@/theme/metrics';
+import { firstSight, type Sight } from './firstSight';
 import { FlagAnnouncer } from './FlagAnnouncer';
 import { HandOffButton } from './HandOffButton';
 import { InputList } from './InputList';
@@ -19,11 +20,13 @@ import { useResultInView } from './useResultInView';
 
 const DIAGRAMS = { vessel: VesselDiagram, pipe: PipeDiagram };
 
-/** The one screen of every calculator, drawn from its definition. */
+/** The one screen of every calculator, drawn from its definition. What is out of view as it opens follows the first frame. */
 export function Calculator(): ReactElement {
   const tool = useTool();
+  const [atFirst] = useState(() => firstSight(currentResult(tool)));
+  const drawn = useDeferredValue<Sight>('all', atFirst);
   const { isOffScreen, showResult, onFrameLayout, onInputsLayout, onSummaryLayout, bodyProps } =
-    useResultInView(tool);
+    useResultInView(atFirst !== 'all');
   const Diagram = tool.diagram && DIAGRAMS[tool.diagram];
 
   return (
@@ -33,20 +36,27 @@ export function Calculator(): ReactElement {
           <ChoiceRows />
           <InputList />
         </View>
-        <ResultPanel
-          headline={
-            <>
-              <Headline />
-              <LimitScale />
-            </>
-          }
-          onSummaryLayout={onSummaryLayout}
-        >
-          <OutputRows />
-          {Diagram && <Diagram />}
-        </ResultPanel>
-        <HandOffButton tool={tool} />
-        <ResultActions />
+        {drawn !== 'form' && (
+          <ResultPanel
+            isSummaryOnly={drawn === 'summary'}
+            headline={
+              <>
+                <Headline />
+                <LimitScale />
+              </>
+            }
+            onSummaryLayout={onSummaryLayout}
+          >
+            <OutputRows />
+            {Diagram && <Diagram />}
+          </ResultPanel>
+        )}
+        {drawn === 'all' && (
+          <>
+            <HandOffButton tool={tool} />
+            <ResultActions />
+          </>
+        )}
       </PageBody>
       <ResultBar isWanted={isOffScreen} onShowResult={showResult} />
       <FlagAnnouncer />

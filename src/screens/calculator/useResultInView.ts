@@ -1,30 +1,9 @@
 import { useRef, useState, type RefObject } from 'react';
-import { Dimensions, type LayoutChangeEvent, type ScrollView, type ScrollViewProps } from 'react-native';
-import type { ToolDef } from '@/domain/toolDef';
+import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 import { useOpenField } from '@/state/openField';
-import { currentResult } from '@/state/toolResult';
-import { GAP, TARGET } from '@/theme/metrics';
+import { GAP } from '@/theme/metrics';
 
 type OnLayout = (event: LayoutChangeEvent) => void;
-
-/** Least heights. `surroundings` is the page's header, the panel's padding and the headline. */
-const LEAST = {
-  surroundings: 170,
-  field: TARGET.main + GAP.gutter,
-  choice: TARGET.least + GAP.tight,
-  line: 23,
-};
-
-/** Known before any layout, so that a long form opens with its bar in the first frame. */
-function cannotFit(tool: ToolDef): boolean {
-  const { inputs, choices } = currentResult(tool).form;
-  const fields = inputs.filter(({ folded, inGasFold }) => !folded && !inGasFold);
-  const lines =
-    [...fields, ...choices].filter(({ hint }) => hint).length + (choices.length > 1 ? choices.length : 0);
-  const least =
-    LEAST.surroundings + fields.length * LEAST.field + choices.length * LEAST.choice + lines * LEAST.line;
-  return least > Dimensions.get('window').height;
-}
 
 interface ResultInView {
   /** The value or a flag is outside the screen. */
@@ -37,10 +16,10 @@ interface ResultInView {
 }
 
 /** Follows where the result is. The frame holds the body and the bar together, so the bar's coming and going cannot change the answer. */
-export function useResultInView(tool: ToolDef): ResultInView {
+export function useResultInView(opensOffScreen: boolean): ResultInView {
   const body = useRef<ScrollView>(null);
   const sizes = useRef({ frame: 0, inputsEnd: 0, summary: 0, scrolled: 0 });
-  const [isOffScreen, setIsOffScreen] = useState(() => cannotFit(tool));
+  const [isOffScreen, setIsOffScreen] = useState(opensOffScreen);
 
   const record = (name: keyof typeof sizes.current, size: number): void => {
     sizes.current[name] = size;
