@@ -9,7 +9,7 @@ import { coverageOf, holdingOf, holdsTooFew } from './coverage';
 import { DESCRIBED } from './describedGases';
 import { fitAndJudge } from './fit';
 import { FIT_PLANS } from './fitPlans';
-import { coverageTable, figuresTable, jobsTable } from './markdown';
+import { coverageTable, figuresTable, jobsLine } from './markdown';
 import { overreaches } from './reach';
 import { missedTargets, rounded, score } from './score';
 import { LEAST_JOB_PERCENT, jobShares } from './shiftJobs';
@@ -60,7 +60,7 @@ async function main(): Promise<void> {
   });
   const blocks = {
     coverage: coverageTable(coverage),
-    jobs: jobsTable(jobs),
+    jobs: jobsLine(jobs),
     figures: figuresTable(studies),
   };
   console.log(Object.values(blocks).join('\n\n'));

@@ -55,14 +55,7 @@ export function coverageTable(tables: Coverage[]): string {
   );
 }
 
-export function jobsTable(jobs: JobShare[]): string {
-  return table(
-    ['Job', 'Conditions, in psig and °F', 'Gravity', 'With a range'],
-    jobs.map(({ name, conditions, gravity, percent }) => [
-      name,
-      conditions,
-      gravity,
-      `${percent.toFixed(1)} %`,
-    ]),
-  );
+export function jobsLine(jobs: JobShare[]): string {
+  const least = Math.min(...jobs.map(({ percent }) => percent));
+  return `Over ${jobs.length} shift jobs, the lowest share is ${least.toFixed(1)} %.`;
 }

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import mapValues from 'lodash/mapValues';
 import type { ToolId } from '@/calc/tools';
-import { upToFigures } from '@/format/number';
 import { between } from '@tests/support/arbitraries';
 import { run, type Fields } from '@tests/support/run';
 import { shareOf } from '@tests/support/tableRows';
@@ -57,32 +56,18 @@ export function casesOf([, , spans, fixed]: Job, count: number): Fields[] {
 
 export interface JobShare {
   name: string;
-  conditions: string;
-  gravity: string;
   /** Of its cases, those with a likely range and no range flag. */
   percent: number;
 }
 
-const JOINERS: Record<string, string> = {
-  t1: ' and ',
-  temperature: ' and ',
-  gasIn: ', from ',
-  gasOut: ', down to ',
-};
-
-const printed = (span: Span): string => [...new Set(span)].map((end) => upToFigures(end, 4)).join(' to ');
-
 export function jobShares(): JobShare[] {
   return SHIFT_JOBS.map((job) => {
-    const [name, tool, { sg, ...spans }] = job;
+    const [name, tool] = job;
     const share = shareOf(casesOf(job, CASES), (fields) => {
       const { outOfRange, likely, nearestLikely, rows } = run(tool, fields);
       const ranged = rows.find(({ key }) => key in nearestLikely);
       return outOfRange.length === 0 && !!ranged && ranged.key in likely;
     });
-    const conditions = Object.entries(spans)
-      .map(([key, span], at) => (at === 0 ? '' : (JOINERS[key] ?? ', down to ')) + printed(span))
-      .join('');
-    return { name, conditions, gravity: printed(sg), percent: 100 * share };
+    return { name, percent: 100 * share };
   });
 }

@@ -76,6 +76,7 @@ export const erosional = defineMethod({
   ],
   notes: [
     'C is 100 for continuous service and 125 for intermittent. Use more only where corrosion is controlled.',
+    'The flow at the limit is rounded down, and allows for the likely error of an estimated Z.',
   ],
   accuracy: {
     kind: 'exact',
