@@ -47,7 +47,6 @@ export interface Coverage extends Holding {
   table: string;
   targets: Targets;
   unit: string;
-  rows: number;
   meanError: number;
   noRange: number;
   faults: string[];
@@ -72,6 +71,6 @@ export function coverageOf(estimate: Estimate, verdicts: Verdicts): Coverage[] {
       ...(crossings === 0 ? [] : [`${crossings} limits that the reference reaches raise no flag`]),
     ];
     const unit = isTemperature ? '°F' : '%';
-    return { ...holding, table, targets, unit, rows: points.length, meanError, noRange, faults };
+    return { ...holding, table, targets, unit, meanError, noRange, faults };
   });
 }

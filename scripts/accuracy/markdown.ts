@@ -19,23 +19,14 @@ function table(header: string[], rows: (string | number)[][]): string {
 
 export function figuresTable(studies: Scored[]): string {
   const rows = studies.map((study) => {
-    const { points, flaggedPercent, mean, bias, lowest, highest, ruleOfThumbMean } = study.figures;
+    const { points, flaggedPercent, mean, bias, lowest, highest } = study.figures;
     const unit = unitOf(study);
     const errors = Number.isNaN(mean)
       ? ['—', '—', '—']
       : [`${mean} ${unit}`, `${signed(lowest)} to ${signed(highest)} ${unit}`, `${signed(bias)} ${unit}`];
-    return [
-      study.subject,
-      points,
-      `${flaggedPercent} %`,
-      ...errors,
-      ruleOfThumbMean ? `${ruleOfThumbMean} ${unit}` : '—',
-    ];
+    return [study.subject, points, `${flaggedPercent} %`, ...errors];
   });
-  return table(
-    ['Estimate', 'Points', 'Flagged', 'Mean error', 'Errors run from', 'Bias', 'Rule of thumb'],
-    rows,
-  );
+  return table(['Estimate', 'Points', 'Flagged', 'Mean error', 'Errors run from', 'Bias'], rows);
 }
 
 const against = (value: number, unit: string, most: number | undefined): string =>
@@ -43,10 +34,9 @@ const against = (value: number, unit: string, most: number | undefined): string 
 
 export function coverageTable(tables: Coverage[]): string {
   return table(
-    ['Table', 'Rows', 'Held', 'Mean error', 'Mean width', 'No range'],
-    tables.map(({ table: name, targets, unit, rows, heldPercent, meanError, width, noRange }) => [
+    ['Table', 'Held', 'Mean error', 'Mean width', 'No range'],
+    tables.map(({ table: name, targets, unit, heldPercent, meanError, width, noRange }) => [
       `\`${name}\``,
-      rows,
       `${heldPercent.toFixed(1)} %`,
       against(meanError, unit, targets.meanError),
       against(width, unit, targets.width),

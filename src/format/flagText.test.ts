@@ -11,7 +11,7 @@ test('a flag gives the value, the limit and which way the answer errs, and the v
         kind: 'published',
         heading: 'Outside published range',
         message:
-          'The total is already corrected for this. Needs 29.1 wt%; published up to 25 wt%. Above that Hammerschmidt reads low, so the total holds Nielsen–Bucklin’s strength.',
+          'The total is already corrected for this. Needs 29.1 wt%; published up to 25 wt%. Above that the equation reads low, so the total holds Nielsen–Bucklin’s strength.',
         inputKey: 'depression',
       },
     ],

@@ -46,7 +46,9 @@ test('on a short screen the flag stays in view while typing, and the bar leads t
 test('a screen reader hears a new flag once, not at every key', async ({ app, page }) => {
   await app.launch('/tool/methanol');
   for (const depression of ['30', '30.5', '30..', '31']) await type(app, { depression });
-  await expect(page.locator('[aria-live]')).toHaveText(/^Outside published range\. Needs 29\.1 wt%[^O]*$/);
+  await expect(page.locator('[aria-live]')).toHaveText(
+    /^Outside published range\. The total is already corrected for this\. Needs 29\.1 wt%[^O]*$/,
+  );
 });
 
 test('the system theme is followed until one is chosen', async ({ app, page }) => {

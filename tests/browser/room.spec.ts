@@ -157,3 +157,27 @@ test('Vessel’s three heads share a row or take one each, and every card spaces
     );
   }
 });
+
+test('a long form is drawn before the panel under it, and a short one with its panel', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const has = (testID: string) => document.querySelector(`[data-testid=${testID}]`) !== null;
+    const watcher = new MutationObserver(() => {
+      if (!has('input-sg')) return;
+      Object.assign(window, { atFirst: ['result-bar', 'result-panel', 'methods'].filter(has) });
+      watcher.disconnect();
+    });
+    watcher.observe(document, { childList: true, subtree: true });
+  });
+  for (const [id, parts] of Object.entries({
+    methanol: ['result-bar'],
+    letdown: ['result-bar', 'result-panel'],
+    hydrate: ['result-panel', 'methods'],
+  })) {
+    await app.launch(`/tool/${id}`);
+    await app.reads('result-panel', /Estimate only/);
+    expect(await page.evaluate('atFirst')).toEqual(parts);
+  }
+});

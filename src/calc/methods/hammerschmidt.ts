@@ -156,7 +156,7 @@ export const hammerschmidtMethanol = hammerschmidt({
   aboveMax: 'Above that it under-doses.',
   inTheTotal: {
     lead: 'The total is already corrected for this. Needs',
-    above: 'Above that Hammerschmidt reads low, so the total holds Nielsen–Bucklin’s strength.',
+    above: 'Above that the equation reads low, so the total holds Nielsen–Bucklin’s strength.',
   },
   leanRanges: [],
   densities: [998.2, 966.6, 934.7, 915.6, 894.4, 871.5, 846.8, 820.4, 791.7],
