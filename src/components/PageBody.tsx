@@ -31,7 +31,11 @@ export function PageBody({ ref, children, testID, onScroll }: Props): ReactEleme
       scroller.current?.scrollTo({ y, animated: false });
     });
   };
-  useEffect(() => useOpenField.subscribe(reveal));
+  useEffect(() =>
+    useOpenField.subscribe((now, before) => {
+      if (now.field !== before.field || now.isFresh !== before.isFresh) reveal();
+    }),
+  );
 
   return (
     <ScrollView

@@ -10,7 +10,7 @@ const TOLERANCE = 0.005;
 /** A first guess need only be this near. */
 const ROUGHLY = 2;
 /** Enthalpy jumps where pure methane boils, and the search then closes in on that point. */
-const FINELY = 1e-7;
+const FINELY = 5e-4;
 const MOST_STEPS = 60;
 /** cp/R of no stream here is under this, so it turns a miss into the most that the temperature can be off. */
 const LEAST_CP = 4;
