@@ -45,7 +45,10 @@ export const SCENES: Record<string, Record<string, Scene>> = {
     wholeDose: at('/tool/methanol', async (app) => {
       await app.tap('More inputs');
       await type(app, { temperature: '30', inletTemp: '90', condensate: '700' });
+      await app.tapId('fold-working');
     }),
+    clearBelow: at('/tool/hydrate', (app) => type(app, { temperature: '45' }), SI),
+    gauge: at('/tool/propane', (app) => type(app, { suction: '8' })),
     pipeline: at('/tool/blowdown', (app) => app.tap('Pipeline')),
     transmitter: at('/tool/vessel', async (app) => {
       await app.tap('More inputs');
